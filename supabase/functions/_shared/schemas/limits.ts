@@ -1,0 +1,20 @@
+/** The limits that users are told about. The migrations enforce the stored ones again. */
+export const LIMITS = {
+  messageLength: 2000,
+  messagesPerMinute: 120,
+  itemsPerMessage: 20,
+  activeItems: 5000,
+  shortestRepeatMin: 5,
+  occurrencesAhead: 366,
+  titleLength: 120,
+  locationLength: 200,
+  durationMin: 44_640,
+  leadMin: 1440,
+  facts: 200,
+  factLength: 300,
+  factsInContext: 50,
+  messagesInContext: 20,
+  undoSeconds: 30,
+  forecastDays: 7,
+  localAlerts: 64,
+} as const;

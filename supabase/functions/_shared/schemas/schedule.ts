@@ -1,0 +1,92 @@
+// Requests to the `schedule` function, and its replies.
+import { z } from 'zod';
+import type { Fact } from './account.ts';
+import type { Condition, Entry, Item } from './item.ts';
+import { LIMITS } from './limits.ts';
+import type { TurnReply } from './message.ts';
+import { instant, localDate, type Instant, type LocalDate, type LocalDateTime } from './time.ts';
+import { editCall, toolArguments } from './tools.ts';
+
+export const scheduleRequest = z.discriminatedUnion('op', [
+  z.object({ op: z.literal('calendar'), from: localDate, to: localDate }),
+  z.object({ op: z.literal('detail'), itemId: z.guid(), originalStart: instant.optional() }),
+  z.object({
+    op: z.literal('edit'),
+    calls: z.array(editCall).min(1).max(2 * LIMITS.itemsPerMessage),
+    /** The version that the user saw of each item that the calls name. */
+    versions: z.record(z.guid(), z.int()),
+  }),
+  z.object({ op: z.literal('undo'), messageId: z.guid() }),
+  z.object({ op: z.literal('memory'), args: toolArguments.save_memory }),
+  z.object({ op: z.literal('alerts') }),
+  z.object({ op: z.literal('cities'), query: z.string().trim().min(1).max(120) }),
+]);
+export type ScheduleRequest = z.infer<typeof scheduleRequest>;
+
+export interface CalendarDay {
+  /** Complete, even when `entries` is cut short. */
+  marks: { event: boolean; reminder: boolean; shared: boolean; condition: boolean };
+  entries: Entry[];
+  /** True when the day holds more. Asking for that day alone gives the rest. */
+  more: boolean;
+}
+
+export interface ConditionDetail extends Condition {
+  /** "Check for rain 10 minutes before". */
+  text: string;
+  /** In the account's zone. */
+  nextCheck: LocalDateTime | null;
+  /** The present forecast for the next occurrence, or why there is none. */
+  outlook: string | null;
+}
+
+export interface ItemDetail {
+  item: Item;
+  ownerName: string;
+  readOnly: boolean;
+  /** "Second Monday of each month at 7:00 PM, until 30 June". */
+  scheduleText: string;
+  notes: string[];
+  /** The occurrence that was asked for, else the next, else the last. */
+  selected: Entry | null;
+  /** The next five. */
+  upcoming: Entry[];
+  /** Skipped occurrences that are still ahead, which can be restored. */
+  skipped: Entry[];
+  conditions: ConditionDetail[];
+  /** The other active items of the same plan. */
+  related: { itemId: string; version: number; scheduleText: string; ended: boolean }[];
+}
+
+/** An alert for the phone to show by itself when there is no push. */
+export interface LocalAlert {
+  /** The same for as long as the alert stands. */
+  id: string;
+  itemId: string;
+  fireAt: Instant;
+  title: string;
+  body: string;
+}
+
+export interface City {
+  /** Tells namesakes apart: "Portland, Maine, United States". */
+  label: string;
+  name: string;
+  lat: number;
+  lon: number;
+  timeZone: string;
+}
+
+export interface ScheduleReplies {
+  /** Days with nothing on them are absent. At most 62 days, both ends included, in the account's zone. */
+  calendar: { days: Record<LocalDate, CalendarDay> };
+  detail: ItemDetail;
+  /** The item that now carries the change, which is a new one after a split. Null once deleted. */
+  edit: { itemId: string | null };
+  undo: TurnReply;
+  /** All of the user's facts after the change, newest first. */
+  memory: { facts: Fact[] };
+  /** `push` says that the server pushes to this account. `more` says that later alerts did not fit. */
+  alerts: { push: boolean; alerts: LocalAlert[]; more: boolean };
+  cities: { cities: City[] };
+}
