@@ -15,7 +15,10 @@ export interface Stack {
 }
 
 /** A stack with its own copy of the project, ports and database, so that it never touches `npm start`'s data. */
-export async function startScratchStack(port: number, functionEnv: Record<string, string> = {}): Promise<Stack> {
+export async function startScratchStack(
+  port: number,
+  functionEnv: Record<string, string> = {},
+): Promise<Stack> {
   const workdir = join(ROOT, '.local', `stack-${port}`);
   const copy = join(workdir, 'supabase');
   rmSync(copy, { recursive: true, force: true });
@@ -24,16 +27,29 @@ export async function startScratchStack(port: number, functionEnv: Record<string
     .replace('"brolly"', `"brolly-${port}"`)
     .replace(/port = (\d+)/g, (_, old: string) => `port = ${Number(old) - DEFAULT_PORT + port}`);
   writeFileSync(join(copy, 'config.toml'), config);
-  writeFileSync(join(copy, 'functions/.env'), Object.entries(functionEnv).map(([key, value]) => `${key}='${value}'\n`).join(''));
+  writeFileSync(
+    join(copy, 'functions/.env'),
+    Object.entries(functionEnv)
+      .map(([key, value]) => `${key}='${value}'\n`)
+      .join(''),
+  );
 
   const supabase = (...words: string[]) =>
     execFileSync('supabase', [...words, '--workdir', workdir, '--port', String(port)], { encoding: 'utf8' });
   supabase('db', 'reset');
-  const status = JSON.parse(supabase('status', '-o', 'json')) as Record<'API_URL' | 'DB_URL' | 'PUBLISHABLE_KEY' | 'SECRET_KEY', string>;
+  const status = JSON.parse(supabase('status', '-o', 'json')) as Record<
+    'API_URL' | 'DB_URL' | 'PUBLISHABLE_KEY' | 'SECRET_KEY',
+    string
+  >;
   for (let tries = 0; tries < 240; tries++) {
     const reply = await fetch(`${status.API_URL}/functions/v1/message`, { method: 'OPTIONS' });
     if (reply.status !== 502) break;
     await pause(250);
   }
-  return { url: status.API_URL, databaseUrl: status.DB_URL, publishableKey: status.PUBLISHABLE_KEY, secretKey: status.SECRET_KEY };
+  return {
+    url: status.API_URL,
+    databaseUrl: status.DB_URL,
+    publishableKey: status.PUBLISHABLE_KEY,
+    secretKey: status.SECRET_KEY,
+  };
 }

@@ -51,7 +51,12 @@ export interface Attachments {
   /** What list_upcoming found. */
   results?: Entry[];
   /** What a system line is about. A quiet one raises no banner. */
-  notice?: { about: 'alert' | 'invite' | 'friend' | 'change' | 'new_chat'; itemId?: string; originalStart?: Instant; quiet?: boolean };
+  notice?: {
+    about: 'alert' | 'invite' | 'friend' | 'change' | 'new_chat';
+    itemId?: string;
+    originalStart?: Instant;
+    quiet?: boolean;
+  };
 }
 
 export interface Message {

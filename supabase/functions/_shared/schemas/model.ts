@@ -40,14 +40,7 @@ export interface Focus {
 
 /** Replies with no facts in them, which the server words in the user's persona. */
 export type SmallTalk =
-  | 'greeting'
-  | 'thanks'
-  | 'goodbye'
-  | 'help'
-  | 'identity'
-  | 'dropped'
-  | 'acknowledged'
-  | 'off_topic';
+  'greeting' | 'thanks' | 'goodbye' | 'help' | 'identity' | 'dropped' | 'acknowledged' | 'off_topic';
 
 export interface ModelAnswer {
   calls: ToolCall[];

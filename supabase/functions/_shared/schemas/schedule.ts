@@ -12,7 +12,10 @@ export const scheduleRequest = z.discriminatedUnion('op', [
   z.object({ op: z.literal('detail'), itemId: z.guid(), originalStart: instant.optional() }),
   z.object({
     op: z.literal('edit'),
-    calls: z.array(editCall).min(1).max(2 * LIMITS.itemsPerMessage),
+    calls: z
+      .array(editCall)
+      .min(1)
+      .max(2 * LIMITS.itemsPerMessage),
     /** The version that the user saw of each item that the calls name. */
     versions: z.record(z.guid(), z.int()),
   }),

@@ -1,7 +1,16 @@
 // The eight tools. The descriptions are what a configured model reads.
 import { z } from 'zod';
 import { factText } from './account.ts';
-import { category, durationMin, itemKind, leadMin, locationText, thresholdC, title, weatherRule } from './item.ts';
+import {
+  category,
+  durationMin,
+  itemKind,
+  leadMin,
+  locationText,
+  thresholdC,
+  title,
+  weatherRule,
+} from './item.ts';
 import { LIMITS } from './limits.ts';
 import { dateRange, localDate, localTime, moment, timeZone } from './time.ts';
 
@@ -50,7 +59,9 @@ export const toolArguments = {
       scope: z.enum(['one', 'following', 'all']).describe('Use "all" for a one-time item.'),
       occurrence: dayOrMoment
         .optional()
-        .describe('For "one": its original start, or its day. For "following": where to begin, by default now.'),
+        .describe(
+          'For "one": its original start, or its day. For "following": where to begin, by default now.',
+        ),
       title: title.optional(),
       kind: itemKind.optional(),
       category: category.optional(),
@@ -78,12 +89,18 @@ export const toolArguments = {
   list_upcoming: z
     .object({
       itemIds: z.array(itemId).max(LIMITS.activeItems).optional().describe('Only these items.'),
-      about: name.optional().describe("The user's words for what they seek. Without itemIds, it filters titles."),
+      about: name
+        .optional()
+        .describe("The user's words for what they seek. Without itemIds, it filters titles."),
       kind: itemKind.optional(),
       category: category.optional(),
       from: moment.optional().describe("In the account's zone. By default, now."),
       to: moment.optional().describe('The end of the period, excluded.'),
-      days: z.array(localDate).max(LIMITS.occurrencesAhead).optional().describe('Only these days of the period.'),
+      days: z
+        .array(localDate)
+        .max(LIMITS.occurrencesAhead)
+        .optional()
+        .describe('Only these days of the period.'),
       hours: z.object({ from: localTime, to: localTime }).optional().describe('Only this part of each day.'),
       limit: z.int().min(1).max(LIMITS.occurrencesAhead).optional().describe('1 for "next" and "when is".'),
       focus: z
@@ -99,7 +116,9 @@ export const toolArguments = {
       itemId: itemRef,
       rule: weatherRule,
       threshold: thresholdC.optional().describe('In °C. The two temperature rules need it.'),
-      offsetMin: leadMin.optional().describe("Minutes before the start. By default the present or the user's lead."),
+      offsetMin: leadMin
+        .optional()
+        .describe("Minutes before the start. By default the present or the user's lead."),
       alwaysAlert: z.boolean().optional().describe('True for "check…"; false for "warn me if…".'),
       city: name.optional().describe('Where this item takes place, when the user says so.'),
       homeCity: name.optional().describe('The answer to "Which city are you in?".'),
@@ -135,7 +154,8 @@ export type Schedule = z.infer<typeof schedule>;
 export type ToolName = keyof typeof toolArguments;
 export type ToolArguments<Name extends ToolName> = z.infer<(typeof toolArguments)[Name]>;
 
-const callOf = <Name extends ToolName>(tool: Name) => z.object({ name: z.literal(tool), args: toolArguments[tool] });
+const callOf = <Name extends ToolName>(tool: Name) =>
+  z.object({ name: z.literal(tool), args: toolArguments[tool] });
 
 /** The calls that change a saved item. Item detail sends these too. */
 export const editCall = z.discriminatedUnion('name', [

@@ -3,7 +3,20 @@ import type { LocalDate, LocalDateTime, LocalTime } from '../schemas/time.ts';
 import { timeOf, weekdayOf } from './local.ts';
 
 export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-export const MONTHS = ['January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September', 'October', 'November', 'December'];
+export const MONTHS = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 /** How one reader sees dates. */
 export interface DateStyle {
@@ -45,7 +58,8 @@ export function formatMinutes(minutes: number): string {
 }
 
 /** "New York" for America/New_York. */
-export const zoneName = (timeZone: string): string => timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+export const zoneName = (timeZone: string): string =>
+  timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 
 /** "a, b and c". */
 export const joinWords = (words: readonly string[], last = 'and'): string =>

@@ -12,13 +12,17 @@ export const localOf = (wall: number): LocalDateTime => new Date(wall).toISOStri
 export const dateOf = (local: LocalDate | LocalDateTime): LocalDate => local.slice(0, 10);
 export const timeOf = (local: LocalDateTime): LocalTime => local.slice(11, 16);
 
-export const addDays = (date: LocalDate, days: number): LocalDate => dateOf(localOf(wallOf(date) + days * DAY));
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  dateOf(localOf(wallOf(date) + days * DAY));
 
 /** Monday is 0. */
-export const weekdayOf = (local: LocalDate | LocalDateTime): number => (new Date(wallOf(local)).getUTCDay() + 6) % 7;
+export const weekdayOf = (local: LocalDate | LocalDateTime): number =>
+  (new Date(wallOf(local)).getUTCDay() + 6) % 7;
 
 /** January is 1. */
-export const daysInMonth = (year: number, month: number): number => new Date(Date.UTC(year, month, 0)).getUTCDate();
+export const daysInMonth = (year: number, month: number): number =>
+  new Date(Date.UTC(year, month, 0)).getUTCDate();
 
-export const minuteOfDay = (time: LocalTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const minuteOfDay = (time: LocalTime): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 export const timeAtMinute = (minute: number): LocalTime => timeOf(localOf(minute * MINUTE));
