@@ -26,3 +26,15 @@ export class BrollyError extends Error {
     this.code = code;
   }
 }
+
+/** Reads a failed database request. Brolly's SQL refuses with the code PT plus a status, and words for the user. */
+export function databaseFailure(cause: { code: string; message: string }, status: number): BrollyError {
+  const codes = Object.keys(ERROR_STATUS) as ErrorCode[];
+  const refusal = codes.find((code) => cause.code === `PT${ERROR_STATUS[code]}`);
+  if (refusal) return new BrollyError(refusal, cause.message);
+  if (status === 401) return new BrollyError('signed_out', 'Please sign in again.', { cause });
+  if (status === 0 || status === 429 || status >= 500) {
+    return new BrollyError('unavailable', "Brolly can't be reached. Try again in a moment.", { cause });
+  }
+  return new BrollyError('internal', 'Something went wrong. Please try again.', { cause });
+}
