@@ -95,6 +95,8 @@ export interface Entry {
   local: LocalDateTime;
   /** The start in the item's own zone, when that clock reads differently. */
   elsewhere: { local: LocalDateTime; timeZone: string } | null;
+  /** On a moved occurrence, its original start on the item's own clock. */
+  movedFrom?: LocalDateTime;
   durationMin: number | null;
   locationText: string | null;
   repeats: boolean;

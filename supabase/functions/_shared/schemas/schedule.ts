@@ -50,6 +50,8 @@ export interface ItemDetail {
   /** "Second Monday of each month at 7:00 PM, until 30 June". */
   scheduleText: string;
   notes: string[];
+  /** `item.startAt` and the day of `item.until` on the item's own clock, for the edit form. */
+  span: { first: LocalDateTime; lastDay: LocalDate | null };
   /** The occurrence that was asked for, else the next, else the last. */
   selected: Entry | null;
   /** The next five. */
