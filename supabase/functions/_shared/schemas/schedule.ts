@@ -21,7 +21,7 @@ export const scheduleRequest = z.discriminatedUnion('op', [
   }),
   z.object({ op: z.literal('undo'), messageId: z.guid() }),
   z.object({ op: z.literal('memory'), args: toolArguments.save_memory }),
-  z.object({ op: z.literal('alerts') }),
+  z.object({ op: z.literal('alerts'), hasToken: z.boolean().optional() }),
   z.object({ op: z.literal('cities'), query: z.string().trim().min(1).max(120) }),
 ]);
 export type ScheduleRequest = z.infer<typeof scheduleRequest>;
@@ -68,9 +68,12 @@ export interface LocalAlert {
   /** The same for as long as the alert stands. */
   id: string;
   itemId: string;
+  originalStart: Instant;
   fireAt: Instant;
   title: string;
   body: string;
+  /** A second line. While it is not `known`, the phone keeps the last answer to the same `question`. */
+  weather?: { text: string; known: boolean; question: string };
 }
 
 export interface City {
@@ -91,7 +94,7 @@ export interface ScheduleReplies {
   undo: TurnReply;
   /** All of the user's facts after the change, newest first. */
   memory: { facts: Fact[] };
-  /** `push` says that the server pushes to this account. `more` says that later alerts did not fit. */
+  /** `push` says that the server pushes to this phone. `more` says that later alerts did not fit. */
   alerts: { push: boolean; alerts: LocalAlert[]; more: boolean };
   cities: { cities: City[] };
 }
