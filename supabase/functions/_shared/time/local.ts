@@ -1,7 +1,8 @@
 // Wall-clock arithmetic. A "wall" number is a local time in epoch milliseconds, read as if it were UTC.
 import type { LocalDate, LocalDateTime, LocalTime } from '../schemas/time.ts';
 
-export const MINUTE = 60_000;
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
@@ -26,3 +27,6 @@ export const daysInMonth = (year: number, month: number): number =>
 export const minuteOfDay = (time: LocalTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 export const timeAtMinute = (minute: number): LocalTime => timeOf(localOf(minute * MINUTE));
+
+/** The wall time at which that day began. */
+export const midnightOf = (wall: number): number => Math.floor(wall / DAY) * DAY;

@@ -1,0 +1,43 @@
+import type { Person } from '../schemas/account.ts';
+import type { Item, WeatherRule } from '../schemas/item.ts';
+import type { OpenQuestion } from '../schemas/model.ts';
+import type { Instant } from '../schemas/time.ts';
+
+/** One item to save. A deleted one has the status "cancelled". */
+export interface ItemChange {
+  before: Item | null;
+  after: Item;
+}
+
+export interface Done {
+  /** "deleted" is for a whole item. Skipping occurrences or ending a series is "changed". */
+  kind: 'created' | 'changed' | 'deleted' | 'invited';
+  /** The items that carry the change: after a split, the later part. */
+  itemIds: string[];
+  /** For "changed": exactly what did, as phrases to follow the title: "skipped Tue 19 Jan". */
+  changes: string[];
+  /** Whole sentences about what else matters: a short February, the city that was chosen. */
+  notes: string[];
+  /** Set when one occurrence of a series was skipped, moved or restored. */
+  originalStart?: Instant;
+  /** Set when a weather check was added or replaced. */
+  checkRule?: WeatherRule;
+  /** Set for "invited". */
+  guest?: Person;
+}
+
+export interface Unchanged {
+  kind: 'unchanged';
+  /** A whole sentence. */
+  reason: string;
+}
+
+/** Nothing was changed. With `waiting`, the answer completes those calls. */
+export interface Ask {
+  kind: 'ask';
+  question: string;
+  chips: string[];
+  waiting?: OpenQuestion['waiting'];
+}
+
+export type Outcome = Done | Unchanged | Ask;

@@ -1,0 +1,116 @@
+// A whole series moved earlier or later, across midnight too.
+import type { Series } from '../schemas/item.ts';
+import { LIMITS } from '../schemas/limits.ts';
+import type { DateRange } from '../schemas/time.ts';
+import type { Schedule } from '../schemas/tools.ts';
+import { dateOf, DAY, HOUR, localOf, midnightOf, MINUTE } from '../time/local.ts';
+import { instantToWall, toInstant, toLastInstant, toLocal, wallToInstant } from '../time/zone.ts';
+import { movedOccurrences } from './cursor.ts';
+import { nextOccurrences, occurrencesBetween, skippedStarts } from './expand.ts';
+import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
+import { firstWallOf, rebuilt, repeats, type Repeating } from './retime.ts';
+import { isSubDaily, parseRule, type Rule } from './rule.ts';
+import { atTimes, onceAt } from './series.ts';
+import { shiftDays } from './shift-days.ts';
+import { endingAt, skipping, splitSeries } from './split.ts';
+
+/** Whole days keep the time of day across a clock change. Anything else is elapsed time. */
+export function shiftInstant(at: number, minutes: number, timeZone: string): number {
+  const by = minutes * MINUTE;
+  return by !== 0 && by % DAY === 0 ? wallToInstant(instantToWall(at, timeZone) + by, timeZone) : at + by;
+}
+
+/** Sorts times into as few groups as BYHOUR × BYMINUTE can spell once they have moved, each within one day. */
+function groupTimes(times: number[], by: number): number[][] {
+  const groups = new Map<string, number[]>();
+  for (const hour of new Set(times.map((time) => Math.floor((time + by) / HOUR)))) {
+    const inHour = times.filter((time) => Math.floor((time + by) / HOUR) === hour);
+    const key = `${Math.floor(hour / 24)} ${inHour.map((time) => time + by - hour * HOUR)}`;
+    groups.set(key, [...(groups.get(key) ?? []), ...inHour]);
+  }
+  return [...groups.values()];
+}
+
+/** Moves the rule's occurrences, which can take several rules. Null when no rules give the result. */
+export function shiftRule(series: Repeating, minutes: number): Series[] | null {
+  const { timeZone } = series;
+  const by = minutes * MINUTE;
+  const first = firstWallOf(series);
+  const saved = withDaysOf(parseRule(series.rrule), first);
+  const partOn = (rule: Rule, oldStart: number) =>
+    rebuilt(series, { rule, startWall: oldStart + by, timeZone }, (wall) => wall + by) ?? [];
+
+  const isNarrowed = saved.byHour || saved.byMinute || saved.byDay || saved.byMonthDay || saved.byMonth;
+  if (isSubDaily(saved) && !isNarrowed) return [partOn(saved, first)].flat();
+  const times = dailyTimes(saved, first);
+  if (!times) return null;
+
+  const parts = [];
+  for (const group of groupTimes(times, by)) {
+    const old = atTimes(saved, group);
+    const oldStart = wallFinder(old, first)(first);
+    const days = (midnightOf(oldStart + by) - midnightOf(oldStart)) / DAY;
+    const rule = shiftDays({ ...old, byHour: undefined, byMinute: undefined }, midnightOf(oldStart), days);
+    if (!rule) return null;
+    const newTimes = group.map((time) => time + by - days * DAY);
+    parts.push(partOn(group.length > 1 ? atTimes(rule, newTimes) : rule, oldStart));
+  }
+  return parts.flat();
+}
+
+/** The runs of days on which all of a series' occurrences are skipped. */
+export function skippedDays(series: Series): DateRange[] {
+  const { timeZone } = series;
+  const unmoved = { ...series, exceptions: series.exceptions.filter(({ action }) => action === 'skip') };
+  const ranges: DateRange[] = [];
+  let resumesAt = -Infinity;
+  for (const day of new Set(skippedStarts(series).map((at) => dateOf(toLocal(at, timeZone))))) {
+    const dayEnd = toLastInstant(day, timeZone);
+    const range = ranges.at(-1);
+    if (range && resumesAt > dayEnd) {
+      range.to = day;
+      continue;
+    }
+    resumesAt = nextOccurrences(unmoved, toInstant(day, timeZone), 1)[0]?.start ?? Infinity;
+    if (resumesAt > dayEnd) ranges.push({ from: day, to: day });
+  }
+  return ranges;
+}
+
+/** A schedule can leave out only whole days, so the rest of a partly skipped day becomes one-time schedules. */
+function toSchedules(series: Series): Schedule[] {
+  const { timeZone } = series;
+  if (!series.rrule) return [{ start: series.startAt }];
+  const days = new Set(skippedStarts(series).map((at) => dateOf(toLocal(at, timeZone))));
+  const loose = [...days]
+    .flatMap((day) => occurrencesBetween(series, toInstant(day, timeZone), toLastInstant(day, timeZone)))
+    .map(({ start }) => start);
+  const rest = skipping(series, loose);
+  const singles = loose.flatMap((start) => toSchedules(onceAt(start, timeZone)));
+  if (nextOccurrences(rest, -Infinity, 1).length === 0) return singles;
+  const skip = skippedDays(rest);
+  const schedule = {
+    start: localOf(firstWallOf(series)),
+    rrule: endingAt(series, null).rrule ?? undefined,
+    ...(series.until && { until: series.until }),
+    ...(skip.length > 0 && { skip }),
+  };
+  return [schedule, ...singles];
+}
+
+/**
+ * Schedules, in the series' zone, for something that happens `minutes` after each occurrence (before, if
+ * negative) from now on. Null when rules cannot say that, and empty when all of it would be in the past.
+ */
+export function shiftSeries(series: Series, minutes: number, now: number): Schedule[] | null {
+  const { timeZone } = series;
+  const singles = series.rrule ? movedOccurrences(series) : nextOccurrences(series, -Infinity, 1);
+  const originals = singles.map(({ originalStart }) => originalStart);
+  const regular = skipping(series, originals);
+  const parts = repeats(regular) ? shiftRule(regular, minutes) : [];
+  if (!parts) return null;
+
+  parts.push(...singles.map(({ start }) => onceAt(shiftInstant(start, minutes, timeZone), timeZone)));
+  const schedules = parts.flatMap((part) => splitSeries(part, now).after).flatMap(toSchedules);
+  return schedules.length > LIMITS.itemsPerMessage ? null : schedules;
+}
