@@ -119,6 +119,8 @@ create index invites_by_host on public.invites (from_id);
 
 create table public.memory_facts (
   id uuid primary key default gen_random_uuid(),
+  -- Orders facts that were saved at the same moment.
+  seq bigint generated always as identity,
   user_id uuid not null references public.profiles on delete cascade,
   text text not null check (char_length(text) between 1 and 300),
   source text not null check (source in ('chat', 'manual')),
@@ -140,6 +142,26 @@ create table public.messages (
   unique (user_id, client_id, role)
 );
 create index messages_by_user on public.messages (user_id, seq desc);
+create index messages_for_rate_limit on public.messages (user_id, created_at) where role = 'user';
+
+-- What the next message may refer to: the open question, and what "it" means.
+create table private.conversations (
+  user_id uuid primary key references public.profiles on delete cascade,
+  question jsonb,
+  focus jsonb
+);
+
+-- The last action card of each user, with what it takes to reverse it.
+create table private.undo_records (
+  user_id uuid primary key references public.profiles on delete cascade,
+  message_id uuid not null unique references public.messages on delete cascade,
+  undo_until timestamptz not null,
+  record jsonb not null,
+  -- Once one of these is accepted, the action stands.
+  sent_invites uuid[] not null,
+  -- Keys of the invite notices that the action stopped. Undoing it sends them after all.
+  stopped_notices text[] not null
+);
 
 alter table public.personas enable row level security;
 alter table public.profiles enable row level security;
@@ -150,3 +172,5 @@ alter table public.friendships enable row level security;
 alter table public.invites enable row level security;
 alter table public.memory_facts enable row level security;
 alter table public.messages enable row level security;
+alter table private.conversations enable row level security;
+alter table private.undo_records enable row level security;

@@ -1,7 +1,7 @@
 // The one way in which chat, Item detail, Memory and Undo write: one request, one transaction.
 import type { SupabaseClient } from '@supabase/supabase-js';
 import { alertWindow } from '../alerts/window.ts';
-import type { ItemChange } from '../planning/planner.ts';
+import type { ItemChange } from '../planning/outcome.ts';
 import type { Fact } from '../schemas/account.ts';
 import type { Attachments, Message } from '../schemas/message.ts';
 import type { Focus, OpenQuestion } from '../schemas/model.ts';
@@ -47,7 +47,6 @@ export interface Changes {
  */
 export function commitChanges(service: SupabaseClient, changes: Changes): Promise<Message[]> {
   const { userId, now, items = [], ...rest } = changes;
-  const invites = inviteSteps(items);
   return rpc(service, 'commit_changes', {
     p_user: userId,
     p_now: isoOf(now),
@@ -55,8 +54,8 @@ export function commitChanges(service: SupabaseClient, changes: Changes): Promis
       ...rest,
       items: items.map(({ before, after }) => ({ ...after, loadedVersion: before?.version ?? null })),
       windows: items.map(({ after }) => alertWindow(after, now)),
-      invites,
-      news: guestNews(items, invites, now),
+      invites: inviteSteps(items),
+      news: guestNews(items, now),
     }),
   });
 }

@@ -1,17 +1,15 @@
 // What guests are told about a commit: at most one invitation and one piece of news for each plan.
 // The database adds the owner's name and picks the guests, since only it knows their latest answers.
-import type { ItemChange } from '../planning/planner.ts';
+import type { ItemChange } from '../planning/outcome.ts';
 import { describeSeries } from '../recurrence/describe.ts';
 import type { Item } from '../schemas/item.ts';
 import type { Instant } from '../schemas/time.ts';
 import { formatDayTime, formatMinutes, zoneName, type DateStyle } from '../time/format.ts';
 import { dateOf } from '../time/local.ts';
 import { toLocal } from '../time/zone.ts';
-import type { InviteStep } from './invite-steps.ts';
 
 export interface GuestNews {
   about: 'invite' | 'change';
-  planId: string;
   /** The news is for the guests of these items. */
   itemIds: string[];
   /** What a tap opens. Null when nothing is left to open. */
@@ -26,9 +24,11 @@ export interface GuestNews {
 
 const MOST_DETAILS = 4;
 
-export function guestNews(changes: ItemChange[], steps: InviteStep[], now: number): GuestNews[] {
+const awaitsAnswer = (item: Item): boolean =>
+  item.status === 'active' && item.invites.some(({ state }) => state === 'pending');
+
+export function guestNews(changes: ItemChange[], now: number): GuestNews[] {
   const shared = changes.filter(({ before, after }) => after.invites.length > 0 || before?.invites.length);
-  const invitedTo = new Set(steps.filter(({ step }) => step === 'send').map(({ itemId }) => itemId));
   const plans = new Map(shared.map(({ after }) => [after.planId, after.timeZone]));
 
   return [...plans].flatMap(([planId, timeZone]) => {
@@ -36,7 +36,6 @@ export function guestNews(changes: ItemChange[], steps: InviteStep[], now: numbe
     const today = dateOf(toLocal(now, timeZone));
     const news = (about: GuestNews['about'], subject: ItemChange[], word: typeof wordInvitation) => ({
       about,
-      planId,
       itemIds: subject.map(({ after }) => after.id),
       opens: subject.findLast(({ after }) => after.status === 'active')?.after.id ?? null,
       text12: word(subject, { clock24: false, today }),
@@ -44,7 +43,7 @@ export function guestNews(changes: ItemChange[], steps: InviteStep[], now: numbe
       timeZone,
       zoneNote: `Times are ${zoneName(timeZone)} time.`,
     });
-    const invited = plan.filter(({ after }) => invitedTo.has(after.id));
+    const invited = plan.filter(({ after }) => awaitsAnswer(after));
     return [news('invite', invited, wordInvitation), news('change', plan, wordChange)].filter(
       ({ text24 }) => text24 !== '',
     );
@@ -61,7 +60,9 @@ function wordInvitation(invited: ItemChange[], style: DateStyle): string {
 function wordChange(plan: ItemChange[], style: DateStyle): string {
   const title = plan.findLast(({ before }) => before)?.before?.title;
   if (!title) return '';
-  if (plan.every(({ after }) => after.status === 'cancelled')) return `cancelled “${title}”.`;
+  if (plan.every(({ after }) => after.status === 'cancelled')) {
+    return `cancelled “${title}” (${plan.map(({ after }) => describeSeries(after, style)).join('; ')}).`;
+  }
 
   const details = [...new Set(plan.flatMap((change) => differences(change, style)))];
   const verb = plan.every(({ before }) => before?.status === 'cancelled') ? 'brought back' : 'changed';

@@ -1,6 +1,6 @@
 // A guest can answer at any moment, and an answer does not raise the item's version. So a commit never
 // writes the guest list that it loaded. It sends only what the owner did to that list.
-import type { ItemChange } from '../planning/planner.ts';
+import type { ItemChange } from '../planning/outcome.ts';
 import type { Invite, InviteState, Item } from '../schemas/item.ts';
 
 export interface InviteStep {
@@ -32,8 +32,7 @@ export function inviteSteps(changes: ItemChange[]): InviteStep[] {
       else if (invite.state === 'pending' && stateOf(before, invite.toId) !== 'pending') add('send', invite);
     }
     for (const invite of before?.invites ?? []) {
-      const withdrawn = (stateOf(after, invite.toId) ?? 'cancelled') === 'cancelled';
-      if (invite.state === 'pending' && withdrawn) add('cancel', invite);
+      if (invite.state === 'pending' && stateOf(after, invite.toId) !== 'pending') add('cancel', invite);
     }
   }
   return steps;

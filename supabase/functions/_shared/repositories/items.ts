@@ -40,6 +40,6 @@ export const loadItems = (db: SupabaseClient, from: number, to = Infinity): Prom
 export const loadPlans = (db: SupabaseClient, itemIds: string[]): Promise<LoadedPlans> =>
   load<Pick<LoadedPlans, 'friends' | 'owners'>>(db, 'load_plans', { p_items: itemIds });
 
-/** The items that the caller is invited to and has not answered. */
-export const loadInvitedItems = (db: SupabaseClient): Promise<Omit<LoadedPlans, 'friends'>> =>
-  load<Pick<LoadedPlans, 'owners'>>(db, 'load_invited_items');
+/** The items that the caller is invited to and has not answered, unless they are over. */
+export const loadInvitedItems = (db: SupabaseClient, now: number): Promise<Omit<LoadedPlans, 'friends'>> =>
+  load<Pick<LoadedPlans, 'owners'>>(db, 'load_invited_items', { p_now: isoOf(now) });

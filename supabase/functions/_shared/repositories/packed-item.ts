@@ -4,7 +4,7 @@ import type { Condition, Invite, Item } from '../schemas/item.ts';
 import type { Instant } from '../schemas/time.ts';
 import { isoOf } from '../time/zone.ts';
 
-/** Times are epoch milliseconds. */
+/** Bare times are epoch milliseconds. */
 export type PackedItem = [
   id: string,
   planId: string,
@@ -24,7 +24,7 @@ export type PackedItem = [
   status: Item['status'],
   version: number,
   exceptions: [originalStart: number, newStart: number | null][] | null,
-  conditions: (Omit<Condition, 'lastRunAt'> & { lastRunAt: number | null })[] | null,
+  conditions: Condition[] | null,
   invites: Invite[] | null,
 ];
 
@@ -57,10 +57,7 @@ export function unpackItem(packed: PackedItem): Item {
       action: newStart === null ? 'skip' : 'moved',
       newStart: isoOrNull(newStart),
     })),
-    conditions: (conditions ?? []).map((condition) => ({
-      ...condition,
-      lastRunAt: isoOrNull(condition.lastRunAt),
-    })),
+    conditions: conditions ?? [],
     invites: invites ?? [],
   };
 }

@@ -1,5 +1,5 @@
 import type { SupabaseClient } from '@supabase/supabase-js';
-import type { ItemChange } from '../planning/planner.ts';
+import type { ItemChange } from '../planning/outcome.ts';
 import type { Fact, Profile, Viewer } from '../schemas/account.ts';
 import type { Item } from '../schemas/item.ts';
 import type { Instant } from '../schemas/time.ts';

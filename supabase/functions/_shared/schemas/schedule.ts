@@ -1,6 +1,6 @@
 // Requests to the `schedule` function, and its replies.
 import { z } from 'zod';
-import type { Fact } from './account.ts';
+import type { Fact, Person } from './account.ts';
 import type { Condition, Entry, Item } from './item.ts';
 import { LIMITS } from './limits.ts';
 import type { TurnReply } from './message.ts';
@@ -21,6 +21,7 @@ export const scheduleRequest = z.discriminatedUnion('op', [
   }),
   z.object({ op: z.literal('undo'), messageId: z.guid() }),
   z.object({ op: z.literal('memory'), args: toolArguments.save_memory }),
+  z.object({ op: z.literal('invites') }),
   z.object({ op: z.literal('alerts'), hasToken: z.boolean().optional() }),
   z.object({ op: z.literal('cities'), query: z.string().trim().min(1).max(120) }),
 ]);
@@ -63,6 +64,18 @@ export interface ItemDetail {
   related: { itemId: string; version: number; scheduleText: string; ended: boolean }[];
 }
 
+/** An invite that awaits the user's answer. The items of one plan are one invite. */
+export interface Invitation {
+  itemId: string;
+  title: string;
+  host: Person;
+  /** One line for each rule. */
+  schedule: string[];
+  /** The next occurrence. Null once the last one has begun. */
+  next: Entry | null;
+  locationText: string | null;
+}
+
 /** An alert for the phone to show by itself when there is no push. */
 export interface LocalAlert {
   /** The same for as long as the alert stands. */
@@ -94,6 +107,8 @@ export interface ScheduleReplies {
   undo: TurnReply;
   /** All of the user's facts after the change, newest first. */
   memory: { facts: Fact[] };
+  /** Soonest first. */
+  invites: { invites: Invitation[] };
   /** `push` says that the server pushes to this phone. `more` says that later alerts did not fit. */
   alerts: { push: boolean; alerts: LocalAlert[]; more: boolean };
   cities: { cities: City[] };
