@@ -20,6 +20,11 @@ export const factText = z
 export type PersonaId = z.infer<typeof personaId>;
 export type Units = z.infer<typeof units>;
 
+export const toCelsius = (degrees: number, from: Units): number =>
+  from === 'F' ? ((degrees - 32) * 5) / 9 : degrees;
+export const fromCelsius = (celsius: number, to: Units): number =>
+  to === 'F' ? (celsius * 9) / 5 + 32 : celsius;
+
 /** All that other users can see of someone. */
 export interface Person {
   id: string;
