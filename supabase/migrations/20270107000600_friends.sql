@@ -23,8 +23,7 @@ begin
   );
 end $$;
 
--- Returns the list as it now stands.
-create function public.answer_friend_request(p_from uuid, p_accept boolean) returns json
+create function public.answer_friend_request(p_from uuid, p_accept boolean) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   v_me uuid := private.me();
@@ -43,7 +42,6 @@ begin
     perform private.notify(p_from, display_name || ' accepted your friend request.', '{"about": "friend"}', now())
     from public.profiles where id = v_me;
   end if;
-  return public.list_friends();
 end $$;
 
 create function public.request_friend(p_username text) returns json
@@ -87,8 +85,7 @@ begin
 end $$;
 
 -- Ends a friendship, or takes back one's own request. Plans that were already accepted stay shared.
--- Returns the list as it now stands.
-create function public.remove_friend(p_friend uuid) returns json
+create function public.remove_friend(p_friend uuid) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   v_me uuid := private.me();
@@ -101,7 +98,6 @@ begin
   perform private.cancel_invites(array(
     select id from public.invites where (from_id, to_id) in ((v_me, p_friend), (p_friend, v_me))
   ));
-  return public.list_friends();
 end $$;
 
 revoke all on function

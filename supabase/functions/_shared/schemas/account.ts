@@ -58,3 +58,5 @@ export interface Fact {
   source: 'chat' | 'manual';
   createdAt: Instant;
 }
+
+export const deleteAccountRequest = z.object({ confirm: z.literal('DELETE', 'Type DELETE to confirm.') });
