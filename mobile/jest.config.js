@@ -1,0 +1,8 @@
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

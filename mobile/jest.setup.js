@@ -1,0 +1,21 @@
+// Jest has no phone, so each native module is replaced by the mock that it ships with.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The Supabase client wants a WebSocket class, which Node 20 lacks. Brolly never opens one.
+globalThis.WebSocket ??= class {};
+
+process.env.EXPO_PUBLIC_SUPABASE_URL = 'http://localhost';
+process.env.EXPO_PUBLIC_SUPABASE_KEY = 'key';
+
+// These tests run as a phone in airplane mode. What needs a server is tested in test/browser.
+globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));

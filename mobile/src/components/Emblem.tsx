@@ -1,0 +1,12 @@
+import { Image } from 'react-native';
+
+/** Brolly's app icon, as decoration. */
+export function Emblem({ size }: { size: number }) {
+  return (
+    <Image
+      aria-hidden
+      source={require('../../assets/icon.png')}
+      style={{ width: size, height: size, borderRadius: size / 4 }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { refreshOnFocus } from '../api/cache';
+import { useTheme } from '../theme';
+import { navigator, type StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Screens() {
+  const { colors, dark } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.action,
+      background: colors.page,
+      card: colors.raised,
+      text: colors.text,
+      border: colors.outline,
+      notification: colors.accent,
+    },
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Brolly` }}
+      onStateChange={refreshOnFocus}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerStyle: { backgroundColor: colors.navy },
+          headerTintColor: colors.onNavy,
+          headerTitleStyle: { fontWeight: '700' },
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Back' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
