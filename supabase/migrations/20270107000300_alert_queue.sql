@@ -41,7 +41,6 @@ create policy "Users read their own alerts" on public.scheduled_notifications
 -- Every occurrence of an item from opens_at up to resume_at.
 create table private.alert_windows (
   item_id uuid primary key references public.items on delete cascade,
-  version int not null,
   opens_at timestamptz not null,
   starts timestamptz[] not null,
   original_starts timestamptz[] not null,
@@ -143,7 +142,6 @@ begin
     insert into private.alert_windows as w
     select * from jsonb_populate_recordset(null::private.alert_windows, p_windows) order by item_id
     on conflict (item_id) do update set
-      version = excluded.version,
       opens_at = excluded.opens_at,
       starts = excluded.starts,
       original_starts = excluded.original_starts,

@@ -17,7 +17,7 @@ const MOST_OCCURRENCES = 500;
 export type AlertedItem = Series &
   Pick<Item, 'id' | 'version' | 'kind' | 'status'> & { conditions: { offsetMin: number }[] };
 
-/** A row of private.alert_windows. */
+/** A row of private.alert_windows, with the version of the item that it was made from. */
 export interface AlertWindow {
   item_id: string;
   version: number;

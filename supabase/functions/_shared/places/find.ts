@@ -18,13 +18,13 @@ export interface Coordinates {
 
 /**
  * One city is settled, several need a question, and none is unknown. With the user's zone, a namesake
- * close to home is never passed over for a larger one abroad.
+ * in that zone is never passed over for a larger one abroad, and smaller ones abroad do not count.
  */
 export function findCities(text: string, homeZone?: string): City[] {
   const towns = townsNamed(foldName(text));
   const local = towns.filter(({ area }) => area.timeZone === homeZone);
-  const meant = dominant(towns);
-  if (meant && (local.length === 0 || local.includes(meant))) return [toCity(meant)];
+  const meant = dominant(local.length > 0 ? local : towns);
+  if (meant && meant === towns[0]) return [toCity(meant)];
   return [...new Set([...local, ...towns])].slice(0, MOST_CHOICES).map(toCity);
 }
 

@@ -82,12 +82,15 @@ function unpack(): Gazetteer {
 }
 
 /** The name, its aliases, "Newcastle" for Newcastle upon Tyne and "Zuerich" for Zürich. */
-function spellings(name: string, country: string): Set<string> {
+function spellings(name: string, country: string): Iterable<string> {
+  const aliases = CITY_ALIASES[country]?.[name]?.split('|') ?? [];
+  // Most names are one plain word, and sparing them the folding halves the time to unpack.
+  if (aliases.length === 0 && /^[a-z]+$/i.test(name)) return [name.toLowerCase()];
   const written = new Set([
     name,
     name.replace(/[ -](?:upon|on)[ -].*/, ''),
     name.replace(/[äöü]/g, '$&e'),
-    ...(CITY_ALIASES[country]?.[name]?.split('|') ?? []),
+    ...aliases,
   ]);
   return new Set([...written].map(foldName));
 }

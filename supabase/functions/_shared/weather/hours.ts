@@ -1,5 +1,5 @@
 // Reads a forecast service's JSON, as rows or as columns, by the paths in the settings.
-import { toCelsius } from './temperature.ts';
+import { toCelsius } from '../schemas/account.ts';
 
 const LONGEST_SUMMARY = 80;
 const SNOW = /snow|sleet|blizzard|flurr|wintry/i;

@@ -5,8 +5,8 @@ import type { Condition, Item } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
 import type { ConditionDetail } from '../schemas/schedule.ts';
 import { formatDay, formatDayTime } from '../time/format.ts';
-import { dateOf, DAY, MINUTE } from '../time/local.ts';
-import { toLocal } from '../time/zone.ts';
+import { DAY, MINUTE } from '../time/local.ts';
+import { dateStyleOf, toLocal } from '../time/zone.ts';
 import { COULD_NOT_CHECK, runCheck } from './check.ts';
 import { impatient, type Forecaster } from './forecaster.ts';
 import { placeKnownTo } from './place.ts';
@@ -49,7 +49,7 @@ async function describeOutlook(request: OutlookRequest, start: number): Promise<
   if (!place && item.ownerId === viewer.id) return 'Set your location in Settings so that this check can run';
 
   const local = (at: number) => toLocal(at, viewer.timeZone);
-  const style = { clock24: viewer.clock24, today: dateOf(local(now)) };
+  const style = dateStyleOf(viewer, now);
   const checkAt = start - condition.offsetMin * MINUTE;
   const runs = checkAt > now ? `. The check runs ${formatDayTime(local(checkAt), style)}` : '';
   if (!place) return `The forecast is for the host's area${runs}`;

@@ -1,6 +1,7 @@
 // What each rule makes of one hour's forecast.
 import type { Units } from '../schemas/account.ts';
 import type { Condition } from '../schemas/item.ts';
+import { capitalised } from '../time/format.ts';
 import type { HourlyForecast } from './hours.ts';
 import { formatTemperature, formatThreshold } from './temperature.ts';
 
@@ -75,7 +76,7 @@ function readEverything(hour: HourlyForecast, units: Units): Reading | null {
   const rain = readRain(hour);
   if (!rain || precipProbability === null || tempC === null) return null;
   const parts = [
-    summary && summary.charAt(0).toUpperCase() + summary.slice(1),
+    summary && capitalised(summary),
     formatTemperature(tempC, units),
     `${Math.round(precipProbability)}% chance of ${hour.snow ? 'snow' : 'rain'}`,
   ];
