@@ -1,0 +1,27 @@
+// How replies name times and occurrences.
+import type { Entry } from '../schemas/item.ts';
+import { formatDayTime, formatTime, joinWords, zoneName, type DateStyle } from '../time/format.ts';
+import { dateOf, timeOf } from '../time/local.ts';
+
+export const quoted = (text: string): string => `“${text}”`;
+
+/** "a, b, c and 4 more". */
+export const firstFew = (phrases: string[], count = 3): string =>
+  joinWords(
+    phrases.length > count ? [...phrases.slice(0, count), `${phrases.length - count} more`] : phrases,
+  );
+
+/** "Sat 16 Jan at 2:00 PM (9:00 AM New York time)". */
+export function startInWords({ local, elsewhere }: Entry, style: DateStyle): string {
+  const here = formatDayTime(local, style);
+  if (!elsewhere) return here;
+  const there =
+    dateOf(elsewhere.local) === dateOf(local)
+      ? formatTime(timeOf(elsewhere.local), style.clock24)
+      : formatDayTime(elsewhere.local, style);
+  return `${here} (${there} ${zoneName(elsewhere.timeZone)} time)`;
+}
+
+/** "“Yoga” on Sat 16 Jan at 2:00 PM". */
+export const entryInWords = (entry: Entry, style: DateStyle): string =>
+  `${quoted(entry.title)} on ${startInWords(entry, style)}`;

@@ -1,0 +1,40 @@
+// Tells when a new fact repeats an old one, or takes its place.
+import { keywordsOf, wordsOf } from './keywords.ts';
+
+/** What a person or a pet has only one of. */
+const ATTRIBUTE =
+  /^my (.*\b(?:name|birthday|anniversary|age|address|postcode|number|email|size|job|doctor|gp|dentist|vet|teacher|boss|manager)|favou?rite .+?) (?:is|are) /;
+const NAMED = /^my (.+) is (?:called|named) /;
+const PLACE_OR_JOB = /^i (live|work)(?: (?:in|at|for)| (as)) (?!\d|night|the (?:morning|afternoon|evening))/;
+const PART_OF_DAY = /\b(?:early |late )?(?:morning|afternoon|evening|night)s?\b/g;
+const ASIDE = /\b(?:actually|now|nowadays|these days|any ?more|instead|still)\b/g;
+const ATTITUDE = /\b(?:no longer|not|dont|doesnt|isnt|never|likes?|loves?|hates?|dislikes?|enjoys?)\b/g;
+
+const spelledOneWay = (text: string): string =>
+  wordsOf(text)
+    .join(' ')
+    .replace(/\bi am\b/g, 'im');
+const topicOf = (words: string): string => [...keywordsOf(words)].join(' ');
+
+/** Two facts with the same key answer the same question, so only the newer can be true. */
+function keyOf(text: string): string {
+  const words = spelledOneWay(spelledOneWay(text).replace(ASIDE, ''));
+
+  const named = NAMED.exec(words);
+  if (named) return `has ${topicOf(`${named[1]} name`)}`;
+  const attribute = ATTRIBUTE.exec(words);
+  if (attribute) return `has ${topicOf(attribute[1] ?? '').replace('favorite', 'favourite')}`;
+  const placeOrJob = PLACE_OR_JOB.exec(words);
+  if (placeOrJob && !words.includes('day')) return `does ${placeOrJob.slice(1).join(' ')}`;
+  if (/\bprefer\b|\bperson$/.test(words) && words.search(PART_OF_DAY) >= 0 && words.search(ATTITUDE) < 0) {
+    return `prefers ${topicOf(words.replace(PART_OF_DAY, '').replace(/\b(?:prefer|person|over)\b/g, ''))}`;
+  }
+  return topicOf(words.replace(ATTITUDE, '')) || words;
+}
+
+export const repeats = (text: string, old: string): boolean =>
+  (spelledOneWay(text) || text) === (spelledOneWay(old) || old);
+
+/** Cautious: keeping two facts is better than losing one. */
+export const corrects = (text: string, old: string): boolean =>
+  keyOf(text) !== '' && keyOf(text) === keyOf(old) && !/\b(?:also|too|as well)\b/i.test(text);
