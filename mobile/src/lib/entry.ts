@@ -1,10 +1,22 @@
-import { dateOf, formatDayTime, formatTime, timeOf, zoneName, type DateStyle, type Entry } from './shared';
+import {
+  dateOf,
+  formatDayTime,
+  formatTime,
+  timeOf,
+  zoneName,
+  type DateStyle,
+  type Entry,
+  type LocalDateTime,
+} from './shared';
 
 /** The three colours of the calendar, named as in the theme. */
 export const MARK_LABELS = { event: 'Event', reminder: 'Reminder', shared: 'Shared event' } as const;
 export type Mark = keyof typeof MARK_LABELS;
 
 export const markOf = (entry: Pick<Entry, 'kind' | 'shared'>): Mark => (entry.shared ? 'shared' : entry.kind);
+
+/** The start on the clock of the item's own zone, which is the clock that edits are made on. */
+export const ownClock = (entry: Entry): LocalDateTime => entry.elsewhere?.local ?? entry.local;
 
 /** "9:00 AM in New York", when the item's own clock reads differently from the viewer's. */
 export function otherClock({ local, elsewhere }: Entry, style: DateStyle): string | null {

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CalendarScreen } from '../screens/CalendarScreen';
 import { ChatScreen } from '../screens/ChatScreen';
 import { useOutbox } from '../stores/outbox';
 import { useTheme } from '../theme';
@@ -37,6 +38,7 @@ export function Tabs() {
       })}
     >
       <Tab.Screen name="Chat" component={ChatScreen} options={{ tabBarBadge: hasFailed ? '!' : undefined }} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
     </Tab.Navigator>
   );
 }

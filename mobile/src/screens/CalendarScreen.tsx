@@ -3,7 +3,16 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useMonth, useWholeDay } from '../api/calendar';
 import { MonthCard } from '../components/calendar/MonthCard';
 import { EntryRow } from '../components/EntryRow';
-import { Button, EmptyState, LargeHeader, Notice, QueryView, Skeleton, Text } from '../components/ui';
+import {
+  Button,
+  EmptyState,
+  LargeHeader,
+  Notice,
+  QueryView,
+  Skeleton,
+  StaleNotice,
+  Text,
+} from '../components/ui';
 import { useDateStyle } from '../hooks/useDateStyle';
 import { formatLongDay, monthOf } from '../lib/month';
 import { countOf, type LocalDate } from '../lib/shared';
@@ -24,14 +33,8 @@ export function CalendarScreen() {
 
   const top = (
     <View style={styles.top}>
-      {month.isRefetchError && (
-        <Notice
-          icon="cloud-offline-outline"
-          text="Couldn’t refresh. This is your saved calendar."
-          action={{ label: 'Try again', onPress: () => void month.refetch() }}
-        />
-      )}
       <MonthCard selected={selected} today={today} days={month.data} onSelect={setPicked} />
+      <StaleNotice query={month} />
       <View style={styles.dayHeading}>
         <Text role="heading" variant="subheading" style={styles.dayName}>
           {selected === today ? 'Today' : formatLongDay(selected)}

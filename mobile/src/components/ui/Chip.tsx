@@ -10,6 +10,8 @@ interface Props {
   onPress: () => void;
   /** Makes the chip one of several choices. Without it the chip is an action, such as a quick reply. */
   selected?: boolean;
+  /** Where several can be selected at once. */
+  role?: 'checkbox';
   icon?: IconName;
   disabled?: boolean;
   testID?: string;

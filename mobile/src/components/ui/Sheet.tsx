@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme';
 import { Button } from './Button';
+import { Columns } from './Columns';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -31,10 +32,10 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
       <Text role="alert" variant="subheading" center>
         Discard your changes?
       </Text>
-      <View style={styles.answers}>
-        <Button compact variant="danger" label="Discard" onPress={onClose} style={styles.grow} />
-        <Button compact label="Keep editing" onPress={() => setAsking(false)} style={styles.grow} />
-      </View>
+      <Columns>
+        <Button compact variant="danger" label="Discard" onPress={onClose} />
+        <Button compact label="Keep editing" onPress={() => setAsking(false)} />
+      </Columns>
     </>
   );
   const bottom = asking ? question : footer;
@@ -82,5 +83,4 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  answers: { flexDirection: 'row', gap: space.sm },
 }));
