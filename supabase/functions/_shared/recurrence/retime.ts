@@ -17,13 +17,13 @@ export const firstWallOf = (series: Series): number => intendedWall(series, star
 
 /**
  * Rebuilds a series on a rule that begins at `startWall` and gives all or some of its occurrences
- * as `move` moves them. Null when the series ends before that.
+ * as `move` moves them. Gives one series, or none when it would end before that.
  */
 export function rebuilt(
   series: Series,
   target: { rule: Rule; startWall: number; timeZone: string },
   move: (wall: number) => number,
-): Series | null {
+): Repeating[] {
   const { startWall, timeZone } = target;
   const rule = { ...target.rule, count: undefined, until: undefined };
   const moveStart = (at: number) => wallToInstant(move(intendedWall(series, at)), timeZone);
@@ -33,7 +33,7 @@ export function rebuilt(
   const ends = series.until ?? target.rule.count ?? target.rule.until;
   const oldLast = ends ? lastMatchBefore(startFinder(series), oldUntil + 1) : null;
   const last = oldLast === null ? Infinity : moveStart(oldLast);
-  if (startFrom(-Infinity) > last) return null;
+  if (startFrom(-Infinity) > last) return [];
   const count = target.rule.count && [...startsBetween(startFrom, -Infinity, last + 1)].length;
   // "Until 30 June" keeps its wording for as long as it ends the series at the same occurrence.
   const keepsEnd = oldLast === null || (!count && oldUntil >= last && oldUntil < startFrom(last + 1));
@@ -42,17 +42,15 @@ export function rebuilt(
   for (const { originalStart, newStart } of series.exceptions) {
     newStarts.set(moveStart(Date.parse(originalStart)), newStart ? Date.parse(newStart) : undefined);
   }
-  return {
-    ...beginningAt({ ...rule, count }, startWall, timeZone),
-    until: keepsEnd ? series.until : isoOf(last),
-    exceptions: [...newStarts]
-      .filter(([original, start]) => startFrom(original) === original && start !== original)
-      .map(([original, start]) => exceptionFor(original, start)),
-  };
+  const exceptions = [...newStarts]
+    .filter(([original, start]) => startFrom(original) === original && start !== original)
+    .map(([original, start]) => exceptionFor(original, start));
+  const until = keepsEnd ? series.until : isoOf(last);
+  return [{ ...beginningAt({ ...rule, count }, startWall, timeZone), until, exceptions }];
 }
 
 /** The same days at another time. Null for a series that happens several times a day. */
-export function atTimeOfDay(series: Repeating, localTime: LocalTime): Series | null {
+export function atTimeOfDay(series: Repeating, localTime: LocalTime): Repeating[] | null {
   const saved = parseRule(series.rrule);
   const first = firstWallOf(series);
   if (dailyTimes(saved, first)?.length !== 1) return null;
@@ -63,7 +61,7 @@ export function atTimeOfDay(series: Repeating, localTime: LocalTime): Series | n
 }
 
 /** The same wall-clock times in another zone. */
-export function inZone(series: Repeating, timeZone: string): Series | null {
+export function inZone(series: Repeating, timeZone: string): Repeating[] {
   const target = { rule: parseRule(series.rrule), startWall: firstWallOf(series), timeZone };
   return rebuilt(series, target, (wall) => wall);
 }

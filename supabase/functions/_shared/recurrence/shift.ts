@@ -1,18 +1,19 @@
 // A whole series moved earlier or later, across midnight too.
 import type { Series } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
-import type { DateRange } from '../schemas/time.ts';
+import type { DateRange, LocalDate } from '../schemas/time.ts';
 import type { Schedule } from '../schemas/tools.ts';
 import { dateOf, DAY, HOUR, localOf, midnightOf, MINUTE } from '../time/local.ts';
 import { instantToWall, toInstant, toLastInstant, toLocal, wallToInstant } from '../time/zone.ts';
 import { movedOccurrences } from './cursor.ts';
-import { nextOccurrences, occurrencesBetween, skippedStarts } from './expand.ts';
+import { nextOccurrences, skippedStarts } from './expand.ts';
 import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
 import { firstWallOf, rebuilt, repeats, type Repeating } from './retime.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { atTimes, onceAt } from './series.ts';
 import { shiftDays } from './shift-days.ts';
 import { endingAt, skipping, splitSeries } from './split.ts';
+import { startFinder, startsBetween } from './starts.ts';
 
 /** Whole days keep the time of day across a clock change. Anything else is elapsed time. */
 export function shiftInstant(at: number, minutes: number, timeZone: string): number {
@@ -32,16 +33,16 @@ function groupTimes(times: number[], by: number): number[][] {
 }
 
 /** Moves the rule's occurrences, which can take several rules. Null when no rules give the result. */
-export function shiftRule(series: Repeating, minutes: number): Series[] | null {
+export function shiftRule(series: Repeating, minutes: number): Repeating[] | null {
   const { timeZone } = series;
   const by = minutes * MINUTE;
   const first = firstWallOf(series);
   const saved = withDaysOf(parseRule(series.rrule), first);
   const partOn = (rule: Rule, oldStart: number) =>
-    rebuilt(series, { rule, startWall: oldStart + by, timeZone }, (wall) => wall + by) ?? [];
+    rebuilt(series, { rule, startWall: oldStart + by, timeZone }, (wall) => wall + by);
 
   const isNarrowed = saved.byHour || saved.byMinute || saved.byDay || saved.byMonthDay || saved.byMonth;
-  if (isSubDaily(saved) && !isNarrowed) return [partOn(saved, first)].flat();
+  if (isSubDaily(saved) && !isNarrowed) return partOn(saved, first);
   const times = dailyTimes(saved, first);
   if (!times) return null;
 
@@ -58,21 +59,32 @@ export function shiftRule(series: Repeating, minutes: number): Series[] | null {
   return parts.flat();
 }
 
-/** The runs of days on which all of a series' occurrences are skipped. */
-export function skippedDays(series: Series): DateRange[] {
+/** For each day with a skip, the original starts on it that are not skipped. */
+function unskippedByDay(series: Series): [LocalDate, number[]][] {
   const { timeZone } = series;
-  const unmoved = { ...series, exceptions: series.exceptions.filter(({ action }) => action === 'skip') };
+  const startFrom = startFinder(series);
+  const skipped = new Set(skippedStarts(series));
+  const days = new Set([...skipped].map((at) => dateOf(toLocal(at, timeZone))));
+  return [...days].map((day) => {
+    const starts = startsBetween(startFrom, toInstant(day, timeZone), toLastInstant(day, timeZone));
+    return [day, [...starts].filter((at) => !skipped.has(at))];
+  });
+}
+
+/** The days on which all of a series' occurrences are skipped. */
+export const skippedDays = (series: Series): LocalDate[] =>
+  unskippedByDay(series).flatMap(([day, left]) => (left.length === 0 ? [day] : []));
+
+/** Joins skipped days that have no occurrence between them. */
+function asRanges(days: LocalDate[], series: Series): DateRange[] {
+  const startFrom = startFinder(series);
   const ranges: DateRange[] = [];
-  let resumesAt = -Infinity;
-  for (const day of new Set(skippedStarts(series).map((at) => dateOf(toLocal(at, timeZone))))) {
-    const dayEnd = toLastInstant(day, timeZone);
+  for (const day of days) {
     const range = ranges.at(-1);
-    if (range && resumesAt > dayEnd) {
-      range.to = day;
-      continue;
-    }
-    resumesAt = nextOccurrences(unmoved, toInstant(day, timeZone), 1)[0]?.start ?? Infinity;
-    if (resumesAt > dayEnd) ranges.push({ from: day, to: day });
+    const adjoins =
+      range && startFrom(toLastInstant(range.to, series.timeZone)) >= toInstant(day, series.timeZone);
+    if (adjoins) range.to = day;
+    else ranges.push({ from: day, to: day });
   }
   return ranges;
 }
@@ -81,14 +93,11 @@ export function skippedDays(series: Series): DateRange[] {
 function toSchedules(series: Series): Schedule[] {
   const { timeZone } = series;
   if (!series.rrule) return [{ start: series.startAt }];
-  const days = new Set(skippedStarts(series).map((at) => dateOf(toLocal(at, timeZone))));
-  const loose = [...days]
-    .flatMap((day) => occurrencesBetween(series, toInstant(day, timeZone), toLastInstant(day, timeZone)))
-    .map(({ start }) => start);
+  const loose = unskippedByDay(series).flatMap(([, left]) => left);
   const rest = skipping(series, loose);
   const singles = loose.flatMap((start) => toSchedules(onceAt(start, timeZone)));
   if (nextOccurrences(rest, -Infinity, 1).length === 0) return singles;
-  const skip = skippedDays(rest);
+  const skip = asRanges(skippedDays(rest), series);
   const schedule = {
     start: localOf(firstWallOf(series)),
     rrule: endingAt(series, null).rrule ?? undefined,
@@ -107,7 +116,7 @@ export function shiftSeries(series: Series, minutes: number, now: number): Sched
   const singles = series.rrule ? movedOccurrences(series) : nextOccurrences(series, -Infinity, 1);
   const originals = singles.map(({ originalStart }) => originalStart);
   const regular = skipping(series, originals);
-  const parts = repeats(regular) ? shiftRule(regular, minutes) : [];
+  const parts: Series[] | null = repeats(regular) ? shiftRule(regular, minutes) : [];
   if (!parts) return null;
 
   parts.push(...singles.map(({ start }) => onceAt(shiftInstant(start, minutes, timeZone), timeZone)));

@@ -1,0 +1,90 @@
+// delete_item: a whole item, some of its occurrences, or the rest of a series.
+import { hasEnded, lastOccurrenceBefore, occurrencesBetween, type Occurrence } from '../recurrence/expand.ts';
+import { checkInCalendar } from '../recurrence/series.ts';
+import { skipping, splitSeries } from '../recurrence/split.ts';
+import { BrollyError } from '../schemas/errors.ts';
+import type { Invite, Item, Series } from '../schemas/item.ts';
+import { LIMITS } from '../schemas/limits.ts';
+import type { ToolArguments } from '../schemas/tools.ts';
+import { joinWords } from '../time/format.ts';
+import { isoOf, toInstant, toLastInstant } from '../time/zone.ts';
+import type { Done } from './outcome.ts';
+import { cutAt, occurrencesAt, whyNoOccurrence } from './selection.ts';
+import { done, spreadOver, unchanged, type Situation, type Step } from './step.ts';
+import { dayWords, named, timeWords } from './words.ts';
+
+type Removal = ToolArguments<'delete_item'>;
+
+const MOST_LISTED = 3;
+
+function cancel(item: Item): Step {
+  const close = (invite: Invite): Invite =>
+    invite.state === 'pending' ? { ...invite, state: 'cancelled' } : invite;
+  return done('deleted', [{ ...item, status: 'cancelled', invites: item.invites.map(close) }]);
+}
+
+/** An item with no occurrence left, past or future, is deleted. */
+function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {
+  const kept = parts.filter((part) => !hasEnded(part, -Infinity));
+  return kept.length > 0 ? done('changed', spreadOver(item, kept), details) : cancel(item);
+}
+
+function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step {
+  const originals = occurrences.map(({ originalStart }) => originalStart);
+  const times = occurrences.map(({ start }) => timeWords(start, situation));
+  const which =
+    times.length > MOST_LISTED
+      ? `${times.length} times, from ${times[0]} to ${times.at(-1)}`
+      : joinWords(times);
+  const [only] = originals.length === 1 ? originals : [];
+  return keepOnly(item, [skipping(item, originals)], {
+    changes: [`skipped ${which}`],
+    ...(only !== undefined && { originalStart: isoOf(only) }),
+  });
+}
+
+function skipOne(item: Item, { occurrence }: Removal, situation: Situation): Step {
+  const found = occurrencesAt(item, occurrence, situation);
+  return found.length > 0
+    ? skip(item, found, situation)
+    : unchanged(whyNoOccurrence(item, occurrence, situation));
+}
+
+function skipRange(item: Item, { range }: Removal, situation: Situation): Step {
+  if (!range || range.to < range.from) {
+    throw new BrollyError('refused', 'To skip some days, I need the first and then the last of them.');
+  }
+  const { user, now } = situation;
+  const opens = toInstant(range.from, user.timeZone);
+  const to = toLastInstant(range.to, user.timeZone) + 1;
+  [opens, to].forEach(checkInCalendar);
+  // "This week" leaves alone what has already happened in it.
+  const from = now < to ? Math.max(opens, now) : opens;
+  const days = `from ${dayWords(from, situation)} to ${dayWords(to - 1, situation)}`;
+
+  const found = occurrencesBetween(item, from, to);
+  if (found.length === 0) return unchanged(`${named(item)} has nothing to skip ${days}.`);
+  if (found.length < LIMITS.occurrencesAhead) return skip(item, found, situation);
+
+  // Too many to skip one by one, so the series stops and a new one takes up after the break.
+  const { before, after } = splitSeries(item, from);
+  const resumed = after.flatMap((part) => splitSeries(part, to).after);
+  return keepOnly(item, [...before, ...resumed], { changes: [`paused ${days}`] });
+}
+
+function end(item: Item, { occurrence }: Removal, situation: Situation): Step {
+  const cut = cutAt(item, occurrence, situation);
+  const { before, after } = splitSeries(item, cut);
+  if (after.length === 0)
+    return unchanged(`${named(item)} has no dates from ${dayWords(cut, situation)} on.`);
+
+  const last = Math.max(...before.map((part) => lastOccurrenceBefore(part, Infinity)?.start ?? -Infinity));
+  const change =
+    last < situation.now ? 'stopped from now on' : `now ends after ${timeWords(last, situation)}`;
+  return keepOnly(item, before, { changes: [change] });
+}
+
+const BY_SCOPE = { one: skipOne, range: skipRange, following: end, all: cancel };
+
+export const deleteItem = (item: Item, args: Removal, situation: Situation): Step =>
+  BY_SCOPE[args.scope](item, args, situation);
