@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { refreshOnFocus } from '../api/cache';
+import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { useTheme } from '../theme';
 import { navigator, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -39,6 +40,7 @@ export function Screens() {
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Back' }} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} options={{ title: 'Details' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import type { ItemEditor } from '../../hooks/useItemEditor';
+import { Notice, Sheet } from '../ui';
+
+interface Props {
+  editor: ItemEditor;
+  title: string;
+  unsaved?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet of Item detail. It stays open until a save has succeeded, and says why one failed. */
+export function EditorSheet({ editor, footer, ...rest }: Props) {
+  const failure = editor.sheet?.failure;
+  const bottom = (
+    <>
+      {failure ? <Notice tone="danger" text={failure} /> : null}
+      {footer}
+    </>
+  );
+  return (
+    <Sheet
+      visible={editor.sheet?.visible ?? false}
+      onClose={() => editor.saving || editor.close()}
+      footer={failure || footer ? bottom : null}
+      {...rest}
+    />
+  );
+}
