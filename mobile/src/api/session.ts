@@ -2,15 +2,18 @@
 import { hasStoredToken, removeStoredToken, supabase } from '../lib/supabase';
 import { claimOutbox, clearOutbox, useOutbox } from '../stores/outbox';
 import { currentAccountId, SIGNED_OUT, useSession } from '../stores/session';
+import { clearDeviceAlerts, releasePushToken } from './alerts';
 import { clearCache } from './cache';
-import { callRpc, requireSession } from './client';
+import { requireSession } from './client';
 
 /** How long a sign-out waits for the server before it goes ahead without it. */
 const FAREWELL_MS = 4000;
 
-// However a session ends, nothing of it stays on screen or in the cache.
+// However a session ends, nothing of it stays on screen, in the cache or among the notifications.
 useSession.subscribe((now, before) => {
-  if (before.account && before.account.id !== now.account?.id) void clearCache();
+  if (!before.account || before.account.id === now.account?.id) return;
+  void clearCache();
+  void clearDeviceAlerts();
 });
 
 /** Opens the app from what the phone holds, without waiting for the network. Returns the function that stops it. */
@@ -34,7 +37,7 @@ export async function restoreSession(): Promise<() => void> {
 
 async function tellServer(): Promise<void> {
   const { user } = await requireSession();
-  await callRpc('release_push_token').catch(() => {});
+  await releasePushToken().catch(() => {});
   if (currentAccountId() === user.id) await supabase.auth.signOut({ scope: 'local' });
 }
 

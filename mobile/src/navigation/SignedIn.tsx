@@ -1,5 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useProfile } from '../api/profile';
+import { AlertBanner } from '../components/alerts/AlertBanner';
+import { useAlerts } from '../hooks/useAlerts';
 import { useFollowDevice } from '../hooks/useFollowDevice';
 import { useSender } from '../hooks/useSender';
 import { NameScreen } from '../screens/NameScreen';
@@ -11,7 +13,13 @@ import { Screens } from './Screens';
 function Home() {
   useSender();
   useFollowDevice();
-  return <Screens />;
+  const delivery = useAlerts();
+  return (
+    <>
+      <Screens />
+      <AlertBanner delivery={delivery} />
+    </>
+  );
 }
 
 export function SignedIn() {

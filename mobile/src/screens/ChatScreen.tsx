@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useTranscript } from '../api/chat';
+import { PermissionPrompts } from '../components/alerts/PermissionPrompts';
 import { ChatBar } from '../components/chat/ChatBar';
 import { Composer } from '../components/chat/Composer';
 import { Conversation } from '../components/chat/Conversation';
@@ -47,6 +48,7 @@ export function ChatScreen() {
   return (
     <View style={styles.screen} testID="chat">
       <ChatBar />
+      <PermissionPrompts />
       <ZoneOffer />
       <KeyboardSafe>
         <Messages onSuggest={suggest} />

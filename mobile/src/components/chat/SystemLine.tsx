@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { Attachments, Message } from '../../lib/shared';
+import type { Message } from '../../lib/shared';
+import { openerOf } from '../../navigation/openNotice';
 import { themedStyles } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import { SentTime } from './Bubble';
@@ -13,20 +13,12 @@ const LOOKS = {
   change: { name: 'information-circle', color: 'event' },
 } as const;
 
-function useOpener(notice: Attachments['notice']): (() => void) | undefined {
-  const navigation = useNavigation();
-  const { about, itemId, originalStart } = notice ?? {};
-  if (itemId) return () => navigation.navigate('ItemDetail', { itemId, originalStart });
-  if (about === 'invite') return () => navigation.navigate('Invites');
-  if (about === 'friend') return () => navigation.navigate('Tabs', { screen: 'Friends' });
-}
-
 /** An alert, news of a friend or a shared plan, or the start of a new chat. */
 export const SystemLine = memo(function SystemLine({ message }: { message: Message }) {
   const styles = useStyles();
   const notice = message.actionJson?.notice;
   const about = notice?.about ?? 'change';
-  const open = useOpener(notice);
+  const open = openerOf(notice);
 
   if (about === 'new_chat') {
     return (
