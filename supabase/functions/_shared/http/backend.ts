@@ -1,5 +1,10 @@
 // A function's two ways into Supabase: as the user who called it, and as the service.
-import { createClient, isAuthRetryableFetchError, type SupabaseClient } from '@supabase/supabase-js';
+import {
+  createClient,
+  isAuthRetryableFetchError,
+  type SupabaseClient,
+  type WebSocketLikeConstructor,
+} from '@supabase/supabase-js';
 import { z } from 'zod';
 import { BrollyError } from '../schemas/errors.ts';
 
@@ -31,7 +36,11 @@ const settings = z.object({
   SUPABASE_SECRET_KEYS: keysByName,
 });
 
-const STATELESS = { auth: { persistSession: false, autoRefreshToken: false } };
+const STATELESS = {
+  auth: { persistSession: false, autoRefreshToken: false },
+  // Realtime is never used. Without a transport the SDK looks for a WebSocket, which Node 20 lacks.
+  realtime: { transport: class {} as WebSocketLikeConstructor },
+};
 
 export function connectBackend(env: Record<string, string>): Backend {
   const {
@@ -47,7 +56,7 @@ export function connectBackend(env: Record<string, string>): Backend {
 
     const { data, error } = await auth.getUser(token);
     if (!error) {
-      const db = createClient(url, publishable.default, { accessToken: () => Promise.resolve(token) });
+      const db = createClient(url, publishable.default, { ...STATELESS, accessToken: async () => token });
       return { id: data.user.id, db };
     }
     // An outage of Auth must never look like a revoked session.
