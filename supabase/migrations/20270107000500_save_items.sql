@@ -39,7 +39,7 @@ language plpgsql set search_path = '' as $$
 declare
   v_ids uuid[] := array(select id from jsonb_to_recordset(p_items) as i (id uuid));
 begin
-  if exists (select from public.items where id = any (p_ids) and owner_id <> p_user) then
+  if exists (select from public.items where id = any (v_ids) and owner_id <> p_user) then
     raise sqlstate 'PT404' using message = 'That item is not in your schedule.';
   end if;
   if exists (
