@@ -5,6 +5,9 @@ import postgres from 'postgres';
 import WebSocket from 'ws';
 import type { Stack } from './stack.ts';
 
+// Node 20 has no WebSocket, and the Supabase client wants one even though Realtime is never used.
+globalThis.WebSocket ??= WebSocket as unknown as typeof globalThis.WebSocket;
+
 export interface Account {
   id: string;
   email: string;
@@ -28,11 +31,7 @@ export const connect = (stack: Stack) =>
   postgres(stack.databaseUrl, { max: 4, idle_timeout: 1, onnotice: () => undefined });
 
 export const clientFor = (stack: Stack, key = stack.publishableKey): SupabaseClient =>
-  createClient(stack.url, key, {
-    auth: { persistSession: false, autoRefreshToken: false },
-    // Node 20 has no WebSocket, and the client wants one even though Realtime is never used.
-    realtime: { transport: WebSocket as unknown as typeof globalThis.WebSocket },
-  });
+  createClient(stack.url, key, { auth: { persistSession: false, autoRefreshToken: false } });
 
 export async function makeAccount(
   stack: Stack,
