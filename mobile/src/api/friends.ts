@@ -30,12 +30,12 @@ export const useAnswerFriendRequest = () =>
   useMutation({
     mutationFn: ({ from, accept }: { from: string; accept: boolean }) =>
       callRpc('answer_friend_request', { p_from: from, p_accept: accept }),
-    onSuccess: refreshAll,
+    onSettled: refreshAll,
   });
 
 /** Also takes back the user's own request. */
 export const useRemoveFriend = () =>
   useMutation({
     mutationFn: (friendId: string) => callRpc('remove_friend', { p_friend: friendId }),
-    onSuccess: refreshAll,
+    onSettled: refreshAll,
   });

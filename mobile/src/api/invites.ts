@@ -10,7 +10,7 @@ export const useAnswerInvite = () =>
   useMutation({
     mutationFn: ({ itemId, accept }: { itemId: string; accept: boolean }) =>
       callRpc('answer_invite', { p_item: itemId, p_accept: accept }),
-    onSuccess: refreshAll,
+    onSettled: refreshAll,
   });
 
 /** Leaves the item's whole plan. It does not wait for the refresh, since the open item is then gone. */

@@ -2,6 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { refreshOnFocus } from '../api/cache';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
+import { InvitesScreen } from '../screens/InvitesScreen';
+import { MemoryScreen } from '../screens/MemoryScreen';
+import { PersonasScreen } from '../screens/PersonasScreen';
 import { useTheme } from '../theme';
 import { navigator, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -41,6 +44,9 @@ export function Screens() {
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Back' }} />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} options={{ title: 'Details' }} />
+        <Stack.Screen name="Invites" component={InvitesScreen} />
+        <Stack.Screen name="Memory" component={MemoryScreen} />
+        <Stack.Screen name="Personas" component={PersonasScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

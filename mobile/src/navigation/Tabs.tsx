@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAwaitingAnswer } from '../hooks/useAwaitingAnswer';
 import { CalendarScreen } from '../screens/CalendarScreen';
 import { ChatScreen } from '../screens/ChatScreen';
+import { FriendsScreen } from '../screens/FriendsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { useOutbox } from '../stores/outbox';
 import { useTheme } from '../theme';
 import type { TabRoutes } from './routes';
@@ -15,6 +18,7 @@ export function Tabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasFailed = useOutbox(({ entries }) => entries.some(({ status }) => status !== 'queued'));
+  const awaiting = useAwaitingAnswer();
 
   return (
     <Tab.Navigator
@@ -39,6 +43,16 @@ export function Tabs() {
     >
       <Tab.Screen name="Chat" component={ChatScreen} options={{ tabBarBadge: hasFailed ? '!' : undefined }} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsScreen}
+        options={
+          awaiting > 0
+            ? { tabBarBadge: awaiting, tabBarAccessibilityLabel: `Friends, ${awaiting} to answer` }
+            : {}
+        }
+      />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -23,6 +23,7 @@ export const scheduleRequest = z.discriminatedUnion('op', [
   z.object({ op: z.literal('memory'), args: toolArguments.save_memory }),
   z.object({ op: z.literal('invites') }),
   z.object({ op: z.literal('alerts'), hasToken: z.boolean().optional() }),
+  z.object({ op: z.literal('zones'), query: z.string().trim().min(1).max(120) }),
   z.object({ op: z.literal('cities'), query: z.string().trim().min(1).max(120) }),
 ]);
 export type ScheduleRequest = z.infer<typeof scheduleRequest>;
@@ -98,6 +99,14 @@ export interface City {
   timeZone: string;
 }
 
+export interface ZoneMatch {
+  timeZone: string;
+  /** The label of the city that matched, if one did. */
+  place: string | null;
+  /** What clocks there show now. */
+  local: LocalDateTime;
+}
+
 export interface ScheduleReplies {
   /** Days with nothing on them are absent. At most 62 days, both ends included, in the account's zone. */
   calendar: { days: Record<LocalDate, CalendarDay> };
@@ -111,5 +120,6 @@ export interface ScheduleReplies {
   invites: { invites: Invitation[] };
   /** `push` says that the server pushes to this phone. `more` says that later alerts did not fit. */
   alerts: { push: boolean; alerts: LocalAlert[]; more: boolean };
+  zones: { zones: ZoneMatch[] };
   cities: { cities: City[] };
 }

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { useAnswerInvite } from '../../api/invites';
+import { useDateStyle } from '../../hooks/useDateStyle';
+import { formatDayTime, formatMinutes, type Invitation } from '../../lib/shared';
+import { themedStyles } from '../../theme';
+import { Card, Icon, Text, type IconName } from '../ui';
+import { AnswerButtons } from './AnswerButtons';
+
+function Detail({ icon, text }: { icon: IconName; text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size={18} color="faint" />
+      <Text color="supporting" style={styles.detailText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function InviteCard({ invite }: { invite: Invitation }) {
+  const { itemId, title, host, schedule, next, locationText } = invite;
+  const styles = useStyles();
+  const style = useDateStyle();
+  const answer = useAnswerInvite();
+
+  return (
+    <Card style={styles.card} testID="invite">
+      <View>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="supporting">
+          From {host.displayName} (@{host.username})
+        </Text>
+      </View>
+      <View style={styles.details}>
+        <Detail icon={next?.repeats ? 'repeat' : 'calendar-outline'} text={schedule.join('\n')} />
+        {next && (next.repeats || next.elsewhere) && (
+          <Detail
+            icon="time-outline"
+            text={`${next.repeats ? 'Next: ' : ''}${formatDayTime(next.local, style)}${next.elsewhere ? ' your time' : ''}`}
+          />
+        )}
+        {next?.durationMin ? (
+          <Detail icon="hourglass-outline" text={formatMinutes(next.durationMin)} />
+        ) : null}
+        {locationText ? <Detail icon="location-outline" text={locationText} /> : null}
+      </View>
+      <AnswerButtons
+        subject={title}
+        noLabel="Decline"
+        confirmation={`“${title}” is in your calendar.`}
+        onAnswer={(accept) => answer.mutateAsync({ itemId, accept })}
+      />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  card: { borderLeftWidth: 4, borderLeftColor: colors.shared },
+  details: { gap: space.xs },
+  detail: { flexDirection: 'row', gap: space.sm },
+  detailText: { flex: 1 },
+}));
