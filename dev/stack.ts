@@ -59,6 +59,11 @@ export class LocalSupabase {
     return this.ready();
   }
 
+  restart(): Promise<Stack> {
+    this.stop();
+    return this.start();
+  }
+
   stop(): void {
     this.run('stop');
   }
