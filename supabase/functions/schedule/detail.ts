@@ -13,8 +13,8 @@ import {
   skippedStarts,
   type Occurrence,
 } from '../_shared/recurrence/expand.ts';
-import { firstWallOf } from '../_shared/recurrence/retime.ts';
 import { checkInCalendar } from '../_shared/recurrence/series.ts';
+import { firstWallOf } from '../_shared/recurrence/starts.ts';
 import { loadPlans } from '../_shared/repositories/items.ts';
 import type { Item } from '../_shared/schemas/item.ts';
 import type { ItemDetail, ScheduleRequest } from '../_shared/schemas/schedule.ts';

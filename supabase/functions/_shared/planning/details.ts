@@ -8,11 +8,12 @@ import { cityOfPlace, inCity } from './place.ts';
 import type { Situation } from './step.ts';
 import { named } from './words.ts';
 
-/** A city that came from the old place goes with it. One that the user gave by itself stays. */
+/** A city that came from the old place goes with it, unless a weather check has nowhere else to look. */
 function atPlace(item: Item, locationText: string | null, { user }: Situation): Item {
   if (locationText === item.locationText) return item;
   const city = cityOfPlace(locationText, user);
-  const keepsCity = !city && item.lat !== cityOfPlace(item.locationText, user)?.lat;
+  const isNeeded = item.conditions.length > 0 && user.homeLat === null;
+  const keepsCity = !city && (isNeeded || item.lat !== cityOfPlace(item.locationText, user)?.lat);
   return { ...item, locationText, ...(!keepsCity && inCity(city)) };
 }
 

@@ -12,6 +12,7 @@ import { inviteFriend } from './guests.ts';
 import type { Update } from './new-times.ts';
 import type { ItemChange, Outcome } from './outcome.ts';
 import { deleteItem } from './remove.ts';
+import { occurrencesAt } from './selection.ts';
 import { itemNotFound, NeedsAnswer, unchanged, type Situation, type Step, type Targets } from './step.ts';
 import { updateItem } from './update.ts';
 import { restoreOne, updateOne } from './update-one.ts';
@@ -78,9 +79,9 @@ export class Planner {
     const targets: Targets = [item, ...others];
     switch (call.name) {
       case 'update_item':
-        return this.update(item, call.args);
+        return this.update(this.partWith(call.args.occurrence, targets), call.args);
       case 'delete_item':
-        return deleteItem(item, call.args, this.situation);
+        return deleteItem(this.partWith(call.args.occurrence, targets), call.args, this.situation);
       case 'add_condition':
         return (call.args.remove ? removeCondition : addCondition)(targets, call.args, this.situation);
       case 'invite_friend':
@@ -104,6 +105,12 @@ export class Planner {
     const isLive = (item: Item) => item.status === 'active' && !hasEnded(item, this.situation.now);
     const live = [this.item(reference), ...offspring].filter(isLive);
     return live.length > 0 ? live : [this.item(reference)];
+  }
+
+  /** Of the parts of a series that this turn has split, the one that holds an occurrence, else the newest. */
+  private partWith(occurrence: string | undefined, [first, ...later]: Targets): Item {
+    const holdsIt = (item: Item) => occurrence && occurrencesAt(item, occurrence, this.situation).length > 0;
+    return [first, ...later].find(holdsIt) ?? later.findLast((item) => item.rrule) ?? first;
   }
 
   private keep({ items, home }: Step, call: PlanCall): void {

@@ -1,10 +1,13 @@
 // New times for everything in a series, or for a one-time item.
 import { atTimeOfDay, inZone, repeats, type Repeating } from '../recurrence/retime.ts';
-import { onceAt } from '../recurrence/series.ts';
+import { parseRule } from '../recurrence/rule.ts';
+import { onceAt, toSeries } from '../recurrence/series.ts';
 import { shiftRule } from '../recurrence/shift.ts';
-import { splitSeries } from '../recurrence/split.ts';
+import { endingAt, splitSeries } from '../recurrence/split.ts';
+import { firstWallOf } from '../recurrence/starts.ts';
 import type { Series } from '../schemas/item.ts';
 import { joinWords, zoneName } from '../time/format.ts';
+import { localOf } from '../time/local.ts';
 import { movedStart, type Update } from './new-times.ts';
 import { replacePattern } from './new-pattern.ts';
 import { NeedsAnswer, type Part, type Situation } from './step.ts';
@@ -14,7 +17,7 @@ function askForPattern(cause: string): never {
   throw new NeedsAnswer(`${cause} On which days and at which times should it be?`);
 }
 
-function retime(series: Repeating, { date, time, shiftMin, timeZone }: Update): Series[] {
+function retime(series: Repeating, { date, time, shiftMin, timeZone }: Update): Repeating[] {
   if (date) askForPattern("A whole series can't move to one date.");
   let parts = [series];
   if (time) parts = atTimeOfDay(series, time) ?? askForPattern('It happens several times a day.');
@@ -25,9 +28,24 @@ function retime(series: Repeating, { date, time, shiftMin, timeZone }: Update): 
   return timeZone ? parts.flatMap((part) => inZone(part, timeZone)) : parts;
 }
 
+/** A series that had not begun still has not, so "10 lessons" loses none to a time that has passed. */
+function startingFrom(now: number, series: Repeating): Series[] {
+  if (Date.parse(series.startAt) >= now) return [series];
+  const { count } = parseRule(series.rrule);
+  const [rest, ...moved] = splitSeries(count ? endingAt(series, null) : series, now).after;
+  if (!rest) return [];
+  if (!count || !rest.rrule) return [rest, ...moved];
+  const counted = toSeries({ start: localOf(firstWallOf(rest)), rrule: series.rrule }, series.timeZone);
+  return [{ ...counted, exceptions: rest.exceptions }, ...moved];
+}
+
 export function reschedule(series: Series, update: Update, situation: Situation): Part[] {
   if (update.schedules) return replacePattern(series, update.schedules, update, situation);
-  if (repeats(series)) return retime(series, update);
+  if (repeats(series)) {
+    const parts = retime(series, update);
+    const hasBegun = Date.parse(series.startAt) < situation.now;
+    return hasBegun ? parts : parts.flatMap((part) => startingFrom(situation.now, part));
+  }
   const start = movedStart(Date.parse(series.startAt), series.timeZone, update, situation);
   return [onceAt(start, update.timeZone ?? series.timeZone)];
 }

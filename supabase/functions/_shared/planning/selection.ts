@@ -34,10 +34,20 @@ export function occurrencesAt(item: Item, mention: Mention | undefined, situatio
   return [ahead, present, original].find((found) => found.length > 0) ?? [];
 }
 
-/** With no mention, all that are still ahead. */
-export function skipsAt(item: Item, mention: Mention | undefined, situation: Situation): number[] {
-  const isMeant = mention ? spanOf(item, mention, situation).holds : (at: number) => at >= situation.now;
-  return skippedStarts(item).filter(isMeant);
+/** With no mention, any time that is still ahead. */
+const timesMeant = (item: Item, mention: Mention | undefined, situation: Situation) =>
+  mention ? spanOf(item, mention, situation).holds : (at: number) => at >= situation.now;
+
+export const skipsAt = (item: Item, mention: Mention | undefined, situation: Situation): number[] =>
+  skippedStarts(item).filter(timesMeant(item, mention, situation));
+
+/** The original starts of the occurrences that were moved from or to the time that is meant. */
+export function movesAt(item: Item, mention: Mention | undefined, situation: Situation): number[] {
+  const isMeant = timesMeant(item, mention, situation);
+  const moved = movedOccurrences(item);
+  const from = moved.filter(({ originalStart }) => isMeant(originalStart));
+  const meant = mention && from.length > 0 ? from : moved.filter(({ start }) => isMeant(start));
+  return meant.map(({ originalStart }) => originalStart);
 }
 
 export function whyNoOccurrence(item: Item, mention: Mention | undefined, situation: Situation): string {

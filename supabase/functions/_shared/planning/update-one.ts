@@ -1,6 +1,5 @@
 // update_item for one occurrence of a series: move it, put it back, or give it details of its own.
-import { movedOccurrences } from '../recurrence/cursor.ts';
-import { hasEnded, type Occurrence } from '../recurrence/expand.ts';
+import { hasEnded, occurrencesBetween, type Occurrence } from '../recurrence/expand.ts';
 import { exceptionFor, onceAt } from '../recurrence/series.ts';
 import { skipping } from '../recurrence/split.ts';
 import { BrollyError } from '../schemas/errors.ts';
@@ -10,7 +9,7 @@ import { isoOf } from '../time/zone.ts';
 import { detailChanges, withDetails } from './details.ts';
 import { notesOn, type Update } from './new-times.ts';
 import { reschedule, timeChanges } from './reschedule.ts';
-import { isDetached, occurrencesAt, skipsAt, whyNoOccurrence } from './selection.ts';
+import { isDetached, movesAt, occurrencesAt, skipsAt, whyNoOccurrence } from './selection.ts';
 import { done, NeedsAnswer, siblingOf, spreadOver, unchanged, withTimes } from './step.ts';
 import type { Situation, Step } from './step.ts';
 import { named, timeWords } from './words.ts';
@@ -35,15 +34,7 @@ function placing(item: Item, occurrences: Occurrence[]): Item {
 
 /** `plan` holds the active items of the same plan. */
 export function restoreOne(item: Item, { occurrence }: Update, plan: Item[], situation: Situation): Step {
-  const candidates = occurrence
-    ? [
-        ...occurrencesAt(item, occurrence, situation),
-        ...occurrencesAt({ ...item, exceptions: [] }, occurrence, situation),
-      ]
-    : movedOccurrences(item).filter(({ start }) => start >= situation.now);
-  const moved = movedOccurrences(item)
-    .map(({ originalStart }) => originalStart)
-    .filter((at) => candidates.some(({ originalStart }) => originalStart === at));
+  const moved = movesAt(item, occurrence, situation);
   const skipped = skipsAt(item, occurrence, situation).filter((at) => !isDetached(item, at, plan));
   const originals = [...skipped, ...moved].sort((a, b) => a - b);
   if (originals.length === 0) return unchanged(`${named(item)} has nothing skipped or moved to put back.`);
@@ -82,8 +73,14 @@ export function updateOne(item: Item, update: Update, situation: Situation): Ste
   if (changes.length === 0) return unchanged(`${named(item)} is already set that way.`);
 
   const [only] = parts.length === 1 && ownDetails.length === 0 ? parts : [];
-  if (only && !only.rrule) {
-    const moved = placing(item, [{ start: Date.parse(only.startAt), originalStart }]);
+  if (only && !only.rrule && only.timeZone === item.timeZone) {
+    const start = Date.parse(only.startAt);
+    if (occurrencesBetween(item, start, start + 1).some((other) => other.originalStart !== originalStart)) {
+      throw new NeedsAnswer(
+        `${named(item)} is already on ${timeWords(start, situation)}. When should this one be?`,
+      );
+    }
+    const moved = placing(item, [{ start, originalStart }]);
     return done('changed', [moved], { changes, originalStart: isoOf(originalStart) });
   }
 

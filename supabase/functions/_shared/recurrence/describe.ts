@@ -14,11 +14,11 @@ import {
 import { DAY, localOf, midnightOf, timeOf, wallOf } from '../time/local.ts';
 import { instantToWall, toInstant, toLastInstant, toLocal } from '../time/zone.ts';
 import { skippedStarts } from './expand.ts';
-import { wallFinder, withDaysOf, type Finder } from './pattern.ts';
+import { dailyTimes, wallFinder, withDaysOf, type Finder } from './pattern.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { ruleWords } from './rule-words.ts';
 import { missingDays, unclamped } from './short-months.ts';
-import { intendedWall } from './starts.ts';
+import { firstWallOf, intendedWall } from './starts.ts';
 
 const MOST_LISTED_SKIPS = 4;
 
@@ -47,10 +47,10 @@ const isLastOfDay = (wallFrom: Finder, wall: number) => wallFrom(wall + 1) >= mi
 /** Said when the rule alone would suggest another first occurrence. */
 function startClause({ rule, style, start, wallFrom }: Subject, nowWall: number | undefined): string | null {
   const today = wallOf(style.today);
-  const setsTheTimes = isSubDaily(rule) && !rule.byHour;
+  const setsTheTimes = isSubDaily(rule) && !(rule.byHour && dailyTimes(rule, start));
   if (!setsTheTimes) {
-    if (start < today) return null;
-    if (rule.interval === 1 && wallFrom(nowWall ?? today + DAY) >= start) return null;
+    const setsTheDays = rule.interval > 1 && !isSubDaily(rule);
+    if (start < today || (!setsTheDays && wallFrom(nowWall ?? today + DAY) >= start)) return null;
   }
   return `starting ${dateWords(start, style, setsTheTimes || !isFirstOfDay(wallFrom, start))}`;
 }
@@ -94,11 +94,10 @@ export function describeSeries(
 ): string {
   const { timeZone } = series;
   const zone = reader && reader.timeZone !== timeZone ? ` ${zoneName(timeZone)} time` : '';
-  const startAt = Date.parse(series.startAt);
-  if (!series.rrule) return formatDayTime(toLocal(startAt, timeZone), style) + zone;
+  if (!series.rrule) return formatDayTime(toLocal(Date.parse(series.startAt), timeZone), style) + zone;
 
   const rule = parseRule(series.rrule);
-  const start = intendedWall(series, startAt);
+  const start = firstWallOf(series);
   const subject = { series, rule, style, start, wallFrom: wallFinder(rule, start) };
   const clauses = [
     capitalised(ruleWords(rule, start, style.clock24, zone)),

@@ -6,14 +6,12 @@ import { isoOf, wallToInstant } from '../time/zone.ts';
 import { dailyTimes } from './pattern.ts';
 import { parseRule, type Rule } from './rule.ts';
 import { atTimes, beginningAt, exceptionFor } from './series.ts';
-import { intendedWall, lastMatchBefore, startFinder, startsBetween } from './starts.ts';
+import { firstWallOf, intendedWall, lastMatchBefore, startFinder, startsBetween } from './starts.ts';
 
 export type Repeating = Series & { rrule: string };
 
 export const repeats = <Some extends Series>(series: Some): series is Some & Repeating =>
   series.rrule !== null;
-
-export const firstWallOf = (series: Series): number => intendedWall(series, startFinder(series)(-Infinity));
 
 /**
  * Rebuilds a series on a rule that begins at `startWall` and gives all or some of its occurrences

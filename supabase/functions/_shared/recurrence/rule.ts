@@ -44,6 +44,9 @@ export const TOO_DENSE = `The shortest repetition is every ${LIMITS.shortestRepe
 
 export const isSubDaily = (rule: Rule): boolean => rule.freq === 'HOURLY' || rule.freq === 'MINUTELY';
 
+/** For a daily or slower rule. */
+export const timesPerDay = (rule: Rule): number => (rule.byHour?.length ?? 1) * (rule.byMinute?.length ?? 1);
+
 function refuse(reason: string): never {
   throw new BrollyError('refused', `I can't use that repetition: ${reason}.`);
 }
@@ -115,7 +118,7 @@ function checkCombination(rule: Rule): void {
   if (rule.byMonthDay && rule.freq === 'WEEKLY') refuse("a weekly rule can't name days of the month");
   if (!rule.bySetPos) return;
   if (isSubDaily(rule) || rule.freq === 'DAILY') refuse('BYSETPOS needs a weekly, monthly or yearly rule');
-  if ((rule.byHour?.length ?? 1) * (rule.byMinute?.length ?? 1) > 1) {
+  if (timesPerDay(rule) > 1) {
     refuse('with BYSETPOS, each time of day needs a schedule of its own');
   }
 }

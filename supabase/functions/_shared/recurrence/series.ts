@@ -8,7 +8,7 @@ import { DAY, HOUR, MINUTE, wallOf } from '../time/local.ts';
 import { instantToWall, isoOf, toInstant, toLastInstant, wallToInstant } from '../time/zone.ts';
 import { FIRST_YEAR, LAST_YEAR } from './days.ts';
 import { allowedTimes, dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
-import { formatRule, isSubDaily, parseRule, TOO_DENSE, type Rule } from './rule.ts';
+import { formatRule, isSubDaily, parseRule, timesPerDay, TOO_DENSE, type Rule } from './rule.ts';
 import { clampToMonthEnd } from './short-months.ts';
 import { CALENDAR_END, intendedWall, startFinder, startsBetween } from './starts.ts';
 
@@ -50,8 +50,10 @@ export function atTimes(rule: Rule, times: number[]): Rule {
 export function beginningAt(rule: Rule, wall: number, timeZone: string) {
   const at = wallToInstant(wall, timeZone);
   // An instant cannot stand for a time that the clocks skip, so then the rule has to carry it.
+  // One that cannot, such as "every 5 hours", counts on from the time that the clocks show.
   const times = instantToWall(at, timeZone) === wall ? null : dailyTimes(rule, wall);
-  const rrule = formatRule(times ? atTimes(withDaysOf(rule, wall), times) : rule);
+  const pinned = times && atTimes(withDaysOf(rule, wall), times);
+  const rrule = formatRule(pinned && timesPerDay(pinned) === times.length ? pinned : rule);
   // What is saved has to load again, also after its COUNT has grown by the days that are left out.
   parseRule(rrule);
   return { startAt: isoOf(at), timeZone, rrule };

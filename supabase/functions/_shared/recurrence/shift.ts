@@ -8,12 +8,12 @@ import { instantToWall, toInstant, toLastInstant, toLocal, wallToInstant } from 
 import { movedOccurrences } from './cursor.ts';
 import { nextOccurrences, skippedStarts } from './expand.ts';
 import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
-import { firstWallOf, rebuilt, repeats, type Repeating } from './retime.ts';
+import { rebuilt, repeats, type Repeating } from './retime.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { atTimes, onceAt } from './series.ts';
 import { shiftDays } from './shift-days.ts';
 import { endingAt, skipping, splitSeries } from './split.ts';
-import { startFinder, startsBetween } from './starts.ts';
+import { firstWallOf, startFinder, startsBetween } from './starts.ts';
 
 /** Whole days keep the time of day across a clock change. Anything else is elapsed time. */
 export function shiftInstant(at: number, minutes: number, timeZone: string): number {
@@ -49,7 +49,7 @@ export function shiftRule(series: Repeating, minutes: number): Repeating[] | nul
   const parts = [];
   for (const group of groupTimes(times, by)) {
     const old = atTimes(saved, group);
-    const oldStart = wallFinder(old, first)(first);
+    const oldStart = Math.min(...group.map((time) => wallFinder(atTimes(saved, [time]), first)(first)));
     const days = (midnightOf(oldStart + by) - midnightOf(oldStart)) / DAY;
     const rule = shiftDays({ ...old, byHour: undefined, byMinute: undefined }, midnightOf(oldStart), days);
     if (!rule) return null;

@@ -1,7 +1,7 @@
 // RFC 5545 leaves out a month that has no 30th. People expect its last day, which a rule
 // spells as the last of the 28th, 29th and 30th.
 import { daysInMonth } from '../time/local.ts';
-import type { Rule } from './rule.ts';
+import { timesPerDay, type Rule } from './rule.ts';
 
 const SHORTEST_MONTH = 28;
 const COMMON_YEAR = 2027;
@@ -17,7 +17,7 @@ export function missingDays(rule: Rule): number[] {
 const picksDatesInOneMonth = (rule: Rule): boolean =>
   (rule.freq === 'MONTHLY' || (rule.freq === 'YEARLY' && rule.byMonth?.length === 1)) &&
   !(rule.byDay || rule.byYearDay || rule.byWeekNo) &&
-  (rule.byHour?.length ?? 1) * (rule.byMinute?.length ?? 1) === 1;
+  timesPerDay(rule) === 1;
 
 /** Makes the rule's latest day fall on the last day of a shorter month, where one rule can say so. */
 export function clampToMonthEnd(rule: Rule): Rule {

@@ -1,8 +1,8 @@
 import type { Series } from '../schemas/item.ts';
 import { isoOf } from '../time/zone.ts';
 import { movedOccurrences } from './cursor.ts';
-import { hasEnded } from './expand.ts';
-import { formatRule, parseRule } from './rule.ts';
+import { hasEnded, nextOccurrences } from './expand.ts';
+import { formatRule, isSubDaily, parseRule } from './rule.ts';
 import { beginningAt, exceptionFor, onceAt } from './series.ts';
 import { intendedWall, lastMatchBefore, startFinder, startsBetween } from './starts.ts';
 
@@ -18,25 +18,32 @@ export function endingAt(series: Series, until: number | null): Series {
   };
 }
 
-function partBefore(series: Series, at: number): Series | null {
+function partsBefore(series: Series, at: number): Series[] {
   const startFrom = startFinder(series);
-  if (startFrom(at) === Infinity) return series;
+  if (startFrom(at) === Infinity) return [series];
   const last = lastMatchBefore(startFrom, at);
-  return last === null ? null : endingAt(series, last);
+  return last === null ? [] : [endingAt(series, last)];
 }
 
-function partFrom(series: Series, at: number): Series | null {
+function partsFrom(series: Series, at: number): Series[] {
   const startFrom = startFinder(series);
   const first = startFrom(at);
-  if (first === Infinity) return null;
-  if (!series.rrule || first === startFrom(-Infinity)) return series;
+  if (first === Infinity) return [];
+  if (!series.rrule || first === startFrom(-Infinity)) return [series];
   const rule = parseRule(series.rrule);
   const count = rule.count && [...startsBetween(startFrom, first, Infinity)].length;
-  return {
+  const part = {
     ...beginningAt({ ...rule, count }, intendedWall(series, first), series.timeZone),
     until: series.until,
     exceptions: series.exceptions.filter(({ originalStart }) => Date.parse(originalStart) >= first),
   };
+
+  // "Every 45 minutes" cannot be taken up in the hour that the clocks skip, so that start stands alone.
+  const opening = (some: Series) => JSON.stringify(nextOccurrences({ ...some, exceptions: [] }, first, 30));
+  if (!isSubDaily(rule) || opening(part) === opening(series)) return [part];
+  const exception = part.exceptions.find(({ originalStart }) => Date.parse(originalStart) === first);
+  const start = exception ? exception.newStart : part.startAt;
+  return [...partsFrom(series, first + 1), ...(start ? [onceAt(Date.parse(start), series.timeZone)] : [])];
 }
 
 /** The series with these occurrences skipped, whether or not they had moved. */
@@ -59,12 +66,12 @@ export function splitSeries(series: Series, at: number): { before: Series[]; aft
   );
   const originals = crossing.map(({ originalStart }) => originalStart);
   const rest = skipping(series, originals);
-  const side = (part: Series | null, isOnSide: (start: number) => boolean) => [
-    ...(part && !hasEnded(part, -Infinity) ? [part] : []),
+  const side = (parts: Series[], isOnSide: (start: number) => boolean) => [
+    ...parts.filter((part) => !hasEnded(part, -Infinity)),
     ...crossing.filter(({ start }) => isOnSide(start)).map(({ start }) => onceAt(start, series.timeZone)),
   ];
   return {
-    before: side(partBefore(rest, at), (start) => start < at),
-    after: side(partFrom(rest, at), (start) => start >= at),
+    before: side(partsBefore(rest, at), (start) => start < at),
+    after: side(partsFrom(rest, at), (start) => start >= at),
   };
 }

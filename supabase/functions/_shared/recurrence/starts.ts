@@ -4,7 +4,7 @@ import { DAY } from '../time/local.ts';
 import { instantToWall, toLastInstant, wallToInstant } from '../time/zone.ts';
 import { LAST_YEAR } from './days.ts';
 import { wallFinder, type Finder } from './pattern.ts';
-import { parseRule } from './rule.ts';
+import { isSubDaily, parseRule } from './rule.ts';
 
 export const CALENDAR_END = Date.UTC(LAST_YEAR + 1, 0);
 
@@ -35,7 +35,10 @@ export function startFinder(series: Series): Finder {
 
   const { timeZone } = series;
   const rule = parseRule(series.rrule);
-  const wallFrom = wallFinder(rule, instantToWall(first, timeZone));
+  const startWall = instantToWall(first, timeZone);
+  const anyWallFrom = wallFinder(rule, startWall);
+  // Steps count on from the start. One before it that the clocks skip must not move in after it.
+  const wallFrom: Finder = isSubDaily(rule) ? (from) => anyWallFrom(Math.max(from, startWall)) : anyWallFrom;
   const until = series.until ?? rule.until;
   let last = until ? toLastInstant(until, timeZone) : CALENDAR_END;
 
@@ -77,3 +80,5 @@ export function intendedWall(series: Series, originalStart: number): number {
   const wallFrom = wallFinder(parseRule(rrule), instantToWall(Date.parse(series.startAt), timeZone));
   return wallFrom(shown) === shown ? shown : skipped;
 }
+
+export const firstWallOf = (series: Series): number => intendedWall(series, Date.parse(series.startAt));
