@@ -15,6 +15,7 @@ begin
   delete from private.conversations where user_id = any (v_contacts) and strpos(question::text, p_user::text) > 0;
 end $$;
 
+-- Auth's log has no index to find a user by, so this gets longer than the API's usual time limit.
 create function public.delete_account(p_user uuid, p_now timestamptz) returns void
 language plpgsql security definer set search_path = '' set jit = off set statement_timeout = '60s' as $$
 declare

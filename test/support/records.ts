@@ -81,7 +81,7 @@ export async function saveWithCard(owner: Account, items: NonNullable<Changes['i
   const turn = newTurn({ attachments: { card: { rows: [], undone: false } } });
   const undoRecord = { items, facts: { add: [], remove: [] } };
   const [, reply] = await commitAs(owner, { now, items, turn, undoRecord });
-  return reply.id;
+  return reply?.id;
 }
 
 export const reloadItem = async (reader: Account, { id }: Item) =>

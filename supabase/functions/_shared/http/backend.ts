@@ -1,10 +1,5 @@
 // A function's two ways into Supabase: as the user who called it, and as the service.
-import {
-  createClient,
-  isAuthRetryableFetchError,
-  type SupabaseClient,
-  type WebSocketLikeConstructor,
-} from '@supabase/supabase-js';
+import { createClient, isAuthRetryableFetchError, type SupabaseClient } from '@supabase/supabase-js';
 import { z } from 'zod';
 import { BrollyError } from '../schemas/errors.ts';
 
@@ -16,7 +11,7 @@ export interface Caller {
 }
 
 export interface Backend {
-  /** Passes row-level security by. It only calls the rpcs that are granted to the service role. */
+  /** Bypasses row-level security. It only calls the rpcs that are granted to the service role. */
   service: SupabaseClient;
   /** Every secret key of the project. */
   secretKeys: string[];
@@ -36,11 +31,7 @@ const settings = z.object({
   SUPABASE_SECRET_KEYS: keysByName,
 });
 
-const STATELESS = {
-  auth: { persistSession: false, autoRefreshToken: false },
-  // Realtime is never used. Without a transport the SDK looks for a WebSocket, which Node 20 lacks.
-  realtime: { transport: class {} as WebSocketLikeConstructor },
-};
+const STATELESS = { auth: { persistSession: false, autoRefreshToken: false } };
 
 export function connectBackend(env: Record<string, string>): Backend {
   const {
@@ -56,7 +47,7 @@ export function connectBackend(env: Record<string, string>): Backend {
 
     const { data, error } = await auth.getUser(token);
     if (!error) {
-      const db = createClient(url, publishable.default, { ...STATELESS, accessToken: async () => token });
+      const db = createClient(url, publishable.default, { accessToken: async () => token });
       return { id: data.user.id, db };
     }
     // An outage of Auth must never look like a revoked session.
