@@ -2,7 +2,6 @@
 import { z } from 'zod';
 import type { Fact, Person } from './account.ts';
 import type { Condition, Entry, Item } from './item.ts';
-import { LIMITS } from './limits.ts';
 import type { TurnReply } from './message.ts';
 import { instant, localDate, type Instant, type LocalDate, type LocalDateTime } from './time.ts';
 import { editCall, toolArguments } from './tools.ts';
@@ -12,10 +11,8 @@ export const scheduleRequest = z.discriminatedUnion('op', [
   z.object({ op: z.literal('detail'), itemId: z.guid(), originalStart: instant.optional() }),
   z.object({
     op: z.literal('edit'),
-    calls: z
-      .array(editCall)
-      .min(1)
-      .max(2 * LIMITS.itemsPerMessage),
+    /** A plan can grow by an item for each occurrence that gets details of its own. */
+    calls: z.array(editCall).min(1).max(1000),
     /** The version that the user saw of each item that the calls name. */
     versions: z.record(z.guid(), z.int()),
   }),
