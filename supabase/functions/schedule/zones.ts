@@ -1,6 +1,7 @@
 // The search behind the time zone setting. Phones have no list of zones to search by themselves.
 import { searchCities, zoneOfPlace } from '../_shared/places/find.ts';
-import { foldName, gazetteer } from '../_shared/places/gazetteer.ts';
+import { foldName } from '../_shared/places/fold.ts';
+import { allAreas } from '../_shared/places/gazetteer.ts';
 import type { ZoneMatch } from '../_shared/schemas/schedule.ts';
 import { toLocal } from '../_shared/time/zone.ts';
 
@@ -10,7 +11,7 @@ const MOST_MATCHES = 30;
 export function searchZones(query: string, now: number): ZoneMatch[] {
   const typed = foldName(query);
   if (!typed) return [];
-  const { areas } = gazetteer();
+  const areas = allAreas().sort((one, other) => other.population - one.population);
   const mainZone = zoneOfPlace(query);
   const regions = areas.filter(({ names }) => names.some((name) => name.startsWith(typed)));
   const zones = new Set([
