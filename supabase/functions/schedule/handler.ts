@@ -12,6 +12,7 @@ import { showCalendar } from './calendar.ts';
 import { showDetail } from './detail.ts';
 import { editItems } from './edit.ts';
 import { listInvites } from './invites.ts';
+import { searchZones } from './zones.ts';
 
 export function createScheduleHandler({ env, clock }: HandlerSettings): Handler {
   const { identify, service } = connectBackend(env);
@@ -38,6 +39,8 @@ export function createScheduleHandler({ env, clock }: HandlerSettings): Handler 
         const { user, items } = await loadItems(caller.db, now);
         return localAlerts({ items, viewer: user, now, env, hasToken: body.hasToken });
       }
+      case 'zones':
+        return { zones: searchZones(body.query, now) };
       case 'cities':
         return { cities: searchCities(body.query) };
     }

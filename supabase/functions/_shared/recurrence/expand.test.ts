@@ -44,6 +44,11 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Chatham'])('on a host in %
     expect(localStarts(round, 2)).toEqual(['2027-03-28T02:30', '2027-03-29T01:30']);
   });
 
+  test('skipped times fall in among those that follow the gap', () => {
+    const drops = toSeries({ start: '2027-03-28T00:55', rrule: 'FREQ=MINUTELY;INTERVAL=25' }, LONDON);
+    expect(utcOf(nextOccurrences(drops, 0, 4))).toBe('03-28T00:55 03-28T01:10 03-28T01:20 03-28T01:35');
+  });
+
   test('a half-hourly series is neither doubled nor out of order at the gap', () => {
     const sips = toSeries({ start: '2027-03-28T00:30', rrule: 'FREQ=MINUTELY;INTERVAL=30' }, LONDON);
     expect(utcOf(nextOccurrences(sips, 0, 4))).toBe('03-28T00:30 03-28T01:00 03-28T01:30 03-28T02:00');

@@ -18,8 +18,8 @@ function firstInZone(wallFrom: Finder, from: number, timeZone: string): number {
     const at = wallToInstant(wall, timeZone);
     if (at < from) continue;
     best = Math.min(best, at);
-    // A skipped time moves forward, perhaps past a later one. A time that exists settles the search.
-    if (instantToWall(at, timeZone) === wall || at > best) break;
+    // A skipped time moves forward, so the search goes on through the times that it has passed.
+    if (wall >= instantToWall(best, timeZone)) break;
   }
   return best;
 }
