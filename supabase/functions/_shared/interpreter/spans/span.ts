@@ -1,3 +1,5 @@
+import type { Said } from './values.ts';
+
 /** Tokens `from` up to, but not including, `to`. */
 export interface Stretch {
   from: number;
@@ -38,7 +40,11 @@ export interface Span extends Stretch {
   latent: boolean;
   /** A number's value; the minutes of a length, lead, shift (earlier is negative) or fromNow. */
   amount?: number;
+  said: Said;
+  /** The user's words. */
+  text: string;
+  /** Latent words that set the day all the same: "Sunday roast at 1". */
+  alsoCounts?: boolean;
+  /** How it follows the span before, when no other words stand between. "5, sorry, 6" is `instead`. */
+  link?: 'beside' | 'and' | 'or' | 'instead';
 }
-
-/** What a question asks for. It also says how to read a bare answer such as "8" or "pm". */
-export type Slot = 'time' | 'meridiem' | 'date' | 'days' | 'start' | 'end' | 'exclusion' | 'length' | 'zone';

@@ -1,7 +1,7 @@
 import type { DateRange, LocalDate, LocalDateTime, LocalTime } from '../../schemas/time.ts';
 import type { Series } from '../../schemas/item.ts';
 import type { Schedule, ToolArguments } from '../../schemas/tools.ts';
-import type { Slot } from '../spans/span.ts';
+import type { Ask, Details, Timing } from '../spans/values.ts';
 
 /** Whose message it is, and when. Times are epoch milliseconds. */
 export interface Setting {
@@ -22,11 +22,9 @@ export interface Subject {
   facts: string[];
 }
 
-/** A question for the user. Each chip reads back as an answer to it. */
-export interface Ask {
-  slot: Slot;
-  question: string;
-  chips: string[];
+/** All that a message says about time. "Mondays at 5 and Thursdays at 6" has two timings; most have one. */
+export interface When extends Details {
+  timings: Timing[];
 }
 
 export type Resolved<Value> = { value: Value; ask?: undefined } | { value?: undefined; ask: Ask };

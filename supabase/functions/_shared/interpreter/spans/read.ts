@@ -1,0 +1,106 @@
+import { textOf, type Token } from '../text/tokenise.ts';
+import { isSchedule, linkBetween, taskStart, type Candidate } from './candidate.ts';
+import { findClauses, grammarOf, type Clause } from './chart.ts';
+import { findPlaceZones } from './place-zones.ts';
+import { WEAK } from './rule.ts';
+import { CLOCK_RULES } from './rules/clock.ts';
+import { DATE_RULES, dateOn } from './rules/date.ts';
+import { DAY_PART_RULES } from './rules/day-part.ts';
+import { DAY_SET_RULES } from './rules/day-set.ts';
+import { LENGTH_RULES } from './rules/length.ts';
+import { LIMIT_RULES } from './rules/limit.ts';
+import { isBetween, NUMBER_RULES } from './rules/number.ts';
+import { PERIOD_RULES } from './rules/period.ts';
+import { REPETITION_RULES } from './rules/repetition.ts';
+import { ZONE_RULES } from './rules/zone.ts';
+import { selectClauses } from './select.ts';
+import type { Span } from './span.ts';
+import { supportWeakSpans } from './support.ts';
+import { isName, leaveToTitle } from './title-words.ts';
+import type { Slot } from './values.ts';
+import { sentenceOf } from './words.ts';
+
+/** Of two clauses that explain the same words equally well, the earlier family wins. */
+const GRAMMAR = grammarOf([
+  ...REPETITION_RULES,
+  ...CLOCK_RULES,
+  ...DATE_RULES,
+  ...LENGTH_RULES,
+  ...PERIOD_RULES,
+  ...LIMIT_RULES,
+  ...DAY_PART_RULES,
+  ...DAY_SET_RULES,
+  ...ZONE_RULES,
+  ...NUMBER_RULES,
+]);
+
+const ASKS_FOR_DAY: (Slot | undefined)[] = ['date', 'days', 'start', 'end', 'exclusion'];
+
+interface Options {
+  /** Tokens that already have an owner. */
+  taken?: ReadonlySet<number>;
+  /** What the words answer, which firms up a bare "8" or "pm". */
+  expect?: Slot;
+}
+
+/** A lone number is a day when a day was asked for. Otherwise it may be a time, and has its value either way. */
+function withNumber(clause: Clause, numbers: readonly Clause[], expect?: Slot): Clause {
+  const amount = numbers.find(({ from, to }) => from === clause.from && to === clause.to)?.amount;
+  if (amount === undefined) return clause;
+  const isDay = ASKS_FOR_DAY.includes(expect) && isBetween(amount, 1, 31) && clause.from === 0;
+  return isDay
+    ? { ...clause, amount, kind: 'date', said: { days: [dateOn(amount)] } }
+    : { ...clause, amount };
+}
+
+function candidatesOf(clauses: Clause[]): Candidate[] {
+  const candidates = clauses.map((clause): Candidate => ({
+    ...clause,
+    role: clause.strength === WEAK ? 'weak' : 'schedule',
+  }));
+  for (const [index, candidate] of candidates.entries()) {
+    candidate.previous = candidates[index - 1];
+    candidate.next = candidates[index + 1];
+    if (isName(candidate)) candidate.role = 'title';
+  }
+  return candidates;
+}
+
+function spanOf(candidate: Candidate): Span {
+  const { kind, from, to, said, amount, role, previous, sentence } = candidate;
+  const latent = role !== 'schedule';
+  const isNumber =
+    latent && amount !== undefined && (kind === 'time' || kind === 'date' || kind === 'period');
+  const link = isSchedule(previous) ? linkBetween(previous, candidate) : undefined;
+  const text = textOf(sentence.tokens, from, to);
+  return {
+    kind: isNumber ? 'number' : kind,
+    from,
+    to,
+    latent,
+    amount,
+    said,
+    text,
+    link,
+    alsoCounts: role === 'both',
+  };
+}
+
+/** The stretches of a message that speak of time, in order and without overlap. */
+export function readSpans(tokens: readonly Token[], { taken, expect }: Options = {}): Span[] {
+  const sentence = sentenceOf(tokens, taken);
+  const clauses = findClauses(sentence, GRAMMAR);
+  clauses.push(...findPlaceZones(sentence, clauses));
+  const numbers = clauses.filter(({ kind }) => kind === 'number');
+  const selected = selectClauses(
+    clauses,
+    tokens.length,
+    expect === 'days' || expect === 'end' || expect === 'exclusion',
+  );
+  const candidates = candidatesOf(selected.map((clause) => withNumber(clause, numbers, expect)));
+
+  const around = { taskStart: taskStart(candidates), expect };
+  supportWeakSpans(candidates, { ...around, schedule: candidates.filter(isSchedule) });
+  leaveToTitle({ ...around, schedule: candidates.filter(isSchedule) });
+  return candidates.map(spanOf);
+}

@@ -1,0 +1,126 @@
+// The notation of the grammar. A pattern is a row of parts with spaces between them:
+//   <clock>          a phrase of that type, whose value is handed to the rule
+//   until|up_to      any of these words; "_" joins the words of one choice
+//   on!              matching this anchors the result: it is surely about time
+//   the?  <year>?    may be absent
+import type { SpanKind } from './span.ts';
+import type { Site } from './site.ts';
+import type { Clock, DayPart, Days, Exclusion, Length, NthDay, Repeat, Said, TimeOfDay } from './values.ts';
+
+/** The types of phrase, each with its value. */
+export interface Phrases {
+  digits: string;
+  number: number;
+  spelled: number;
+  ordinal: number;
+  hour: number;
+  minutes: number;
+  clock: Clock;
+  range: Required<TimeOfDay>;
+  time: TimeOfDay;
+  times: TimeOfDay[];
+  dayPart: DayPart;
+  dayParts: DayPart[];
+  pluralDayPart: DayPart;
+  unit: Length;
+  length: Length;
+  weekday: number;
+  pluralWeekday: number;
+  dayLetter: number;
+  dayLetters: number[];
+  weekdayRun: number[];
+  weekdays: number[];
+  pluralWeekdays: number[];
+  month: number;
+  monthRun: number[];
+  months: number[];
+  year: number;
+  dayNumber: number;
+  dayNumbers: number[];
+  nth: number;
+  nths: number[];
+  nthRun: NthDay[];
+  nthDays: NthDay[];
+  date: Days;
+  dateRun: Days[];
+  dates: Days[];
+  period: Days;
+  days: Days;
+  interval: Length;
+  frequency: Length;
+  howOften: number;
+  repeat: Repeat;
+  excluded: Exclusion;
+  exclusions: Exclusion[];
+  zone: string[];
+}
+export type PhraseType = keyof Phrases;
+
+/** Weak words ("may", "2") need support from their neighbours. Anchored ones outrank plain ones. */
+export const WEAK = 0;
+export const PLAIN = 1;
+export const ANCHORED = 2;
+
+interface Options {
+  /** By default, that of the strongest part. */
+  strength?: number | 'first';
+  /** Looks at the words around a match. */
+  where?: (site: Site) => boolean;
+  /** The clause means something only in a message that repeats: "10 sessions". */
+  needsRepeat?: boolean;
+}
+
+export interface Part {
+  type?: PhraseType;
+  choices: string[][];
+  optional: boolean;
+  anchors: boolean;
+}
+
+export interface Rule extends Options {
+  /** A phrase is a part for other rules. A clause is a finished span. */
+  makes: { phrase: PhraseType } | { clause: SpanKind };
+  parts: Part[];
+  build: (...values: never[]) => unknown;
+}
+
+type Values<Pattern> = Pattern extends `${string}<${infer Type extends PhraseType}>${infer Rest}`
+  ? [Rest extends `?${string}` ? Phrases[Type] | undefined : Phrases[Type], ...Values<Rest>]
+  : [];
+
+/** Returns false when the values don't fit after all. */
+type Build<Pattern, Value> = (...values: Values<Pattern>) => Value | false;
+
+function partOf(notation: string): Part {
+  const flags = { optional: notation.endsWith('?'), anchors: notation.includes('!') };
+  const body = notation.replace('?', '').replace('!', '');
+  if (body.startsWith('<')) return { type: body.slice(1, -1) as PhraseType, choices: [], ...flags };
+  return { type: undefined, choices: body.split('|').map((choice) => choice.split('_')), ...flags };
+}
+
+function rule(makes: Rule['makes'], pattern: string, build: unknown, options: Options): Rule {
+  const { strength, where, needsRepeat } = options;
+  const parts = pattern.split(' ').map(partOf);
+  return { makes, parts, build: build as Rule['build'], strength, where, needsRepeat };
+}
+
+export const phrase = <Type extends PhraseType, Pattern extends string>(
+  type: Type,
+  pattern: Pattern,
+  build: Build<Pattern, Phrases[Type]>,
+  options: Options = {},
+): Rule => rule({ phrase: type }, pattern, build, options);
+
+export const clause = <Pattern extends string>(
+  kind: SpanKind,
+  pattern: Pattern,
+  build: Build<Pattern, Said & { amount?: number }>,
+  options: Options = {},
+): Rule => rule({ clause: kind }, pattern, build, options);
+
+export const same = <Value>(value: Value): Value => value;
+export const listOf = <Value>(value: Value): Value[] => [value];
+export const joined = <Value>(first: Value[], rest: Value[]): Value[] => [...new Set([...first, ...rest])];
+
+export const AND = 'and|+|,_and|plus|and_also|as_well_as';
+export const TO = '-|to|until|through|through_to|up_to|upto';

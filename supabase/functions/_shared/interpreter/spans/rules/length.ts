@@ -1,0 +1,128 @@
+import { countOf, formatMinutes } from '../../../time/format.ts';
+import { clause, phrase, WEAK } from '../rule.ts';
+import { beforeContentWord, gluedAt, saidEarlier, wordBefore, wordSet, type Site } from '../site.ts';
+import type { Length, Said } from '../values.ts';
+
+const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
+const LASTING =
+  'for|lasting|lasts|lasting_for|lasts_for|takes|taking|runs_for|duration|duration_:|duration_of';
+
+export const MOVING = wordSet(
+  'move moved shift bump push pushed bring pull make reschedule postpone delay change',
+);
+const TIMERS = wordSet('reminder alarm timer alert');
+const TOWARDS_EARLIER = wordSet('bring brought pull pulled prepone preponed earlier sooner advance up');
+const TOWARDS_LATER = wordSet('push pushed postpone postponed delay delayed');
+const FORWARD = wordSet('forward forwards ahead');
+
+const minutes = (count: number): Length => ({ count, unit: 'minute' });
+const endsGlued = (site: Site) => gluedAt(site.sentence, site.to - 1);
+const standsAlone = (site: Site) => !beforeContentWord(site);
+
+/** Fractions are kept only where a smaller unit can hold them. */
+function times(factor: number, { count, unit }: Length): Length | false {
+  const total = factor * count;
+  if (unit === 'minute' || Number.isInteger(total)) return { count: total, unit };
+  if (unit === 'year') return times(total, { count: 12, unit: 'month' });
+  return unit === 'day' && minutes(total * 1440);
+}
+
+const MINUTES_IN = { minute: 1, day: 1440, workday: 1440, week: 10_080, month: 43_200, year: 525_600 };
+
+/** Months and years are approximate. */
+export const minutesIn = ({ count, unit }: Length): number => Math.ceil(count * MINUTES_IN[unit]);
+
+function lasts(length: Length) {
+  const amount = minutesIn(length);
+  return length.unit === 'minute' ? { lengthMin: amount, amount } : { lasting: length, amount };
+}
+
+const fromNow = (length: Length) =>
+  length.unit === 'minute' && { fromNowMin: minutesIn(length), amount: minutesIn(length) };
+const lead = (length: Length) => ({ amount: minutesIn(length) });
+const later = (shift: Length) => ({ shift, amount: minutesIn(shift) });
+const earlier = ({ count, unit }: Length) => later({ count: -count, unit });
+
+/** Half of all people hear "move it forward" as earlier, and half as later. */
+function eitherWay(shift: Length): Said {
+  const words = shift.unit === 'minute' ? formatMinutes(minutesIn(shift)) : countOf(shift.count, shift.unit);
+  const chips = [`${words} earlier`, `${words} later`];
+  return { shift, doubt: { slot: 'time', question: 'Earlier or later?', chips } };
+}
+
+const goesEarlier = (site: Site) => saidEarlier(site, TOWARDS_EARLIER) && !saidEarlier(site, TOWARDS_LATER);
+const goesLater = (site: Site) => saidEarlier(site, TOWARDS_LATER);
+
+const LENGTHS = [
+  phrase('unit', 'working|business|work day|days', () => ({ count: 1, unit: 'workday' }), { strength: WEAK }),
+  phrase('length', '<number> -|more|full|whole|straight? <unit>', times),
+  phrase('length', '<number> m', minutes, { where: endsGlued }),
+  phrase('length', '<number> d', (count) => times(count, { count: 1, unit: 'day' }), { where: endsGlued }),
+  phrase('length', '<number> nights', (count) => times(count, { count: 1, unit: 'day' })),
+  phrase('length', 'a|an|another full|whole? <unit>', (unit) => unit),
+  phrase('length', 'a? couple of? <unit>', (unit) => times(2, unit)),
+  phrase('length', 'a? half|1/2 -? a|an? -? <unit>', (unit) => times(0.5, unit)),
+  phrase('length', 'a? quarter|1/4 of? an? hour', () => minutes(15), { strength: WEAK }),
+  phrase('length', 'three_quarters|3_quarters|3/4 of? an? hour', () => minutes(45), { strength: WEAK }),
+  phrase('length', 'a|an? <unit> and a? half', (unit) => times(1.5, unit)),
+  phrase('length', 'a|an hour and a quarter', () => minutes(75), { strength: WEAK }),
+  phrase('length', '<number> <unit> and a? half', (count, unit) => times(count + 0.5, unit)),
+  phrase('length', '<length> and? <length>', (large, small) => {
+    if (large.unit === 'week' && small.unit === 'day')
+      return { count: large.count * 7 + small.count, unit: 'day' };
+    const whole = large.unit === 'day' ? 1440 : 60;
+    const fits = small.unit === 'minute' && small.count < whole && minutesIn(large) % whole === 0;
+    return fits && ['day', 'minute'].includes(large.unit) && minutes(minutesIn(large) + small.count);
+  }),
+  phrase(
+    'length',
+    '<number> h|hour|hours <number>',
+    (hours, rest) => rest % 5 === 0 && rest < 60 && minutes(hours * 60 + rest),
+    {
+      where: standsAlone,
+    },
+  ),
+];
+
+const CLAUSES = [
+  clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow, { where: (site) => TIMERS.has(wordBefore(site)) }),
+  clause('fromNow', `in|after|within! ${ROUGHLY}? <length> time|'_time|or_so|from_now?`, fromNow),
+  clause('fromNow', `for? ${ROUGHLY}? <length> from_now!`, fromNow),
+  clause('fromNow', 'right_now|straight_away|right_away|starting_now|starting_from_now|beginning_now', () =>
+    fromNow(minutes(0)),
+  ),
+  clause('fromNow', 'now', () => fromNow(minutes(0)), { strength: WEAK }),
+
+  clause('length', '<length>', lasts, { strength: WEAK }),
+  clause('length', `${LASTING}! ${ROUGHLY}? <length> or_so|straight|in_a_row|only|total|each_time?`, lasts),
+  clause('length', `it|that? will|should|to last|take|be! for? ${ROUGHLY}? <length> long?`, lasts),
+  clause('length', `and last! for? ${ROUGHLY}? <length>`, lasts),
+  clause('length', 'for? <length> -? long|in_a_row|straight!', lasts),
+  clause('length', 'for! the? next|coming|following|first <length>', lasts),
+
+  clause(
+    'lead',
+    `${ROUGHLY}? <length> before|beforehand|ahead|ahead_of|ahead_of_time|prior|prior_to|in_advance|in_advance_of|early!`,
+    lead,
+  ),
+  clause('lead', "with? <length> '? notice|warning|heads_up|heads_-_up!", lead),
+  clause('lead', 'the <unit> before!', lead),
+
+  clause('shift', 'by? <length> later|back!', later),
+  clause('shift', 'by? <length> earlier|sooner!', earlier),
+  clause('shift', 'back|later! by? <length>', later),
+  clause('shift', 'out|on! by? <length>', later, { where: goesLater }),
+  clause('shift', 'earlier! by? <length>', earlier),
+  clause('shift', 'up! by? <length>', earlier, { where: (site) => saidEarlier(site, MOVING) }),
+  clause('shift', 'by|forward|forwards|forward_by! <length>', earlier, { where: goesEarlier }),
+  clause('shift', 'forward|forwards|ahead! by? <length>', later, { where: goesLater }),
+  clause('shift', 'forward|forwards|ahead! by? <length>', eitherWay),
+  clause('shift', 'by? <length> forward|forwards!', earlier, { where: goesEarlier }),
+  clause('shift', 'by? <length> forward|forwards!', eitherWay),
+  clause('shift', 'by! <length>', eitherWay, {
+    where: (site) => saidEarlier(site, FORWARD) && !goesLater(site),
+  }),
+  clause('shift', 'by! <length>', later),
+];
+
+export const LENGTH_RULES = [...LENGTHS, ...CLAUSES];

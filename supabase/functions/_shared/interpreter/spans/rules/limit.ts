@@ -1,0 +1,227 @@
+// Where a series starts and ends, and what it leaves out.
+import { AND, clause, listOf, phrase, PLAIN } from '../rule.ts';
+import { beforeContentWord, isPossessive, wordsIn, type Site } from '../site.ts';
+import type { Days, Said } from '../values.ts';
+import { offset, TODAY } from './date.ts';
+import { isBetween } from './number.ts';
+
+const STARTING = 'starting|starts|start|started|beginning|begins|begin|commencing|effective|kicking_off';
+const FIRST_ONE = 'first|next|1_st';
+const ENDING = 'ending|ends|end|finishing|finishes|finish|stopping|stops|stop';
+const UNTIL = 'until|up_until|up_to|upto|from_now_until|from_now_to|now_until';
+const THROUGH =
+  'through|through_to|through_until|from_now_through|now_through|up_to_and_including|until_and_including';
+const ONE = 'one|session|class|lesson|day|time|date|meeting|shift|dose|payment|occurrence';
+const SESSIONS =
+  'times|occurrences|sessions|classes|lessons|visits|appointments|meetings|doses|payments|treatments|reminders|repeats|installments|instalments';
+const EXCEPT =
+  "except|except_for|excepting|excluding|exclude|apart_from|aside_from|other_than|not|but_not|just_not|though_not|and_not|not_including|never|but_never|save_for|barring|with_the_exception_of|instead_of|rather_than|unless_it's|unless_its|unless_it_is";
+const SKIPPING =
+  'but|bar|besides|minus|without|no|skip|skipping|but_skip|and_skip|leave_out|leaving_out|omit|off|nothing|none|no_class|no_lesson|no_session|no_classes|no_lessons|with_a_break|break|pause|paused';
+
+const startsOn = (start: Days): Said | false => start.type !== 'range' && { start };
+const through = (days: Days): Said => ({ end: { days } });
+
+/** "Until the end of the week" takes the whole of it. "Until next week" stops short. */
+const namesEnd = (site: Site) => wordsIn(site).includes('end');
+const standsAlone = (site: Site) => !isPossessive(site);
+const counted = (count: number): Said | false => isBetween(count, 0, 100_000) && { count };
+
+/** "The next 3 weekends" has six days, and "the next 3 weekdays" three. */
+function countedDays(count: number, weekdays: number[]): Said | false {
+  return (
+    isBetween(count, 1, 1000) && {
+      repeat: { weekdays },
+      count: weekdays.length === 5 ? count : count * weekdays.length,
+    }
+  );
+}
+
+/** Not the verb of "remind me to finish by Friday", nor the noun of "the end of June". */
+const endsSeries = (site: Site) =>
+  !['to', 'the', 'bus'].includes(site.sentence.tokens[site.from - 1]?.normal ?? '');
+
+const followsStart = ({ sentence, from }: Site) =>
+  sentence.words.slice(Math.max(0, from - 8), from).some((word) => word === 'from' || word === 'starting');
+
+const BOUNDS = [
+  clause('bound', `${STARTING}! on|from|in|with|at|as_of|:? <days> onwards|onward?`, startsOn),
+  clause(
+    'bound',
+    `${STARTING}! on|from? <period>`,
+    (period) => period.type === 'range' && { start: period.from, end: { days: period.to } },
+  ),
+  clause('bound', `${STARTING}|from! from? tonight`, () => ({ start: TODAY, dayParts: ['night'] })),
+  clause('bound', `${STARTING}|from! from? this <dayPart>`, (part) => ({ start: TODAY, dayParts: [part] })),
+  clause('bound', 'from|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?', startsOn, {
+    where: standsAlone,
+  }),
+  clause('bound', '<days> onwards|onward!', startsOn),
+  clause('bound', `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`, startsOn, {
+    needsRepeat: true,
+  }),
+  clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) }), {
+    where: standsAlone,
+  }),
+
+  clause('bound', `only? ${UNTIL}! <days>`, through, { where: namesEnd }),
+  clause('bound', `only? ${UNTIL}! <days>`, (days) => ({ end: { days, short: true } }), {
+    where: standsAlone,
+  }),
+  clause('bound', `${UNTIL}! <days> inclusive|included|(_inclusive_)`, through),
+  clause('bound', `only? ${THROUGH}! <days> inclusive?`, through),
+  clause('bound', `${ENDING}! on|by|at|in|after|:? <days>`, through, { where: endsSeries }),
+  clause('bound', `with? the? last|final ${ONE}|one's! is|being|will_be|:? on? <date>`, through),
+  clause('bound', 'to <days>', through, {
+    needsRepeat: true,
+    where: (site) => !beforeContentWord(site) && followsStart(site),
+  }),
+  clause('bound', 'before! <days>', (days) => ({ end: { days: offset(days, -1) } }), { where: standsAlone }),
+  clause(
+    'bound',
+    'forever|indefinitely|ongoing|until_further_notice|until_i_say_stop|until_i_cancel',
+    () => ({ end: null }),
+    {
+      needsRepeat: true,
+    },
+  ),
+  clause('bound', 'just_once|only_once|once_only|one_time_only', () => ({ count: 1 })),
+  clause('bound', 'with? no end date?', () => ({ end: null })),
+
+  clause(
+    'bound',
+    `for|a_total_of|for_a_total_of|only|just? the_next|next? <number> more? ${SESSIONS} in_total|total|in_all|only|altogether?`,
+    counted,
+    {
+      strength: PLAIN,
+      needsRepeat: true,
+    },
+  ),
+  clause('bound', `${ENDING} after! <number> more? ${SESSIONS}?`, counted),
+  clause('bound', `${ENDING} after|in! <length>`, (lasting) => lasting.unit !== 'minute' && { lasting }),
+  clause(
+    'bound',
+    'for|repeat|repeated|repeating|repeat_it!? <number> more? times in_total|total|only?',
+    counted,
+  ),
+  clause('bound', '<number> in_total|total|in_all|of_them|x', counted, {
+    strength: PLAIN,
+    needsRepeat: true,
+  }),
+  clause('bound', 'x|× <number>', counted, { strength: PLAIN, needsRepeat: true }),
+  clause('bound', 'x|× <length>', (lasting) => lasting.unit !== 'minute' && { lasting }, {
+    strength: PLAIN,
+    needsRepeat: true,
+  }),
+  clause('repeat', 'for|on? the? next|coming|for! <number> <pluralWeekdays>', countedDays),
+  clause('repeat', 'for|on? <number> consecutive|straight! <pluralWeekdays>', countedDays),
+  clause('repeat', 'for? <number> <pluralWeekdays> in_a_row|running!', countedDays),
+  clause(
+    'repeat',
+    'for! the? next? <number> <pluralDayPart>',
+    (count, part) =>
+      part !== 'night' && { repeat: { every: { count: 1, unit: 'day' } }, dayParts: [part], count },
+  ),
+];
+
+const LATER_DAY = [
+  clause('time', 'to|-! <date> ,? at? <clock>', (days, endClock) => ({ end: { days }, endClock }), {
+    where: followsTime,
+  }),
+  clause('time', `${UNTIL}|to! <clock> on? <date>`, (endClock, days) => ({ end: { days }, endClock }), {
+    where: followsTime,
+  }),
+  clause('time', 'to! <clock>', (endClock) => endClock.notation !== 'bare' && { endClock }, {
+    where: followsTime,
+  }),
+  clause(
+    'date',
+    'from|on? <date> at|from? <range> on? <date>',
+    (first, { start, end }, last) =>
+      (first.type === last.type || last.type === 'tomorrow') && {
+        days: [first],
+        times: [{ start }],
+        end: { days: last },
+        endClock: end,
+      },
+  ),
+  clause('time', 'at|from? <range> the? next|following day|morning', (time) => ({ times: [time] }), {
+    strength: PLAIN,
+  }),
+];
+
+/** A start time stands a few words back, as in "from 6pm on Friday to 2pm on Sunday". */
+function followsTime({ sentence, from }: Site): boolean {
+  return sentence.words
+    .slice(Math.max(0, from - 5), from)
+    .some(
+      (word) => ['am', 'pm', 'noon', 'midnight'].includes(word) || (word.length > 3 && word.includes(':')),
+    );
+}
+
+const EXCLUSIONS = [
+  phrase('excluded', 'on|at|every? a? <weekdays>', (weekdays) => ({ weekdays })),
+  phrase('excluded', 'in|during|over|for|from? the_month_of|all_of? <months>', (months) => ({ months })),
+  phrase('excluded', 'on? <nthDays> of|in the|each|every|a? month', (nthDays) => ({ nthDays })),
+  phrase('excluded', 'on? the? <nthRun>', (nthDays) => ({ nthDays })),
+  phrase('excluded', 'on? <date>', (date) => !isPlainWeekday(date) && { days: [date] }),
+  phrase('excluded', 'on? <dates>', (days) => !days.some(isPlainWeekday) && { days }),
+  phrase(
+    'excluded',
+    'in|on|during|over|for|from? <period>',
+    (period) => !isSet(period) && { days: [period] },
+  ),
+  phrase('excluded', 'at? <time>', (time) => ({ times: [time] }), {
+    where: (site) => !beforeContentWord(site),
+  }),
+  phrase('exclusions', '<excluded>', listOf),
+  phrase('exclusions', `<excluded> ${AND}|or|nor|,_or|and_not|,|/ <exclusions>`, (first, rest) => {
+    // In "except Sundays, 5pm" the time is the plan's own.
+    const mixesTimes = rest.some(({ times }) => !times !== !first.times);
+    return !mixesTimes && [first, ...rest];
+  }),
+  clause(
+    'repeat',
+    'but|except! at? <time> on|at <weekdays>',
+    (time, weekdays) => ({ repeat: { weekdays }, times: [time] }),
+    {
+      needsRepeat: true,
+    },
+  ),
+  // One list of dates outranks a list of lists, because its days share a month: "the 3rd and 10th of May".
+  clause('exclusion', `${EXCEPT}! <excluded>`, (excluded) => ({ except: [excluded] })),
+  clause('exclusion', `${EXCEPT}! <exclusions>`, (except) => ({ except })),
+  clause('exclusion', `${SKIPPING}! <excluded>`, (excluded) => !excluded.times && { except: [excluded] }, {
+    needsRepeat: true,
+    where: leavesOut,
+  }),
+  clause('exclusion', `${SKIPPING}! <exclusions>`, (except) => !except[0]?.times && { except }, {
+    needsRepeat: true,
+    where: leavesOut,
+  }),
+  clause(
+    'exclusion',
+    'with? <excluded> off|excluded|excepted!',
+    (excluded) => !excluded.times && { except: [excluded] },
+    { needsRepeat: true },
+  ),
+];
+
+const isPlainWeekday = (days: Days) => days.type === 'weekday' && !days.which;
+
+/** "August" and "Monday to Wednesday" are left out every time they come round. */
+function isSet(period: Days): boolean {
+  if (period.type === 'range') return isSet(period.from) && isSet(period.to);
+  return isPlainWeekday(period) || (period.type === 'month' && !period.year);
+}
+
+/** Not the "off" of "drop off Monday", nor the "break" of "coffee break on Fridays". */
+function leavesOut({ sentence, from }: Site): boolean {
+  if (!['off', 'break', 'bar', 'pause'].includes(sentence.words[from] ?? '')) return true;
+  const before = sentence.tokens[from - 1];
+  return (
+    before?.kind !== 'word' || ['day', 'daily', 'am', 'pm', 'but', 'weekday', 'night'].includes(before.normal)
+  );
+}
+
+export const LIMIT_RULES = [...BOUNDS, ...LATER_DAY, ...EXCLUSIONS];

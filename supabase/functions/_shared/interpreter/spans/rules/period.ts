@@ -1,0 +1,164 @@
+import { clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
+import { beforeContentWord } from '../site.ts';
+import type { Days } from '../values.ts';
+import { both, dateOn, TODAY } from './date.ts';
+
+const UNITS = ['week', 'weekend', 'month', 'quarter', 'year'] as const;
+
+export const THIS_MONTH: Days = { type: 'current', unit: 'month', plus: 0 };
+
+const range = (from: Days, to: Days): Days => ({ type: 'range', from, to });
+const monthOf = (month: number, year?: number): Days => ({ type: 'month', month, year });
+const edge = (nth: number, within: Days): Days => ({ type: 'nth', day: { nth, of: 'day' }, within });
+
+/** "The end of the week" is Friday to some and Sunday to others, so it stays a period. */
+const isWeek = (period: Days) => 'unit' in period && period.unit.startsWith('week');
+
+/** "The 5th to 9 April" and "April 5 to the 9th" lie in one month. */
+function between(from: Days, to: Days): Days | false {
+  // In "Monday to Friday next week", the week holds for both days.
+  if (from.type === 'weekday' && to.type === 'both' && to.second.type === 'current') return false;
+  if (from.type !== 'date' || to.type !== 'date' || from.day > to.day) return range(from, to);
+  return range(from.month ? from : { ...to, day: from.day }, to);
+}
+
+/** "Friday - 12 March" is one day said twice. */
+const isRange = (from: Days, to: Days) => from.type === to.type || ![from.type, to.type].includes('weekday');
+
+const CURRENT = UNITS.flatMap((unit) => {
+  const current = (plus: number) => (): Days => ({ type: 'current', unit, plus });
+  return [
+    phrase('period', `this|the_current|this_whole|this_entire ${unit}`, current(0)),
+    phrase('period', `the|my|the_whole|the_entire ${unit}`, current(0), {
+      strength: unit === 'weekend' ? PLAIN : WEAK,
+    }),
+    phrase('period', `next ${unit}`, current(1)),
+    phrase('period', `last|this_past|the_past|previous ${unit}`, current(-1)),
+    phrase('period', `the? ${unit} after next`, current(2)),
+    phrase('period', `next_to_next|next_next ${unit}`, current(2)),
+  ];
+});
+
+const PERIODS = [
+  phrase('period', 'this|the? coming|upcoming weekend', () => ({
+    type: 'current',
+    unit: 'weekend',
+    plus: 0,
+  })),
+  phrase('period', 'the new year', () => monthOf(1), { strength: WEAK }),
+  phrase('period', 'this|the|my? coming|upcoming <unit>', (length) => ({ type: 'coming', length }), {
+    strength: PLAIN,
+  }),
+  phrase('period', 'the|my <unit> ahead', (length) => ({ type: 'coming', length }), { strength: PLAIN }),
+  phrase('period', 'the next <unit>', (length) => length.unit !== 'day' && { type: 'coming', length }, {
+    strength: PLAIN,
+  }),
+  phrase('period', 'the|my? next|coming <length>', (length) => ({ type: 'coming', length }), {
+    strength: PLAIN,
+  }),
+  phrase('period', '<month> <year>', monthOf, { strength: PLAIN }),
+  phrase('period', 'the_month_of|this|next!? <month>', (month) => monthOf(month)),
+  phrase(
+    'period',
+    '<month> of? <period>',
+    (month, year) => year.type === 'current' && year.unit === 'year' && both(monthOf(month), year),
+  ),
+  phrase('period', '<year>', (year) => ({ type: 'year', year })),
+  phrase('period', 'the? week_of|week_commencing|week_beginning|w/c! <date>', (date) => ({
+    type: 'around',
+    unit: 'week',
+    date,
+  })),
+  phrase('period', 'the? weekend of! <date>', (date) => ({ type: 'around', unit: 'weekend', date })),
+  phrase('period', 'christmas week', () => ({ type: 'around', unit: 'week', date: dateOn(25, 12) })),
+  phrase('period', 'the? rest|remainder|whole|all of! <period>', same),
+  phrase('period', 'all <period>', same),
+  phrase('period', 'all week', () => ({ type: 'current', unit: 'week', plus: 0 })),
+  phrase('period', 'all month', () => ({ type: 'current', unit: 'month', plus: 0 })),
+  phrase('period', 'the? end|start|beginning|middle of! <period>', (period) => isWeek(period) && period),
+
+  phrase('date', 'the? end! of? <period>', (period) => !isWeek(period) && edge(-1, period)),
+  phrase('date', 'the? start|beginning of! <period>', (period) => !isWeek(period) && edge(1, period)),
+  phrase('date', 'the? end_of_month|month_end|month_-_end|eom', () => edge(-1, THIS_MONTH)),
+  phrase('date', 'the? end_of_year|year_end|year_-_end', () =>
+    edge(-1, { type: 'current', unit: 'year', plus: 0 }),
+  ),
+  phrase(
+    'date',
+    'the? <ordinal> of <period>',
+    (day, period) => period.type === 'current' && both(dateOn(day), period),
+    {
+      strength: PLAIN,
+    },
+  ),
+];
+
+const RANGES = [
+  phrase(
+    'period',
+    `<month> <dayNumber> ${TO} <dayNumber> <year>?`,
+    (month, first, last, year) =>
+      first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
+    {
+      strength: PLAIN,
+    },
+  ),
+  phrase(
+    'period',
+    `<dayNumber> ${TO} <dayNumber> of? <month> <year>?`,
+    (first, last, month, year) =>
+      first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
+    {
+      strength: PLAIN,
+      where: (site) => site.sentence.words[site.from - 1] !== 'at',
+    },
+  ),
+  phrase('period', '<date> - <date>', (from, to) => isRange(from, to) && between(from, to)),
+  phrase('period', '<date> to|through_to|up_to|upto the_following? <date>', between),
+  // "Tuesday until 5 June" is a weekday and the end of its series.
+  phrase(
+    'period',
+    '<date> until|through the_following? <date>',
+    (from, to) => isRange(from, to) && between(from, to),
+  ),
+  phrase(
+    'period',
+    `<month> <year>? ${TO} the_end_of|end_of? <month> <year>?`,
+    (first, firstYear, last, lastYear) => range(monthOf(first, firstYear), monthOf(last, lastYear)),
+    {
+      strength: PLAIN,
+      where: (site) => !site.sentence.words.slice(site.from, site.to).includes('until'),
+    },
+  ),
+  phrase('period', 'between! <days> and <days>', between),
+  phrase('period', 'between! now and <days>', (to) => range(TODAY, to)),
+  phrase('period', 'between! <dateRun>', ([from, to]) => !!from && !!to && range(from, to)),
+  phrase('days', '<date>', same),
+  phrase('days', '<period>', same),
+];
+
+const SOMETIME = 'sometime|some_time|anytime|later|early|late|only|just';
+
+const CLAUSES = [
+  clause('period', `${SOMETIME}? in|during|throughout|over|within!? <period> only|inclusive?`, (period) => ({
+    days: [period],
+  })),
+  clause('period', 'from! <period> inclusive?', (period) => period.type === 'range' && { days: [period] }),
+  clause('period', 'on|at|by <period>', (period) => period.type !== 'range' && { days: [period] }),
+  clause('period', 'for <period>', (period) => ({ days: [period] })),
+  clause('period', 'for <period>', (period) => period.type !== 'year' && { days: [period] }, {
+    strength: PLAIN,
+    where: (site) => !beforeContentWord(site),
+  }),
+  clause('period', 'in|for|over|within? the? next|coming few|several days', () => ({
+    days: [{ type: 'coming', length: { count: 4, unit: 'day' } }],
+  })),
+  clause('date', 'at <date>', (date) => date.type === 'nth' && { days: [date] }),
+  clause(
+    'period',
+    'in|during|throughout! the_months_of? <months>',
+    (months) => months.length > 1 && { days: months.map((month) => monthOf(month)) },
+  ),
+];
+
+export const PERIOD_RULES = [...CURRENT, ...PERIODS, ...RANGES, ...CLAUSES];

@@ -1,0 +1,83 @@
+import { clause, phrase, PLAIN, WEAK } from '../rule.ts';
+import type { Said } from '../values.ts';
+import { isBetween } from './number.ts';
+
+/** Abbreviations stand for a region's clock all year, as people use them: "9am PST" in July is Pacific time. */
+const ZONES: [zones: string, abbreviations: string, weakNames?: string][] = [
+  ['America/New_York America/Toronto', 'est|edt', 'et|eastern|east_coast|us_eastern|ny|nyc|dc'],
+  ['America/Chicago Asia/Shanghai', 'cst|cdt', 'ct|central|us_central'],
+  ['America/Denver America/Phoenix', 'mst|mdt', 'mt|mountain'],
+  ['America/Los_Angeles America/Vancouver', 'pst|pdt', 'pt|pacific|west_coast|us_pacific|la|sf'],
+  ['America/Anchorage', 'akst|akdt'],
+  ['Pacific/Honolulu', 'hst', 'hawaiian'],
+  ['America/Halifax', 'ast|adt', 'atlantic'],
+  ['America/St_Johns', 'nst|ndt'],
+  ['America/Sao_Paulo', 'brt', 'brazil|brazilian'],
+  ['UTC', 'utc', 'zulu'],
+  ['UTC Europe/London Europe/Dublin', 'gmt', 'greenwich_mean'],
+  ['Europe/London', 'bst', 'uk|british|english|england|scottish'],
+  ['Europe/Paris', 'cet|cest', 'central_european|french'],
+  ['Europe/Athens', 'eet|eest', 'eastern_european'],
+  ['Europe/Moscow', 'msk'],
+  ['Africa/Johannesburg', 'sast', 'south_african'],
+  ['Asia/Dubai', 'gulf_standard', 'gst|gulf|uae'],
+  ['Asia/Karachi', 'pkt'],
+  ['Asia/Kolkata Europe/Dublin Asia/Jerusalem', 'ist', 'india|indian'],
+  ['Asia/Singapore', 'sgt'],
+  ['Asia/Hong_Kong', 'hkt', 'hk'],
+  ['Asia/Manila', 'pht', 'philippine'],
+  ['Asia/Tokyo', 'jst', 'japanese'],
+  ['Asia/Seoul', 'kst', 'korean|korea'],
+  ['Australia/Perth', 'awst'],
+  ['Australia/Adelaide Australia/Darwin', 'acst|acdt'],
+  ['Australia/Sydney Australia/Brisbane', 'aest|aedt|aet', 'australian_eastern'],
+  ['Pacific/Auckland', 'nzst|nzdt|nzt', 'nz'],
+];
+
+const NATIONAL = {
+  german: 'Europe/Berlin',
+  irish: 'Europe/Dublin',
+  italian: 'Europe/Rome',
+  spanish: 'Europe/Madrid',
+  thai: 'Asia/Bangkok',
+};
+
+const SEVERAL_ZONES: [names: string, chips: string[]][] = [
+  ['us|usa|america|american', ['Eastern time', 'Central time', 'Mountain time', 'Pacific time']],
+  ['canada|canadian', ['Toronto time', 'Winnipeg time', 'Edmonton time', 'Vancouver time']],
+  ['australia|australian|aus|aussie', ['Sydney time', 'Brisbane time', 'Adelaide time', 'Perth time']],
+];
+
+/** The Etc zones count westwards. */
+const fixedOffset = (hours: number): string[] | false =>
+  isBetween(hours, -12, 14) && [`Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`];
+
+const whichZone = (chips: string[]): Said => ({
+  doubt: { slot: 'zone', question: 'Which time zone?', chips },
+});
+
+export const ZONE_RULES = [
+  ...ZONES.flatMap(([zones, abbreviations, weakNames]) => [
+    phrase('zone', abbreviations, () => zones.split(' '), { strength: PLAIN }),
+    ...(weakNames ? [phrase('zone', weakNames, () => zones.split(' '), { strength: WEAK })] : []),
+  ]),
+  ...Object.entries(NATIONAL).map(([name, zone]) =>
+    clause('zone', `${name} time`, () => ({ zones: [zone] }), { strength: WEAK }),
+  ),
+  phrase('zone', 'utc|gmt + <number>', fixedOffset, { strength: PLAIN }),
+  phrase('zone', 'utc|gmt - <number>', (hours) => fixedOffset(-hours), { strength: PLAIN }),
+  phrase('zone', 'utc|gmt + 5:30|05:30|5.5', () => ['Asia/Kolkata']),
+  phrase('zone', 'utc|gmt + <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(hour), {
+    strength: PLAIN,
+  }),
+  phrase('zone', 'utc|gmt - <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(-hour), {
+    strength: PLAIN,
+  }),
+
+  clause('zone', 'in? <zone>', (zones) => ({ zones })),
+  clause('zone', 'in? <zone> standard|daylight|summer? time|time_zone|timezone', (zones) => ({ zones })),
+  clause('zone', 'in? my|our|local|my_local time', () => ({}), { strength: WEAK }),
+  ...SEVERAL_ZONES.map(([names, chips]) =>
+    clause('zone', `in? ${names} time`, () => whichZone(chips), { strength: WEAK }),
+  ),
+];

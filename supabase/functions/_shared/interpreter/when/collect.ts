@@ -1,0 +1,158 @@
+// Gathers spans into one When, whatever their order, and pairs days with their times.
+import type { Span } from '../spans/span.ts';
+import type { Ask, Days, Details, Repeat, Slot, Timing } from '../spans/values.ts';
+import { defined, isSame } from './lists.ts';
+import { pairUp, withOtherTimes } from './pairs.ts';
+import { asWeekdays } from './pattern.ts';
+import type { When } from './types.ts';
+
+const SLOTS: Partial<Record<keyof Details, Slot>> = {
+  start: 'start',
+  end: 'end',
+  count: 'end',
+  lasting: 'end',
+  lengthMin: 'length',
+  zones: 'zone',
+};
+
+/** A second value for a slot that is filled. */
+function clash(slot: Slot, first: Span, second: Span): Ask {
+  const chips = [first.text, second.text].map((text) => text.slice(0, 200));
+  return { slot, question: `I read both "${chips[0]}" and "${chips[1]}". Which should I use?`, chips };
+}
+
+const concat = <Item>(first?: Item[], second?: Item[]) =>
+  first && second ? [...first, ...second] : (first ?? second);
+
+/** "Every Monday" and "every day" give way to "every other week". Null when the two contradict each other. */
+function bothRepeats(first: Repeat, second: Repeat): Repeat | null {
+  const merged = defined({
+    ...first,
+    ...second,
+    weekdays: concat(first.weekdays, second.weekdays),
+    nthDays: concat(first.nthDays, second.nthDays),
+    months: concat(first.months, second.months),
+  });
+  // "Weekdays, Monday to Thursday" narrows.
+  const narrows = second.weekdays?.every((day) => first.weekdays?.includes(day));
+  if (narrows) merged.weekdays = second.weekdays;
+  if (!first.every || !second.every || isSame(first.every, second.every)) return merged;
+
+  for (const [one, other] of [
+    [first, second],
+    [second, first],
+  ] as const) {
+    if (isSame(one.every, { count: 1, unit: 'year' }))
+      return { ...merged, every: other.every, everyYear: true };
+    if (isSame(one.every, { count: 1, unit: 'day' }) && other.weekdays)
+      return { ...merged, every: other.every };
+    if (one.weekdays && one.every?.count === 1 && !other.weekdays && other.every?.unit === 'week')
+      return { ...merged, every: other.every };
+  }
+  return null;
+}
+
+/** Two mentions add up when joined by "and". Otherwise they describe the same days. */
+function bothDays(first: Days[], second: Days[], link: Span['link']): Days[] | null {
+  if (link === 'and' || link === 'or') return [...first, ...second];
+  if (isSame(first, second)) return first;
+  if (asWeekdays(first) && asWeekdays(second)) return link ? [...first, ...second] : null;
+  if (first.length > 1 && second.length > 1) return null;
+  return first.flatMap((one) => second.map((other): Days => ({ type: 'both', first: one, second: other })));
+}
+
+function timingOf(spans: Span[], doubts: Ask[]): Timing {
+  const timing: Timing = {};
+  const repeats = spans.some(({ said }) => said.repeat && !said.repeat.stepMin);
+  const hasPeriod = spans.some(({ kind }) => kind === 'period');
+
+  for (const span of spans) {
+    const { link } = span;
+    const fill = <Key extends keyof Timing>(
+      key: Key,
+      value: Timing[Key],
+      slot: Slot,
+      join: (first: NonNullable<Timing[Key]>, second: NonNullable<Timing[Key]>) => Timing[Key] | null,
+    ) => {
+      const first = timing[key];
+      if (!value) return;
+      const joined = first && link !== 'instead' ? join(first, value) : value;
+      if (!joined || (first && link === 'or'))
+        doubts.push(clash(slot, spans.find(({ said }) => said[key]) ?? span, span));
+      timing[key] = joined ?? first;
+    };
+    // In "weekly on Tuesday in March" the weekday is part of the repetition, not a day in March.
+    const weekdays = repeats && hasPeriod && span.said.days ? asWeekdays(span.said.days) : undefined;
+    fill('repeat', weekdays ? { weekdays } : span.said.repeat, 'days', bothRepeats);
+    fill('days', weekdays ? undefined : span.said.days, 'date', (first, second) =>
+      bothDays(first, second, link),
+    );
+    fill('dayParts', span.said.dayParts, 'time', (first, second) =>
+      link === 'and' ? [...first, ...second] : second.includes('later') ? first : second,
+    );
+    fill('times', span.said.times, 'time', (first, second) => {
+      if (isSame(first, second)) return first;
+      return link === 'and' ? [...first, ...second] : null;
+    });
+  }
+  return timing;
+}
+
+function detailsOf(spans: Span[], doubts: Ask[]): Details {
+  const details: Details = {};
+  const sources = new Map<string, Span>();
+  for (const span of spans) {
+    const { days, repeat, times, dayParts, except, doubt, ...single } = span.said;
+    // A date that may or may not be monthly is settled by any repetition.
+    if (doubt && !(days && spans.some(({ said }) => said.repeat))) doubts.push(doubt);
+    if (except) details.except = concat(details.except, except);
+    for (const [key, value] of Object.entries(single) as [keyof Details, unknown][]) {
+      const source = sources.get(key);
+      if (source && span.link !== 'instead' && !isSame(details[key], value))
+        doubts.push(clash(SLOTS[key] ?? 'time', source, span));
+      sources.set(key, span);
+    }
+    Object.assign(details, single);
+  }
+  return details;
+}
+
+/** In "…at 9, until Friday at 5" the second time belongs to the end. */
+function withBoundTimes(spans: Span[]): Span[] {
+  const boundBefore = (index: number) => {
+    const { kind, said } = spans[index - 1] ?? {};
+    const [time, other] = spans[index]?.said.times ?? [];
+    const isOneClock = time && !time.end && !other && spans[index]?.link === 'beside';
+    return isOneClock && kind === 'bound' && (said?.start ?? said?.end)
+      ? { said, clock: time.start }
+      : undefined;
+  };
+  const ownTimes = spans.filter(({ said }, index) => said.times && !boundBefore(index)).length;
+  const dayMentions = spans.filter(({ kind, said }) => kind === 'date' || said.repeat?.weekdays).length;
+  return spans.map((span, index) => {
+    const bound = boundBefore(index);
+    if (!bound || dayMentions > Math.max(ownTimes, 1)) return span;
+    if (bound.said?.end && spans.slice(0, index).some(({ said }) => said.times))
+      return { ...span, said: { endClock: bound.clock } };
+    return bound.said?.start && ownTimes > 0 ? { ...span, said: { startClock: bound.clock } } : span;
+  });
+}
+
+export function collectWhen(spans: readonly Span[]): When {
+  const used = withOtherTimes(
+    withBoundTimes(spans.filter(({ latent, alsoCounts }) => !latent || alsoCounts)),
+  );
+  const doubts: Ask[] = [];
+  const timings = pairUp(used).map((group) => timingOf(group, doubts));
+  const details = detailsOf(used, doubts);
+  return defined({ ...details, timings, doubt: doubts[0] });
+}
+
+/** Which kinds of thing a When holds. */
+export function says({ timings, ...details }: When) {
+  const time = timings.some(({ times }) => times) || details.fromNowMin !== undefined;
+  const day = timings.some(({ days }) => days) || !!details.start;
+  const repeat = timings.some((timing) => timing.repeat);
+  const anything = [details, ...timings].some((part) => Object.keys(defined(part)).length > 0);
+  return { time, day, repeat, anything };
+}

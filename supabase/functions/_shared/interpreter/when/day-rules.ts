@@ -1,0 +1,220 @@
+// From a pattern to the rules for its days, asking for whatever it leaves open.
+import type { Rule } from '../../recurrence/rule.ts';
+import { MONTHS, ordinal, WEEKDAYS } from '../../time/format.ts';
+import { DAY } from '../../time/local.ts';
+import { runOf, WORKING_DAYS } from '../spans/rules/day-set.ts';
+import type { Exclusion, NthDay } from '../spans/values.ts';
+import { ask } from './ask.ts';
+import { daysOf, partsOf, plus, weekOf } from './calendar.ts';
+import { groupsOf } from './lists.ts';
+import type { Pattern } from './pattern.ts';
+
+export const ALL_WEEKDAYS = runOf(0, 6, 7);
+const ALL_MONTHS = runOf(1, 12, 12, 1);
+const LARGEST_INTERVAL = 1000;
+
+export interface DayRule {
+  rule: Rule;
+  /** Set where rules of one pattern begin on different days, as a rota's do. */
+  firstDay?: number;
+}
+
+const sorted = (numbers: number[]) => [...new Set(numbers)].sort((a, b) => a - b);
+const byDayOf = (weekdays: number[]) => sorted(weekdays).map((weekday) => ({ weekday }));
+
+function without(values: number[], leftOut: number[]): number[] {
+  const kept = sorted(values).filter((value) => !leftOut.includes(value));
+  return kept.length > 0
+    ? kept
+    : ask('exclusion', 'That leaves out every day. Which days should I leave out?');
+}
+
+/** Days that short months lack get a rule each, so that each can fall on the month's last day. */
+function nthDayRules(base: Rule, nthDays: NthDay[]): Rule[] {
+  const kindOf = ({ nth, of }: NthDay) => {
+    if (of !== 'day') return typeof of === 'number' ? 'weekday' : of;
+    return nth > 28 && nthDays.some((other) => other.nth !== nth && (other.nth < 0 || other.nth >= 28))
+      ? nth
+      : of;
+  };
+  return groupsOf(nthDays, kindOf).map((days) => {
+    const nths = sorted(days.map(({ nth }) => nth));
+    if (days[0].of === 'day') return { ...base, byMonthDay: nths };
+    if (days[0].of === 'workday') return { ...base, byDay: byDayOf(WORKING_DAYS), bySetPos: nths };
+    return { ...base, byDay: days.map(({ nth, of }) => ({ weekday: Number(of), nth })) };
+  });
+}
+
+/** Each working day of the cycle repeats on its own. In a cycle of whole weeks, a week's days share a rule. */
+function cycleRules(days: number[], cycle: number, weekdays: number[]): DayRule[] {
+  if (cycle % 7 !== 0) {
+    const byDay = weekdays.length < 7 ? byDayOf(weekdays) : undefined;
+    return days.map((firstDay) => ({ rule: { freq: 'DAILY', interval: cycle, byDay }, firstDay }));
+  }
+  const kept = days.filter((day) => weekdays.includes(partsOf(day).weekday));
+  return groupsOf(kept, (day) => weekOf(day).from).map((week) => ({
+    rule: { freq: 'WEEKLY', interval: cycle / 7, byDay: byDayOf(week.map((day) => partsOf(day).weekday)) },
+    firstDay: week[0],
+  }));
+}
+
+/** "Every Friday except the last of the month" is the other four Fridays of each month. */
+function exceptNthWeekdays(weekdays: number[], leftOut: NthDay[]): Rule {
+  const byDay = weekdays.flatMap((weekday) => {
+    const nths = leftOut.filter(({ of }) => of === weekday).map(({ nth }) => nth);
+    const sign = nths.some((nth) => nth < 0) ? -1 : 1;
+    if (nths.some((nth) => nth * sign < 0)) cannotLeaveOut();
+    return without(
+      [1, 2, 3, 4, 5].map((nth) => nth * sign),
+      nths,
+    ).map((nth) => ({ weekday, nth }));
+  });
+  return { freq: 'MONTHLY', interval: 1, byDay };
+}
+
+/** "Every day except the 1st of the month". */
+function exceptMonthDays(weekdays: number[], leftOut: NthDay[]): Rule {
+  const sign = leftOut.some(({ nth }) => nth < 0) ? -1 : 1;
+  if (leftOut.some(({ nth, of }) => of !== 'day' || nth * sign < 0)) cannotLeaveOut();
+  const byMonthDay = without(
+    runOf(1, 31, 31, 1).map((day) => day * sign),
+    leftOut.map(({ nth }) => nth),
+  );
+  return {
+    freq: 'DAILY',
+    interval: 1,
+    byMonthDay,
+    byDay: weekdays.length < 7 ? byDayOf(weekdays) : undefined,
+  };
+}
+
+function cannotLeaveOut(): never {
+  return ask('exclusion', "I can't leave those days out of that repetition. Which dates should I skip?");
+}
+
+/** "Twice a week" needs two days. */
+function checkCount({ often, weekdays, nthDays, yearDays, months }: Pattern): void {
+  if (!often || often.unit === 'day') return;
+  const named = {
+    week: weekdays && new Set(weekdays).size,
+    month: nthDays?.length,
+    year: yearDays?.length ?? months?.length,
+  };
+  if (named[often.unit as keyof typeof named] === often.count) return;
+  const usual: Record<string, string[]> = {
+    '2 week': ['Mondays and Thursdays', 'Tuesdays and Thursdays', 'Tuesdays and Fridays'],
+    '3 week': ['Mondays, Wednesdays and Fridays', 'Tuesdays, Thursdays and Saturdays'],
+    '4 week': ['Monday to Thursday'],
+    '5 week': ['Weekdays'],
+    '6 week': ['Monday to Saturday'],
+    '2 month': ['On the 1st and 15th'],
+  };
+  ask('days', `Which ${often.count} days of the ${often.unit}?`, usual[`${often.count} ${often.unit}`]);
+}
+
+function askMonthDay({ weekdays = [] }: Pattern): never {
+  const name = WEEKDAYS[weekdays[0] ?? -1];
+  if (!name) return ask('days', 'Which day of the month?', ['On the 1st', 'On the 15th', 'On the last day']);
+  const chips = ['first', 'second', 'third', 'last'].map((place) => `On the ${place} ${name}`);
+  return ask('days', `Which ${name} of the month?`, chips);
+}
+
+/** With "monthly" it is the second of the month, and with a start it is every other one. */
+function settleEverySecond(pattern: Pattern, firstDay?: number): Pattern {
+  const { everySecond, every, weekdays = [] } = pattern;
+  if (!everySecond || every?.unit === 'week') return pattern;
+  if (every?.unit === 'month')
+    return { ...pattern, weekdays: undefined, nthDays: weekdays.map((of) => ({ nth: 2, of })) };
+  if (firstDay !== undefined || weekdays.length > 1) return { ...pattern, every: { count: 2, unit: 'week' } };
+  const name = WEEKDAYS[weekdays[0] ?? 0];
+  return ask('days', `Every other ${name}, or the second ${name} of each month?`, [
+    `Every other ${name}`,
+    `Second ${name} of each month`,
+  ]);
+}
+
+function yearlyRules(pattern: Pattern, base: Rule, firstDay?: number): Rule[] {
+  const { nthDays, months } = pattern;
+  const first = firstDay === undefined ? undefined : partsOf(firstDay);
+  const yearDays =
+    pattern.yearDays ??
+    (nthDays && months?.flatMap((month) => nthDays.map((day) => ({ month, day })))) ??
+    (first && [{ month: first.month, day: nthDays?.[0] ?? { nth: first.day, of: 'day' as const } }]) ??
+    ask(
+      'days',
+      'On which date each year?',
+      months?.slice(0, 1).map((month) => `${ordinal(1)} ${MONTHS[month - 1]}`),
+    );
+
+  // Positions and short months are counted one month at a time.
+  const keyOf = ({ month, day }: (typeof yearDays)[number]) =>
+    `${day.nth} ${day.of} ${day.of === 'workday' || day.nth > 28 ? month : ''}`;
+  return groupsOf(yearDays, keyOf).flatMap((days) =>
+    nthDayRules({ ...base, byMonth: sorted(days.map(({ month }) => month)) }, [days[0].day]),
+  );
+}
+
+interface Frame {
+  /** The day that the user named as the first. */
+  firstDay?: number;
+  /** The first day on which it could happen. */
+  earliestDay: number;
+  except: Exclusion[];
+}
+
+function unfilteredRules(pattern: Pattern, { firstDay, earliestDay, except }: Frame): (Rule | DayRule)[] {
+  const { every, rota, nthDays } = pattern;
+  const interval = every?.count ?? 1;
+  const unit = every?.unit === 'year' && pattern.weekdays ? 'week' : every?.unit;
+  const leftOutNth = except.flatMap((exclusion) => exclusion.nthDays ?? []);
+  const leftOut = except.flatMap((exclusion) => exclusion.weekdays ?? []);
+  const first = firstDay === undefined ? undefined : partsOf(firstDay);
+
+  if (unit === 'year' || unit === 'month' || nthDays) {
+    const clashes = nthDays ? nthDays.some(({ of }) => typeof of !== 'number' || leftOut.includes(of)) : true;
+    if (leftOutNth.length > 0 || (leftOut.length > 0 && clashes)) cannotLeaveOut();
+    if (unit === 'year') return yearlyRules(pattern, { freq: 'YEARLY', interval }, firstDay);
+    if (pattern.weekdays && unit === 'month' && !nthDays) askMonthDay(pattern);
+    const days = nthDays ?? (first && [{ nth: first.day, of: 'day' as const }]) ?? askMonthDay(pattern);
+    if (pattern.weekdays) ask('days', 'On which days does it repeat?');
+    return nthDayRules({ freq: 'MONTHLY', interval: unit === 'month' ? interval : 1 }, days);
+  }
+
+  const isWeekly = unit === 'week' && !rota;
+  const named = pattern.weekdays ?? (isWeekly ? first && [first.weekday] : ALL_WEEKDAYS);
+  const weekdays = without(named ?? ask('days', 'Which day of the week?', WEEKDAYS), leftOut);
+  if (leftOutNth.length > 0) {
+    if (interval > 1 || rota) cannotLeaveOut();
+    const namesWeekdays = leftOutNth.every(({ of }) => typeof of === 'number');
+    return [(namesWeekdays ? exceptNthWeekdays : exceptMonthDays)(weekdays, leftOutNth)];
+  }
+  if (rota) {
+    const from = firstDay ?? ask('start', 'When is the first day on?', ['Today', 'Tomorrow', 'Monday']);
+    return cycleRules(daysOf({ from, to: from + (rota.on - 1) * DAY }), rota.on + rota.off, weekdays);
+  }
+  if (unit === 'workday') {
+    const from = (firstDay ?? earliestDay) - DAY;
+    const days = WORKING_DAYS.map((index) => plus(from, { count: 1 + index * interval, unit }));
+    if (interval > 1) return cycleRules(days, interval * 7, weekdays);
+    return [{ freq: 'WEEKLY', interval, byDay: byDayOf(without(weekdays, [5, 6])) }];
+  }
+  const byDay = weekdays.length < 7 || isWeekly ? byDayOf(weekdays) : undefined;
+  return [{ freq: byDay && (isWeekly || interval === 1) ? 'WEEKLY' : 'DAILY', interval, byDay }];
+}
+
+export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
+  const pattern = settleEverySecond(said, frame.firstDay);
+  const { every, weekdays, nthDays, rota, stepMin, months = ALL_MONTHS } = pattern;
+  const isOpen = !(every ?? weekdays ?? nthDays ?? rota ?? stepMin);
+  if (isOpen || (every && (every.count < 1 || every.count > LARGEST_INTERVAL))) {
+    ask('days', 'How often?', ['Every day', 'Every weekday', 'Every week', 'Every month']);
+  }
+  checkCount(pattern);
+
+  const leftOut = frame.except.flatMap((exclusion) => exclusion.months ?? []);
+  return unfilteredRules(pattern, frame).map((found) => {
+    const { rule, firstDay } = 'rule' in found ? found : { rule: found, firstDay: undefined };
+    const byMonth = without(rule.byMonth ?? months, leftOut);
+    return { rule: byMonth.length < 12 ? { ...rule, byMonth } : rule, firstDay };
+  });
+}
