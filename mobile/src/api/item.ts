@@ -10,6 +10,10 @@ export const itemQuery = (itemId: string, originalStart?: Instant) =>
     queryFn: () => callSchedule({ op: 'detail', itemId, originalStart }),
   });
 
+/** The present state of the same item and occurrence. */
+export const reloadItem = ({ item, selected }: ItemDetail) =>
+  queryClient.fetchQuery({ ...itemQuery(item.id, selected?.originalStart), staleTime: 0 });
+
 interface Edit {
   /** The item as it stood when the user began the edit. The server refuses the edit if it has changed since. */
   seen: ItemDetail;
@@ -24,4 +28,6 @@ export const useEditItem = (originalStart?: Instant) =>
       void refreshAll();
       if (itemId) await queryClient.prefetchQuery(itemQuery(itemId, originalStart));
     },
+    // The item may have changed or gone, or only the reply may have been lost.
+    onError: () => void refreshAll(),
   });

@@ -3,7 +3,6 @@ import { errorCode } from '../api/client';
 import { itemQuery } from '../api/item';
 import { Conditions } from '../components/item/Conditions';
 import { Dates } from '../components/item/Dates';
-import { LeaveButton } from '../components/item/LeaveButton';
 import { OpenSheet } from '../components/item/OpenSheet';
 import { People } from '../components/item/People';
 import { Summary } from '../components/item/Summary';
@@ -12,15 +11,7 @@ import { useItemEditor, type ItemEditor } from '../hooks/useItemEditor';
 import type { ItemDetail } from '../lib/shared';
 import type { ScreenProps } from '../navigation/routes';
 
-function Sections({
-  detail,
-  editor,
-  onLeft,
-}: {
-  detail: ItemDetail;
-  editor: ItemEditor;
-  onLeft: () => void;
-}) {
+function Sections({ detail, editor }: { detail: ItemDetail; editor: ItemEditor }) {
   const ownEditor = detail.readOnly ? null : editor;
   return (
     <>
@@ -33,7 +24,13 @@ function Sections({
       )}
       <Summary detail={detail}>
         {detail.readOnly ? (
-          <LeaveButton detail={detail} onLeft={onLeft} />
+          <Button
+            compact
+            variant="danger"
+            icon="exit-outline"
+            label="Leave"
+            onPress={() => editor.open({ name: 'leave' })}
+          />
         ) : (
           <Columns>
             <Button
@@ -63,24 +60,22 @@ export function ItemDetailScreen(screen: ScreenProps<'ItemDetail'>) {
   const { itemId, originalStart } = screen.route.params;
   const query = useQuery(itemQuery(itemId, originalStart));
   const editor = useItemEditor(screen, query.data);
-  const goBack = () => screen.navigation.goBack();
+  const isGone = errorCode(query.error) === 'not_found';
 
   return (
     <>
       <Page onRefresh={query.refetch} testID="item-detail">
-        {errorCode(query.error) === 'not_found' ? (
+        {isGone && !editor.sheet?.thenGoBack ? (
           <EmptyState
             icon="calendar-clear-outline"
             title="This is no longer on your calendar"
             hint="It was deleted, or is no longer shared with you."
-            action={{ label: 'Go back', onPress: goBack }}
+            action={{ label: 'Go back', onPress: () => screen.navigation.goBack() }}
           />
         ) : (
           <>
-            <StaleNotice query={query} />
-            <QueryView query={query}>
-              {(detail) => <Sections detail={detail} editor={editor} onLeft={goBack} />}
-            </QueryView>
+            {!isGone && <StaleNotice query={query} />}
+            <QueryView query={query}>{(detail) => <Sections detail={detail} editor={editor} />}</QueryView>
           </>
         )}
       </Page>

@@ -53,13 +53,13 @@ export const DayCell = memo(function DayCell(props: Props) {
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center', paddingVertical: 1 },
+  cell: { flex: 1, alignItems: 'center', paddingTop: 4, paddingBottom: 4 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 34,
-    height: 34,
-    borderRadius: 17,
+    width: 30,
+    height: 30,
+    borderRadius: 15,
     backgroundColor: colors.card,
   },
   today: { backgroundColor: colors.tint },

@@ -48,12 +48,12 @@ export function MonthCard({ selected, today, days, onSelect }: Props) {
         ))}
       </View>
       <Swipe onTurn={turn}>
-        {/* Keyed by position, so that turning the month reuses the cells. */}
+        {/* Each month has its own cells, so that the end of a swipe cannot land on one as a tap. */}
         {gridWeeks(month).map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((date, column) => (
+          <View key={month + row} style={styles.week}>
+            {week.map((date) => (
               <DayCell
-                key={column}
+                key={date}
                 date={date}
                 marks={days?.[date]?.marks}
                 inMonth={monthOf(date) === month}

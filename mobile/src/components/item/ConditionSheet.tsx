@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useFields, type Fields } from '../../hooks/useFields';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { removeCondition } from '../../lib/item/calls';
 import {
@@ -16,7 +17,6 @@ import { MinutesField } from '../pickers/MinutesField';
 import { Button, Choices, Columns, Field, Labelled, Row, Segmented } from '../ui';
 import { EditorSheet } from './EditorSheet';
 import { RULE_LOOKS } from './rules';
-import { useFields, type Fields } from './useFields';
 
 const UNITS = units.options.map((value) => ({ value, label: `°${value}` }));
 const WORDINGS = [

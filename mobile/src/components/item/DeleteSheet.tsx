@@ -24,7 +24,7 @@ export function DeleteSheet({ detail, editor }: { detail: ItemDetail; editor: It
           variant="danger"
           label="Delete"
           busy={editor.saving}
-          onPress={() => editor.save(chosen.calls, 'Deleted.', { thenLeave: true })}
+          onPress={() => editor.save(chosen.calls, 'Deleted.', { thenGoBack: true })}
         />
       }
     >

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDateStyle } from '../../hooks/useDateStyle';
+import { useFields } from '../../hooks/useFields';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { dateFieldOf, editCalls, editSchema, savedValues, type Scope } from '../../lib/item/editForm';
 import { formatDay, type Entry, type ItemDetail } from '../../lib/shared';
@@ -7,7 +8,6 @@ import { MinutesField } from '../pickers/MinutesField';
 import { Button, Field, Labelled, Segmented } from '../ui';
 import { EditorSheet } from './EditorSheet';
 import { RepeatFields } from './RepeatFields';
-import { useFields } from './useFields';
 import { WhenFields } from './WhenFields';
 
 const SCOPES: { value: Scope; label: string }[] = [
@@ -74,7 +74,7 @@ export function EditSheet({ detail, editor }: { detail: ItemDetail; editor: Item
       {item.kind === 'event' && (
         <MinutesField
           label="Length"
-          presets={[null, 30, 60]}
+          presets={[null, 30, 45, 60]}
           value={values.durationMin}
           onChange={form.setter('durationMin')}
           error={form.errorOf('durationMin')}

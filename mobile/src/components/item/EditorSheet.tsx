@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A sheet of Item detail. It stays open until a save has succeeded, and says why one failed. */
+/** A sheet of Item detail. When a save fails, it says why above its buttons. */
 export function EditorSheet({ editor, footer, ...rest }: Props) {
   const failure = editor.sheet?.failure;
   const bottom = (
@@ -22,7 +22,8 @@ export function EditorSheet({ editor, footer, ...rest }: Props) {
   return (
     <Sheet
       visible={editor.sheet?.visible ?? false}
-      onClose={() => editor.saving || editor.close()}
+      onClose={editor.close}
+      onHidden={editor.afterClosing}
       footer={failure || footer ? bottom : null}
       {...rest}
     />

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useFriends } from '../../api/friends';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { invitePerson } from '../../lib/item/calls';
 import type { Item, Person } from '../../lib/shared';
-import { Avatar, Badge, Button, EmptyState, QueryView, Row } from '../ui';
+import { PersonRow } from '../friends/PersonRow';
+import { Badge, Button, EmptyState, QueryView } from '../ui';
 import { EditorSheet } from './EditorSheet';
 
 interface Props {
@@ -23,10 +25,8 @@ function Candidate({ item, friend, editor }: Props & { friend: Person }) {
     />
   );
   return (
-    <Row
-      leading={<Avatar name={friend.displayName} />}
-      title={friend.displayName}
-      subtitle={`@${friend.username}`}
+    <PersonRow
+      person={friend}
       trailing={state === 'pending' || state === 'accepted' ? <Badge label="Invited" /> : invite}
     />
   );
@@ -34,6 +34,9 @@ function Candidate({ item, friend, editor }: Props & { friend: Person }) {
 
 export function InviteSheet({ item, editor }: Props) {
   const query = useFriends();
+  // A request may have been accepted since the list last loaded.
+  const { refetch } = query;
+  useEffect(() => void refetch(), [refetch]);
   return (
     <EditorSheet editor={editor} title="Invite a friend">
       <QueryView query={query} skeletonRows={2}>

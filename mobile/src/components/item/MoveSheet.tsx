@@ -1,10 +1,10 @@
 import { useDateStyle } from '../../hooks/useDateStyle';
+import { useFields } from '../../hooks/useFields';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { editCalls, editSchema, savedValues } from '../../lib/item/editForm';
 import { formatDay, type Entry, type ItemDetail } from '../../lib/shared';
 import { Button } from '../ui';
 import { EditorSheet } from './EditorSheet';
-import { useFields } from './useFields';
 import { WhenFields } from './WhenFields';
 
 export function MoveSheet({

@@ -4,6 +4,7 @@ import { ConditionSheet } from './ConditionSheet';
 import { DeleteSheet } from './DeleteSheet';
 import { EditSheet } from './EditSheet';
 import { InviteSheet } from './InviteSheet';
+import { LeaveSheet } from './LeaveSheet';
 import { MoveSheet } from './MoveSheet';
 
 export function OpenSheet({ editor }: { editor: ItemEditor }) {
@@ -23,6 +24,8 @@ export function OpenSheet({ editor }: { editor: ItemEditor }) {
       );
     case 'invite':
       return <InviteSheet item={seen.item} editor={editor} />;
+    case 'leave':
+      return <LeaveSheet detail={seen} editor={editor} />;
     case 'delete':
       return <DeleteSheet detail={seen} editor={editor} />;
   }

@@ -1,3 +1,4 @@
+import type { Fields } from '../../hooks/useFields';
 import type { EditValues } from '../../lib/item/editForm';
 import {
   chosenDays,
@@ -8,10 +9,9 @@ import {
   monthlyChoices,
   type Repeat,
 } from '../../lib/item/repeat';
-import { addDays, WEEKDAYS, type LocalDate } from '../../lib/shared';
+import { addDays, capitalised, WEEKDAYS, type LocalDate } from '../../lib/shared';
 import { DateTimeField } from '../pickers/DateTimeField';
 import { Chip, ChipGroup, Choices, Field, Labelled } from '../ui';
-import type { Fields } from './useFields';
 
 const FREQUENCIES: { value: Repeat['frequency']; label: string }[] = [
   { value: 'never', label: 'Never' },
@@ -46,7 +46,8 @@ function Weekdays({ form, date }: Omit<Props, 'keptText'>) {
           <Chip
             key={code}
             role="checkbox"
-            label={WEEKDAYS[weekday]?.slice(0, 3) ?? code}
+            label={capitalised(code.toLowerCase())}
+            aria-label={WEEKDAYS[weekday]}
             selected={chosen.includes(code)}
             onPress={() => toggle(code)}
           />

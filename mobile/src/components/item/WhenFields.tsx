@@ -1,10 +1,10 @@
 import { useProfile } from '../../api/profile';
+import type { Fields } from '../../hooks/useFields';
 import { dateFieldOf, type EditTarget, type EditValues } from '../../lib/item/editForm';
 import { setsOwnTimes } from '../../lib/item/repeat';
 import { zoneName } from '../../lib/shared';
 import { DateTimeField } from '../pickers/DateTimeField';
 import { Columns, Notice } from '../ui';
-import type { Fields } from './useFields';
 
 export function WhenFields({ form, target }: { form: Fields<EditValues>; target: EditTarget }) {
   const accountZone = useProfile().data?.timeZone;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { useEditMemory } from '../../api/memory';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { factText, LIMITS, type Fact } from '../../lib/shared';
-import { useFields } from '../item/useFields';
+import { useFields } from '../../hooks/useFields';
 import { SaveSheet } from '../SaveSheet';
 import { Field } from '../ui';
 

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { formatMinutes } from '../../lib/shared';
+import { useTheme } from '../../theme';
 import { Chip, ChipGroup, Columns, Field, Labelled } from '../ui';
 
 interface Props {
@@ -18,6 +20,7 @@ const presetLabel = (minutes: number | null) =>
 
 /** A length of time: a common one in a tap, or any other in hours and minutes. */
 export function MinutesField({ label, presets, value, onChange, error }: Props) {
+  const { space } = useTheme();
   const [typed, setTyped] = useState<{ hours: string; minutes: string } | null>(null);
   const isOther = typed !== null || !presets.includes(value);
   const total = value ?? 0;
@@ -35,33 +38,35 @@ export function MinutesField({ label, presets, value, onChange, error }: Props) 
 
   return (
     <Labelled label={label} error={error}>
-      <ChipGroup label={label}>
-        {presets.map((preset) => (
-          <Chip
-            key={String(preset)}
-            label={presetLabel(preset)}
-            selected={!isOther && preset === value}
-            onPress={() => choose(preset)}
-          />
-        ))}
-        <Chip label="Other" selected={isOther} onPress={() => setTyped(parts)} />
-      </ChipGroup>
-      {isOther && (
-        <Columns>
-          <Field
-            {...digits}
-            label="Hours"
-            value={parts.hours}
-            onChangeText={(hours) => type({ ...parts, hours })}
-          />
-          <Field
-            {...digits}
-            label="Minutes"
-            value={parts.minutes}
-            onChangeText={(minutes) => type({ ...parts, minutes })}
-          />
-        </Columns>
-      )}
+      <View style={{ gap: space.md }}>
+        <ChipGroup label={label}>
+          {presets.map((preset) => (
+            <Chip
+              key={String(preset)}
+              label={presetLabel(preset)}
+              selected={!isOther && preset === value}
+              onPress={() => choose(preset)}
+            />
+          ))}
+          <Chip label="Other" selected={isOther} onPress={() => setTyped(parts)} />
+        </ChipGroup>
+        {isOther && (
+          <Columns>
+            <Field
+              {...digits}
+              label="Hours"
+              value={parts.hours}
+              onChangeText={(hours) => type({ ...parts, hours })}
+            />
+            <Field
+              {...digits}
+              label="Minutes"
+              value={parts.minutes}
+              onChangeText={(minutes) => type({ ...parts, minutes })}
+            />
+          </Columns>
+        )}
+      </View>
     </Labelled>
   );
 }

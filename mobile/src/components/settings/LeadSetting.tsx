@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { useSaveProfile } from '../../api/profile';
 import { useOverlay, type OverlayProps } from '../../hooks/useOverlay';
 import { formatMinutes, leadMin, type Profile } from '../../lib/shared';
-import { useFields } from '../item/useFields';
+import { useFields } from '../../hooks/useFields';
 import { MinutesField } from '../pickers/MinutesField';
 import { SaveSheet } from '../SaveSheet';
 import { Row, Text } from '../ui';

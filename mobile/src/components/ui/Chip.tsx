@@ -12,6 +12,8 @@ interface Props {
   selected?: boolean;
   /** Where several can be selected at once. */
   role?: 'checkbox';
+  /** The whole word, where the label is shortened. */
+  'aria-label'?: string;
   icon?: IconName;
   disabled?: boolean;
   testID?: string;
@@ -54,7 +56,7 @@ const useStyles = themedStyles(({ colors, space, radius, touch }) => ({
     gap: 6,
     minWidth: touch,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: 11,
     paddingVertical: space.sm,
     borderRadius: radius.md,
     borderWidth: 1.5,
@@ -63,5 +65,5 @@ const useStyles = themedStyles(({ colors, space, radius, touch }) => ({
   },
   resting: { borderColor: colors.outline, backgroundColor: colors.inset },
   label: { flexShrink: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

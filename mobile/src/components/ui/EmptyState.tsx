@@ -34,6 +34,6 @@ export function EmptyState({ icon, title, hint, action }: Props) {
 const useStyles = themedStyles(({ colors, space, radius }) => ({
   state: { alignItems: 'center', gap: space.sm, padding: space.gutter },
   disc: { padding: 14, marginBottom: space.xs, borderRadius: radius.pill, backgroundColor: colors.tint },
-  words: { alignSelf: 'stretch' },
+  words: { width: '100%', maxWidth: 280 },
   action: { marginTop: space.sm },
 }));

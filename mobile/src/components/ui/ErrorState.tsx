@@ -4,7 +4,7 @@ export function ErrorState({ error, onRetry }: { error: Error | null; onRetry: (
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title="Couldn't load this"
+      title="Couldn’t load this"
       hint={error?.message ?? 'Check your connection and try again.'}
       action={{ label: 'Try again', onPress: onRetry }}
     />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,22 +12,25 @@ interface Props {
   label: string;
   place: 'bottom' | 'centre';
   onClose: () => void;
+  onHidden?: () => void;
   children: ReactNode;
 }
 
 /** The app's one use of react-native-modal, beneath Sheet and Dialog. */
-export function Overlay({ visible, label, place, onClose, children }: Props) {
+export function Overlay({ visible, label, place, onClose, onHidden, children }: Props) {
   const styles = useStyles();
   const { colors, space } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  useEffect(() => (visible ? resumeToast : undefined), [visible]);
+
   return (
     <Modal
       isVisible={visible}
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={resumeToast}
+      onModalHide={() => onHidden?.()}
       animationIn={place === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={place === 'bottom' ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={MOTION_MS}
@@ -48,7 +51,7 @@ export function Overlay({ visible, label, place, onClose, children }: Props) {
         {children}
       </KeyboardAvoidingView>
       {/* A modal covers the root's toasts, so it carries its own. */}
-      <Toasts />
+      {visible && <Toasts />}
     </Modal>
   );
 }

@@ -12,6 +12,8 @@ interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Once it has slid out of sight. */
+  onHidden?: () => void;
   /** Asks before closing, so that nothing typed is lost by a stray tap. */
   unsaved?: boolean;
   /** Buttons that stay in view while the rest scrolls. */
@@ -19,7 +21,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, unsaved, footer, children }: Props) {
+export function Sheet({ visible, title, onClose, onHidden, unsaved, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
@@ -41,10 +43,10 @@ export function Sheet({ visible, title, onClose, unsaved, footer, children }: Pr
   const bottom = asking ? question : footer;
 
   return (
-    <Overlay visible={visible} label={title} place="bottom" onClose={requestClose}>
+    <Overlay visible={visible} label={title} place="bottom" onClose={requestClose} onHidden={onHidden}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.heading}>
-          <Text role="heading" variant="heading" numberOfLines={2} style={styles.grow}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label="Close" onPress={requestClose} />
@@ -74,7 +76,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     paddingLeft: space.gutter,
     paddingRight: space.sm,
   },
-  grow: { flex: 1 },
+  title: { flex: 1 },
   content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
   footer: {
     gap: space.sm,

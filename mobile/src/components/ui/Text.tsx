@@ -9,9 +9,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', center, style, ...rest }: Props) {
   const { type, colors } = useTheme();
+  // Without minWidth, a browser lets one long word push a row wider than the screen.
   return (
     <NativeText
-      style={[type[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[type[variant], { color: colors[color], minWidth: 0 }, center && { textAlign: 'center' }, style]}
       {...rest}
     />
   );

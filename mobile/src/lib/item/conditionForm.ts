@@ -49,12 +49,16 @@ export const conditionSchema = (hasCoordinates: boolean) =>
     if (!hasCoordinates && !values.city) {
       context.addIssue({ code: 'custom', path: ['city'], message: 'Choose a city for the forecast.' });
     }
-    if (!needsTemperature(values.rule)) return;
-    const celsius = celsiusOf(values);
-    const message = Number.isNaN(celsius)
-      ? 'Enter a number, such as 5 or -2.'
-      : thresholdC.safeParse(celsius).error?.issues[0]?.message;
-    if (message) context.addIssue({ code: 'custom', path: ['degrees'], message });
+    if (needsTemperature(values.rule) && !thresholdC.safeParse(celsiusOf(values)).success) {
+      const [least, most] = [thresholdC.minValue, thresholdC.maxValue].map((end) =>
+        degreesText(Number(end), values.units),
+      );
+      context.addIssue({
+        code: 'custom',
+        path: ['degrees'],
+        message: `Enter a number from ${least} to ${most}.`,
+      });
+    }
   });
 
 export function savedCondition(

@@ -1,4 +1,5 @@
-import { editCall, type Condition, type Entry, type Item, type ItemDetail } from '../shared';
+import { editCall, type Condition, type ItemDetail } from '../shared';
+import { entry, item, itemId, occurrence, otherId, series } from './__fixtures__/lesson';
 import {
   conditionCalls,
   conditionSchema,
@@ -9,46 +10,6 @@ import {
 import { deletionsOf } from './deletions';
 import { editCalls, editSchema, savedValues, type EditValues, type Scope } from './editForm';
 
-const itemId = '00000000-0000-4000-8000-000000000001';
-const otherId = '00000000-0000-4000-8000-000000000002';
-const occurrence = '2027-01-19T17:00:00.000Z';
-
-const item: Item = {
-  id: itemId,
-  planId: itemId,
-  ownerId: otherId,
-  kind: 'event',
-  category: 'lesson',
-  title: 'Cello',
-  startAt: '2027-01-05T17:00:00.000Z',
-  timeZone: 'Europe/London',
-  rrule: 'FREQ=WEEKLY;BYDAY=TU',
-  until: null,
-  exceptions: [],
-  durationMin: 45,
-  locationText: 'Room 2',
-  city: null,
-  lat: null,
-  lon: null,
-  status: 'active',
-  version: 3,
-  conditions: [],
-  invites: [],
-};
-const entry = { itemId, start: occurrence, originalStart: occurrence, local: '2027-01-19T17:00' } as Entry;
-const series: ItemDetail = {
-  item,
-  ownerName: 'Ada',
-  readOnly: false,
-  scheduleText: 'Every Tuesday at 5:00 PM',
-  notes: [],
-  span: { first: '2027-01-05T17:00', lastDay: null },
-  selected: entry,
-  upcoming: [entry],
-  skipped: [],
-  conditions: [],
-  related: [],
-};
 const once = { ...series, item: { ...item, rrule: null }, span: { first: entry.local, lastDay: null } };
 const plan = { ...series, related: [{ itemId: otherId, version: 1, scheduleText: 'Fridays', ended: false }] };
 
