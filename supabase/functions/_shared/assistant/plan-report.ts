@@ -1,7 +1,8 @@
 // Tells what a turn did to one plan. Every word comes from the rows that are about to be saved.
 import { toEntry } from '../planning/entry.ts';
+import { isOpen } from '../planning/guests.ts';
 import type { Done, ItemChange } from '../planning/outcome.ts';
-import { describeSeries } from '../recurrence/describe.ts';
+import { scheduleWords } from '../planning/words.ts';
 import { nextOccurrences } from '../recurrence/expand.ts';
 import { earliestAcross } from '../recurrence/merge.ts';
 import type { Item } from '../schemas/item.ts';
@@ -41,7 +42,7 @@ const distinct = (lines: string[]): string[] => [...new Set(lines)];
 function scheduleLine(item: Item, context: ModelContext): string {
   const { user, now } = context;
   const style = dateStyleOf(context.user, context.now);
-  let line = describeSeries(item, style, { timeZone: user.timeZone, now });
+  let line = scheduleWords(item, context);
 
   const [next] = nextOccurrences(item, now, 1);
   const entry = next && toEntry(item, next, user);
@@ -110,9 +111,7 @@ export async function reportPlan(
   const notes = distinct([...outcomes.flatMap((outcome) => outcome.notes), ...clashes]);
   // The card's weather lines already say what a new check does.
   const edits = outcomes.flatMap((outcome) => (outcome.checkRule ? [] : outcome.changes));
-  const guests = standing
-    .flatMap(({ invites }) => invites)
-    .filter(({ state }) => state === 'pending' || state === 'accepted');
+  const guests = standing.flatMap(({ invites }) => invites).filter(isOpen);
 
   const row: PlanSummary = {
     action,

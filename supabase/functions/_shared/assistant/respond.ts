@@ -30,9 +30,9 @@ export function createResponder(env: Record<string, string>): Responder {
 
   return (message, context, lastAction) =>
     plan(message, context, lastAction).catch((error: unknown) => {
-      // The app resends after any other failure, so a message that breaks the planning would hold up all behind it.
-      if (!(error instanceof BrollyError)) throw modelFault(error);
-      if (configured && error.code === 'not_found') throw modelFault(error);
+      // An id that is not the user's own is one that the model made up.
+      const atFault = !(error instanceof BrollyError) || (configured && error.code === 'not_found');
+      if (atFault) throw modelFault(error);
       return planRefusal(error, context);
     });
 }

@@ -130,7 +130,9 @@ export async function planTurn(
   const effects = runCalls(answer, context);
   if (message.includes(MASK)) effects.remarks.push(NO_SECRETS);
 
-  const afterwards = { ...context, items: effects.items };
+  const { items, home } = effects;
+  const newHome = home && { homeCity: home.name, homeLat: home.lat, homeLon: home.lon };
+  const afterwards = { ...context, items, user: { ...context.user, ...newHome } };
   const [plans, answers] = await Promise.all([
     Promise.all(
       effects.plans.slice(0, MOST_CARD_ROWS).map((plan) => reportPlan(plan, afterwards, forecaster)),

@@ -5,8 +5,10 @@ import { keywordsOf, wordsOf } from './keywords.ts';
 const ATTRIBUTE =
   /^my (.*\b(?:name|birthday|anniversary|age|address|postcode|number|email|size|job|doctor|gp|dentist|vet|teacher|boss|manager)|favou?rite .+?) (?:is|are) /;
 const NAMED = /^my (.+) is (?:called|named) /;
-const PLACE_OR_JOB = /^i (live|work)(?: (?:in|at|for)| (as)) (?!\d|night|the (?:morning|afternoon|evening))/;
+const PLACE_OR_JOB =
+  /^i (?:(live) (?:in|at)|(work) (?:at|for)|(work (?:as|in))) (?!\d|night|the (?:morning|afternoon|evening))/;
 const PART_OF_DAY = /\b(?:early |late )?(?:morning|afternoon|evening|night)s?\b/g;
+const SOMEONE_ELSE = /^(?:he|she|they|his|her|their)/;
 const ASIDE = /\b(?:actually|now|nowadays|these days|any ?more|instead|still)\b/g;
 const ATTITUDE = /\b(?:no longer|not|dont|doesnt|isnt|never|likes?|loves?|hates?|dislikes?|enjoys?)\b/g;
 
@@ -29,7 +31,8 @@ function keyOf(text: string): string {
   if (/\bprefer\b|\bperson$/.test(words) && words.search(PART_OF_DAY) >= 0 && words.search(ATTITUDE) < 0) {
     return `prefers ${topicOf(words.replace(PART_OF_DAY, '').replace(/\b(?:prefer|person|over)\b/g, ''))}`;
   }
-  return topicOf(words.replace(ATTITUDE, '')) || words;
+  const topic = topicOf(words.replace(ATTITUDE, ''));
+  return topic && `${words.match(SOMEONE_ELSE)?.[0] ?? 'i'} ${topic}`;
 }
 
 export const repeats = (text: string, old: string): boolean =>

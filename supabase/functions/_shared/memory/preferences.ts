@@ -22,6 +22,7 @@ interface Wishes {
 }
 
 const WORKING_DAYS = [0, 1, 2, 3, 4];
+const COMMON_TIMES = ['09:40', '14:20', '18:20'].map(minuteOfDay);
 const WAKING_HOURS = { from: '07:00', to: '22:00' };
 
 const PARTS_OF_DAY: [RegExp, Hours][] = [
@@ -114,7 +115,7 @@ function readPreferences(fact: string, subject: Set<string>): Preference[] {
       /\b(?:rather than|instead of|over|to|than)(?= (?:the )?(?:morn|afternoon|even|night|week))/g,
       '; not',
     )
-    .split(/;|\bbut\b|\.\s|(?:,|\band) (?=i\b|not\b|no\b|never\b|hate\b)/);
+    .split(/;|\bbut\b|\.\s|(?:,|\band) (?=(?:i|not?|never|hate|prefer|love|like)\b)/);
 
   return clauses.flatMap((clause) => {
     const { hours, weekdays, rest } = readTimes(clause);
@@ -127,9 +128,9 @@ function readPreferences(fact: string, subject: Set<string>): Preference[] {
 }
 
 /** With nothing else to go by, people plan for round hours in mid-morning, mid-afternoon or early evening. */
-function commonness(hour: number): number {
-  const distance = Math.min(...[9.6, 14.4, 18.4].map((usual) => Math.abs(hour - usual)));
-  return -distance / 10 - (Number.isInteger(hour) ? 0 : 0.5);
+function commonness(minute: number): number {
+  const distance = Math.min(...COMMON_TIMES.map((common) => Math.abs(minute - common)));
+  return -distance / 600 - (minute % 60 === 0 ? 0 : 0.5);
 }
 
 const covers = ([from, to]: Hours, hour: number): boolean =>
@@ -144,7 +145,7 @@ export function timeScorer({ facts, subject }: Wishes): (minute: number, weekday
 
   return (minute, weekday) => {
     const hour = minute / 60;
-    let score = commonness(hour);
+    let score = commonness(minute);
     for (const { hours, weekdays, weight } of preferences) {
       if (hours.length > 0 && !hours.some((part) => covers(part, hour))) continue;
       if (weekdays.length === 0) score += weight;
@@ -168,6 +169,6 @@ export function startsWithin(stepMin: number, within = WAKING_HOURS): number[] {
 export function suggestTimes(wishes: Wishes & { within?: { from: LocalTime; to: LocalTime } }): LocalTime[] {
   const score = timeScorer(wishes);
   return startsWithin(60, wishes.within)
-    .sort((first, second) => Math.round(100 * (score(second) - score(first))))
+    .sort((first, second) => score(second) - score(first))
     .map(timeAtMinute);
 }

@@ -21,7 +21,7 @@ const MAYBE_IS = raw`(?:${PURPOSE}${IS}|\s+(?:to\s+|as\s+)?|\s*#)`;
 /** Dates and times follow these labels in ordinary plans: "change password 9am", "NHS 2027-03-15". */
 const NOT_A_TIME = raw`(?!(?:\d{1,4}(?:[:.]\d\d)?\s?[ap]\.?m|\d\d?[:.]\d\d|\d\d?(?:st|nd|rd|th)|\d\d?/\d\d?(?:/\d+)?|\d{4}-\d\d-\d\d|2(?:day|nite|night|m[or]+w?))\b)`;
 /** "My password is expiring" tells no password. */
-const NOT_A_STATE = raw`(?!(?:expir\w+|due|wrong|weak|too|not|no|out|old|going|about|in|on|at|saved|stored|written|changing|being|still|up|today|tomorrow|every|remind)(?:\s|$))`;
+const NOT_A_STATE = raw`(?!(?:expir\w+|due|wrong|weak|too|not|no|out|old|going|about|in|on|at|saved|stored|written|changing|being|still|up|today|tonight|tomorrow|next|every|(?:mon|tues|wednes|thurs|fri|satur|sun)days?|remind)[,.]?(?:\s|$))`;
 const QUOTED = raw`["“'‘][^\n]{1,100}?["”'’](?!\p{L})`;
 /** One word with a digit or a symbol inside it. */
 const CODE = raw`${NOT_A_TIME}(?=\S{0,64}[\d@#$%^&*_+=])\S{3,}[^\s,.]`;
@@ -42,7 +42,8 @@ const LABELLED_SECRETS = [
 
 /** US Social Security and Medicare numbers have shapes of their own. */
 const HEALTH_ID_SHAPE = /\b(?:\d{3}-\d\d-\d{4}|[1-9][A-Z][A-Z\d]\d-?[A-Z][A-Z\d]\d-?[A-Z]{2}\d\d)\b/gi;
-const GROUPED_CARD = /(?<![\d+])[2-6]\d{3}(?:(?:[\s.-]{1,3}\d{4}){3}|[\s.-]\d{6}[\s.-]\d{4,5})(?!\d)/g;
+/** Four groups of four are a card even when mistyped, unless they are times: "at 2000 2100 2200 2300". */
+const GROUPED_CARD = /(?<![\d+]|\bat )[2-6]\d{3}(?:(?:[\s.-]{1,3}\d{4}){3}|[\s.-]\d{6}[\s.-]\d{4,5})(?!\d)/g;
 const DIGIT_RUN = /(?<![\d+])[2-6](?:[ -]?\d){12,18}(?!\d)/g;
 const ISO_DATE = /\d{4}-\d\d-\d\d\b/;
 

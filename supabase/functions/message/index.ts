@@ -1,0 +1,3 @@
+import { createMessageHandler } from './handler.ts';
+
+Deno.serve(createMessageHandler({ env: Deno.env.toObject(), clock: Date.now }));
