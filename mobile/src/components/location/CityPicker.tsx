@@ -1,11 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SHORTEST_CITY_QUERY, useCities } from '../../api/location';
+import { usePausedText } from '../../hooks/usePausedText';
 import type { City } from '../../lib/shared';
 import { useTheme } from '../../theme';
 import { Field, QueryView, Row, Text } from '../ui';
-
-const TYPING_PAUSE_MS = 200;
 
 interface Props {
   onPick: (city: City) => void;
@@ -43,11 +42,7 @@ function Matches({ query, onPick, disabled }: Props & { query: string }) {
 export function CityPicker(props: Props) {
   const { space } = useTheme();
   const [typed, setTyped] = useState('');
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const query = usePausedText(typed);
 
   return (
     <View style={{ gap: space.sm }}>

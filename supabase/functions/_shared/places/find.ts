@@ -1,6 +1,7 @@
 // Finds cities in the bundled list, from names as people type them.
 import type { City } from '../schemas/schedule.ts';
-import { foldName, gazetteer, toCity, type Area, type Town } from './gazetteer.ts';
+import { foldName } from './fold.ts';
+import { allAreas, townsLike, type Area, type Town } from './gazetteer.ts';
 
 /** A city this many times larger than every namesake is the one that people mean. */
 const DOMINANCE = 12;
@@ -21,27 +22,26 @@ export interface Coordinates {
  * in that zone is never passed over for a larger one abroad, and smaller ones abroad do not count.
  */
 export function findCities(text: string, homeZone?: string): City[] {
-  const towns = townsNamed(foldName(text));
+  const typed = foldName(text);
+  const towns = townsNamed(typed);
+  const chosen = towns.find(({ city }) => foldName(city.label) === typed);
+  if (chosen) return [chosen.city];
+
   const local = towns.filter(({ area }) => area.timeZone === homeZone);
   const meant = dominant(local.length > 0 ? local : towns);
-  if (meant && meant === towns[0]) return [toCity(meant)];
-  return [...new Set([...local, ...towns])].slice(0, MOST_CHOICES).map(toCity);
+  if (meant && meant === towns[0]) return [meant.city];
+  return [...new Set([...local, ...towns])].slice(0, MOST_CHOICES).map(({ city }) => city);
 }
 
-/** For a picker: exact matches, then the largest cities that begin with what was typed. */
+/** For a picker: exact matches, then the largest cities that begin with the two or more letters typed. */
 export function searchCities(prefix: string): City[] {
   const typed = foldName(prefix);
-  if (!typed) return [];
-  const begun = [...gazetteer().towns].flatMap(([name, towns]) => {
-    if (name.startsWith(typed)) return towns;
-    if (!typed.startsWith(`${name} `)) return [];
-    return towns.filter(({ area }) =>
-      [foldName(area.label), ...area.names].some((place) => `${name} ${place}`.startsWith(typed)),
-    );
-  });
-  return [...new Set([...townsNamed(typed), ...largestFirst(begun)])]
-    .slice(0, MOST_SEARCH_RESULTS)
-    .map(toCity);
+  const begun = townsLike(typed, (name) => name.startsWith(typed) || typed.startsWith(`${name} `)).filter(
+    ({ spelling, area }) =>
+      [foldName(area.label), ...area.names].some((place) => `${spelling} ${place}`.startsWith(typed)),
+  );
+  const towns = distinct([...townsNamed(typed), ...largestFirst(begun)]);
+  return towns.slice(0, MOST_SEARCH_RESULTS).map(({ city }) => city);
 }
 
 /**
@@ -53,11 +53,11 @@ export function cityInPlace(locationText: string, near: Coordinates | null): Cit
   for (let first = 0; first < parts.length; first++) {
     const name = foldName(parts.slice(first).join(' ')).replace(LANDMARK, '');
     const towns = townsNamed(name);
-    const nearby = near && dominant(towns.filter((town) => distanceKm(town, near) <= DAY_TRIP_KM));
-    if (nearby) return toCity(nearby);
+    const nearby = near && dominant(towns.filter(({ city }) => distanceKm(city, near) <= DAY_TRIP_KM));
+    if (nearby) return nearby.city;
     const meant = dominant(towns);
-    const hasRegion = !gazetteer().towns.has(name);
-    if (meant && (hasRegion || meant.population >= WELL_KNOWN_POPULATION)) return toCity(meant);
+    const hasRegion = meant?.spelling !== name;
+    if (meant && (hasRegion || meant.population >= WELL_KNOWN_POPULATION)) return meant.city;
   }
   return null;
 }
@@ -65,13 +65,14 @@ export function cityInPlace(locationText: string, near: Coordinates | null): Cit
 /** The zone of "Tokyo time", "UK time" or "Texas time", unless the name spans several. */
 export function zoneOfPlace(name: string): string | null {
   const folded = foldName(name);
-  const inArea = gazetteer().areas.flatMap((area) => (area.names.includes(folded) ? area.towns : []));
+  const towns = townsNamed(folded).map(({ city, population }) => ({ timeZone: city.timeZone, population }));
+  const areas = allAreas().filter(({ names }) => names.includes(folded));
   const people = new Map<string, number>();
-  for (const { area, population } of [...townsNamed(folded), ...inArea]) {
-    people.set(area.timeZone, (people.get(area.timeZone) ?? 0) + population);
+  for (const { timeZone, population } of [...towns, ...areas]) {
+    people.set(timeZone, (people.get(timeZone) ?? 0) + population);
   }
   const zones = [...people].map(([timeZone, population]) => ({ timeZone, population }));
-  return dominant(zones.sort((a, b) => b.population - a.population))?.timeZone ?? null;
+  return dominant(largestFirst(zones))?.timeZone ?? null;
 }
 
 /** Reads "portland", "portland maine" and "portland me usa". The longest name that fits wins. */
@@ -79,9 +80,10 @@ function townsNamed(folded: string): Town[] {
   const words = folded.split(' ');
   for (let count = words.length; count > 0; count--) {
     const rest = words.slice(count).join(' ');
-    const namesakes = gazetteer().towns.get(words.slice(0, count).join(' ')) ?? [];
+    const name = words.slice(0, count).join(' ');
+    const namesakes = townsLike(name, (spelling) => spelling === name);
     const towns = namesakes.filter(({ area }) => !rest || namesArea(rest, area));
-    if (towns.length > 0) return largestFirst(towns);
+    if (towns.length > 0) return distinct(largestFirst(towns));
   }
   return [];
 }
@@ -91,11 +93,14 @@ function namesArea(text: string, area: Area): boolean {
   return names.some((first) => text === first || names.some((second) => text === `${first} ${second}`));
 }
 
-/** Towns with one label could never be told apart by an answer, so the largest stands for them all. */
-function largestFirst(towns: Town[]): Town[] {
+const largestFirst = <Place extends { population: number }>(places: Place[]): Place[] =>
+  places.toSorted((a, b) => b.population - a.population);
+
+/** Towns with one label could never be told apart by an answer, so the first stands for them all. */
+function distinct(towns: Town[]): Town[] {
   const byLabel = new Map<string, Town>();
-  for (const town of towns.toSorted((a, b) => b.population - a.population)) {
-    const label = foldName(toCity(town).label);
+  for (const town of towns) {
+    const label = foldName(town.city.label);
     if (!byLabel.has(label)) byLabel.set(label, town);
   }
   return [...byLabel.values()];

@@ -1,96 +1,69 @@
-// The bundled city list, indexed by name. The file holds a few hundred long strings, which cost next to
-// nothing to load; they are unpacked only when a request first looks a place up.
+// Reads the bundled city list, which dev/build-cities.ts writes. Towns are kept as text, on one page for
+// each two first letters, so the list costs next to nothing to load and a lookup unpacks a single page.
 import type { City } from '../schemas/schedule.ts';
 import list from './cities.json' with { type: 'json' };
-import { CITY_ALIASES, COUNTRY_ALIASES, REGIONS } from './names.ts';
+import { foldName } from './fold.ts';
+import { COUNTRY_ALIASES, REGIONS } from './names.ts';
 
 /** The part of a country, or of one of its regions, that lies in one time zone. */
 export interface Area {
   /** "Maine, United States". */
   label: string;
   timeZone: string;
+  /** Of its listed towns. */
+  population: number;
   /** Folded names of the region and the country. */
   names: string[];
   /** Folded abbreviations, which mean the area only after a city's name. */
   codes: string[];
-  towns: Town[];
 }
 
 export interface Town {
-  name: string;
-  lat: number;
-  lon: number;
+  /** The folded name or alias under which it was found. */
+  spelling: string;
+  city: City;
   population: number;
   area: Area;
 }
 
-interface Gazetteer {
-  areas: Area[];
-  /** By folded name or alias. */
-  towns: Map<string, Town[]>;
+const pages: Record<string, string> = list.pages;
+const unpackedAreas: Area[] = [];
+
+/** The towns whose spelling has the first two letters of `folded` and passes the test. */
+export function townsLike(folded: string, fits: (spelling: string) => boolean): Town[] {
+  const rows = pages[folded.slice(0, 2)]?.split(';') ?? [];
+  return rows.filter((row) => fits(row.slice(0, row.indexOf('|')))).map(readTown);
 }
 
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
-const SHORT_WORDS: Record<string, string> = { saint: 'st', fort: 'ft', mount: 'mt', the: '', and: '' };
+export const allAreas = (): Area[] => list.areas.map((_, index) => areaAt(index));
 
-/** One spelling for every way of typing a name: "St. John’s" and "saint johns" fold alike. */
-export const foldName = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\p{M}'‘’ʻ`]|(?<=\b[a-z])\./gu, '')
-    .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/\b(?:saint|fort|mount|the|and)\b/g, (word) => SHORT_WORDS[word] ?? word)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
+const areaAt = (index: number): Area => (unpackedAreas[index] ??= readArea(list.areas[index] ?? ''));
 
-export const toCity = ({ name, lat, lon, area }: Town): City => ({
-  label: `${name}, ${area.label}`,
-  name,
-  lat,
-  lon,
-  timeZone: area.timeZone,
-});
-
-let unpacked: Gazetteer | undefined;
-
-export const gazetteer = (): Gazetteer => (unpacked ??= unpack());
-
-function unpack(): Gazetteer {
-  const countries = new Intl.DisplayNames('en', { type: 'region' });
-  const towns = new Map<string, Town[]>();
-  const areas = Object.entries(list.areas).map(([heading, rows]) => {
-    const [country = '', regionCode = '', timeZone = ''] = heading.split('|');
-    const [region, ...abbreviations] = REGIONS[country]?.[regionCode]?.split('|') ?? [];
-    const names = [region, countries.of(country)].filter((name) => name !== undefined);
-    const area: Area = {
-      label: names.join(', '),
-      timeZone,
-      names: [...names, ...(COUNTRY_ALIASES[country] ?? [])].map(foldName),
-      codes: [country, regionCode, ...abbreviations].filter(Boolean).map(foldName),
-      towns: [],
-    };
-    for (const row of rows.split(';')) {
-      const [name = '', lat, lon, thousands] = row.split('|');
-      const town = { name, lat: Number(lat), lon: Number(lon), population: Number(thousands) * 1000, area };
-      area.towns.push(town);
-      for (const key of spellings(name, country)) towns.set(key, [...(towns.get(key) ?? []), town]);
-    }
-    return area;
-  });
-  return { areas, towns };
-}
-
-/** The name, its aliases, "Newcastle" for Newcastle upon Tyne and "Zuerich" for Zürich. */
-function spellings(name: string, country: string): Iterable<string> {
-  const aliases = CITY_ALIASES[country]?.[name]?.split('|') ?? [];
-  // Most names are one plain word, and sparing them the folding halves the time to unpack.
-  if (aliases.length === 0 && /^[a-z]+$/i.test(name)) return [name.toLowerCase()];
-  const written = new Set([
+function readTown(row: string): Town {
+  const [spelling = '', name = '', lat, lon, thousands, areaIndex] = row.split('|');
+  const area = areaAt(Number(areaIndex));
+  const city = {
+    label: `${name}, ${area.label}`,
     name,
-    name.replace(/[ -](?:upon|on)[ -].*/, ''),
-    name.replace(/[äöü]/g, '$&e'),
-    ...aliases,
-  ]);
-  return new Set([...written].map(foldName));
+    lat: Number(lat),
+    lon: Number(lon),
+    timeZone: area.timeZone,
+  };
+  return { spelling, city, population: Number(thousands) * 1000, area };
 }
+
+function readArea(row: string): Area {
+  const [countryCode = '', country = '', regionCode = '', timeZone = '', thousands] = row.split('|');
+  const [region, ...abbreviations] = REGIONS[countryCode]?.[regionCode]?.split('|') ?? [];
+  const names = region ? [region, country] : [country];
+  return {
+    label: names.join(', '),
+    timeZone,
+    population: Number(thousands) * 1000,
+    names: [...names, ...(COUNTRY_ALIASES[countryCode] ?? [])].map(foldName),
+    codes: [countryCode, regionCode, ...abbreviations].filter(Boolean).map((code) => code.toLowerCase()),
+  };
+}
+
+export { foldName };
+export const gazetteer = () => ({ areas: allAreas() });

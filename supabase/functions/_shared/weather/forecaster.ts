@@ -4,6 +4,7 @@ import { HOUR } from '../time/local.ts';
 import { readHours, type ForecastHour, type HourlyForecast } from './hours.ts';
 
 const TIMEOUT_MS = 5000;
+const PATIENCE_MS = 1500;
 
 export interface Forecaster {
   /** Rejects when the service fails or has nothing for that hour. */
@@ -49,18 +50,19 @@ async function download(url: string, env: Record<string, string>): Promise<Forec
     return hours;
   } catch (error) {
     // The error itself may quote the URL, and with it a key.
-    console.warn(`No usable forecast: ${status ? `the service answered ${status}` : 'no answer'}.`);
+    const hint = status === 200 ? ' Its reply does not fit the FORECAST_ settings.' : '';
+    console.warn(`The forecast service answered ${status ?? 'nothing'}.${hint}`);
     throw error;
   }
 }
 
 /** For a request that a user is waiting on, which a slow forecast must not hold up. */
-export function impatient(forecaster: Forecaster | null, patienceMs = 1500): Forecaster | null {
+export function impatient(forecaster: Forecaster | null): Forecaster | null {
   if (!forecaster) return null;
   return {
     getHourlyForecast: (...request) =>
       new Promise((resolve, reject) => {
-        const timer = setTimeout(() => reject(new Error('The forecast is too slow.')), patienceMs);
+        const timer = setTimeout(() => reject(new Error('The forecast is too slow.')), PATIENCE_MS);
         forecaster
           .getHourlyForecast(...request)
           .then(resolve, reject)

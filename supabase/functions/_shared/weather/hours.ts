@@ -1,9 +1,11 @@
 // Reads a forecast service's JSON, as rows or as columns, by the paths in the settings.
-import { toCelsius } from '../schemas/account.ts';
+import { z } from 'zod';
+import { toCelsius, units } from '../schemas/account.ts';
 
 const LONGEST_SUMMARY = 80;
 const SNOW = /snow|sleet|blizzard|flurr|wintry/i;
 const NO_SNOW = /\bno snow/i;
+const probabilityUnit = z.enum(['percent', 'fraction']);
 
 /** A value that is missing or implausible is null, and never reads as fine weather. */
 export interface HourlyForecast {
@@ -29,14 +31,15 @@ export function readHours(body: unknown, env: Record<string, string>): ForecastH
   const temperatures = column(env.FORECAST_TEMPERATURE_PATH || 'hours.*.tempC');
   const summaries = column(env.FORECAST_SUMMARY_PATH || 'hours.*.summary');
   const snowfalls = env.FORECAST_SNOWFALL_PATH ? column(env.FORECAST_SNOWFALL_PATH) : null;
-  const toPercent = env.FORECAST_PROBABILITY_UNIT === 'fraction' ? 100 : 1;
-  const units = env.FORECAST_TEMPERATURE_UNIT === 'F' ? 'F' : 'C';
+  const toPercent =
+    probabilityUnit.parse(env.FORECAST_PROBABILITY_UNIT || 'percent') === 'fraction' ? 100 : 1;
+  const scale = units.parse(env.FORECAST_TEMPERATURE_UNIT || 'C');
 
   const hours = times.map((time, row) => {
     const summary = readSummary(summaries[row]);
     const forecast = {
       precipProbability: within(readNumber(probabilities[row]) * toPercent, 0, 100),
-      tempC: within(toCelsius(readNumber(temperatures[row]), units), -90, 60),
+      tempC: within(toCelsius(readNumber(temperatures[row]), scale), -90, 60),
       summary,
       snow: snowfalls ? snowByAmount(snowfalls[row]) : snowBySummary(summary),
     };

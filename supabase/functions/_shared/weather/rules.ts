@@ -6,6 +6,8 @@ import type { HourlyForecast } from './hours.ts';
 import { formatTemperature, formatThreshold } from './temperature.ts';
 
 const RAIN_LIKELY_PERCENT = 50;
+const COLD_C = 10;
+const HOT_C = 25;
 /** Absorbs the rounding of a threshold that was given in °F. */
 const SAME_TEMPERATURE_C = 0.05;
 
@@ -67,8 +69,13 @@ function readTemperature(
     holds: true,
     severity: Math.ceil(beyond),
     finding: `${degrees} (${limit})`,
-    advice: cold ? 'wrap up warm' : 'take water',
+    advice: adviceAt(tempC),
   };
+}
+
+function adviceAt(tempC: number): string | undefined {
+  if (tempC < COLD_C) return 'wrap up warm';
+  return tempC > HOT_C ? 'take water' : undefined;
 }
 
 function readEverything(hour: HourlyForecast, units: Units): Reading | null {

@@ -1,0 +1,43 @@
+/** What else people call a city, by country and GeoNames name. */
+// prettier-ignore
+export const CITY_ALIASES: Record<string, Record<string, string>> = {
+  AT: { Vienna: 'Wien' },
+  BE: { Antwerpen: 'Antwerp', Brugge: 'Bruges', Brussels: 'Bruxelles|Brussel', Gent: 'Ghent' },
+  BR: { 'Rio de Janeiro': 'Rio' },
+  CA: { Québec: 'Quebec City' },
+  CH: { Bern: 'Berne', Genève: 'Geneva|Genf', Luzern: 'Lucerne' },
+  CN: { Beijing: 'Peking' },
+  CZ: { Prague: 'Praha' },
+  DE: {
+    'Frankfurt am Main': 'Frankfurt', Hannover: 'Hanover', Köln: 'Cologne', Munich: 'München|Muenchen',
+    Nürnberg: 'Nuremberg',
+  },
+  DK: { Århus: 'Aarhus', Copenhagen: 'København' },
+  ES: {
+    'Donostia / San Sebastián': 'San Sebastián|Donostia', 'Las Palmas de Gran Canaria': 'Las Palmas',
+    Palma: 'Palma de Mallorca', Sevilla: 'Seville',
+  },
+  FR: { Lyon: 'Lyons', Marseille: 'Marseilles' },
+  GB: { Brighton: 'Brighton and Hove', Derry: 'Londonderry', 'Kingston upon Hull': 'Hull',
+    'Royal Leamington Spa': 'Leamington Spa|Leamington', 'Royal Tunbridge Wells': 'Tunbridge Wells' },
+  GR: { Athens: 'Athina' },
+  IN: { Bengaluru: 'Bangalore', Chennai: 'Madras', Kolkata: 'Calcutta', Mumbai: 'Bombay' },
+  IT: { Florence: 'Firenze', Genoa: 'Genova', Milan: 'Milano', Naples: 'Napoli', Rome: 'Roma', Turin: 'Torino',
+    Venice: 'Venezia' },
+  MA: { Marrakesh: 'Marrakech' },
+  MX: { 'Mexico City': 'CDMX|Ciudad de México' },
+  NL: { 'The Hague': 'Den Haag|Hague' },
+  PL: { Kraków: 'Cracow', Warsaw: 'Warszawa' },
+  PT: { Lisbon: 'Lisboa', Porto: 'Oporto' },
+  RO: { Bucharest: 'București' },
+  RS: { Belgrade: 'Beograd' },
+  RU: { Moscow: 'Moskva' },
+  SE: { Göteborg: 'Gothenburg' },
+  UA: { Kyiv: 'Kiev', Odesa: 'Odessa' },
+  US: {
+    'Las Vegas': 'Vegas', 'Los Angeles': 'LA', 'New York City': 'New York|NYC|NY', Philadelphia: 'Philly',
+    'Salt Lake City': 'SLC', 'San Francisco': 'SF|San Fran', Washington: 'DC',
+  },
+  VN: { 'Ho Chi Minh City': 'Saigon|Ho Chi Minh' },
+  ZA: { Johannesburg: 'Joburg' },
+};
