@@ -3,7 +3,7 @@ import { WEAK } from './rule.ts';
 import type { Said } from './values.ts';
 
 const WORD = 10;
-const MARK = 2;
+const JOINER = 2;
 const WEAK_SHARE = 0.3;
 /** Less than a word, so one span beats two over the same words, and two beat one that leaves a word out. */
 const SPAN_COST = 4;
@@ -11,7 +11,7 @@ const SPAN_COST = 4;
 function worth({ sentence, from, to, strength, rank }: Clause): number {
   let covered = -SPAN_COST;
   for (let index = from; index < to; index += 1)
-    covered += sentence.tokens[index]?.kind === 'mark' ? MARK : WORD;
+    covered += sentence.tokens[index]?.kind === 'mark' || sentence.words[index] === 'and' ? JOINER : WORD;
   return (strength === WEAK ? covered * WEAK_SHARE : covered + strength / 2) - rank / 10_000;
 }
 

@@ -23,10 +23,11 @@ export interface Surroundings {
 }
 
 const OWNERS = wordSet('the a an my our your his her their');
-const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you it has have had was just get some in of');
+const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you has had was just get some in of');
 const COUNTED_FOR = wordSet(
   'table dinner lunch brunch breakfast reservation booking tickets room seats cook food party enough',
 );
+const COURSES = wordSet('course class program programme challenge block bootcamp workshop series');
 const LONGEST_DESCRIBING_MIN = 12 * 60;
 
 export const isOwned = (candidate: Candidate): boolean =>
@@ -38,52 +39,71 @@ export const isOwned = (candidate: Candidate): boolean =>
 const measures = (candidate: Candidate) =>
   beforeContentWord(candidate) || ['of', '%', '°'].includes(wordAfter(candidate));
 
+/** "5.30", "ten thirty", "11-1" and "1400" are seldom anything else, where "2" often is. */
+function looksLikeTime(candidate: Candidate): boolean {
+  const [first = '', second] = wordsIn(candidate);
+  return second !== undefined || first.includes('.') || (Number(first) >= 100 && Number(first) % 5 === 0);
+}
+
+/** The 6 of "Monday 5pm, Thursday 6" and of "5pm on Monday and 6 on Thursday", and the 8 of "8 and 10pm". */
+function isFurtherTime(candidate: Candidate, expect?: Slot): boolean {
+  const { previous, next } = candidate;
+  if (measures(candidate) || wordsIn(candidate)[0] === 'for') return false;
+  const opensList = isSchedule(next) && namesTime(next) && linkBetween(candidate, next) === 'and';
+  if (followsDay(candidate) || (expect && opensList)) return opensList || !isBeside(candidate, namesTime);
+  const after = justAfter(candidate);
+  return isSchedule(previous) && !!linkBetween(previous, candidate) && !!after && namesDay(after);
+}
+
+function followsDay(candidate: Candidate): boolean {
+  const before = justBefore(candidate);
+  return !!before && (namesDay(before) || !!before.said.dayParts);
+}
+
 function supportsTime(candidate: Candidate, { schedule, expect }: Surroundings): boolean {
   const words = wordsIn(candidate);
-  const before = justBefore(candidate);
-  const afterDay = !!before && (namesDay(before) || !!before.said.dayParts);
-  // The 6 of "Monday 5pm, Thursday 6".
-  if (schedule.some(namesTime))
-    return afterDay && !measures(candidate) && !isBeside(candidate, namesTime) && words[0] !== 'for';
-  if (words[0] === 'for') return !measures(candidate) && !COUNTED_FOR.has(wordBefore(candidate));
-  if (expect === 'time' || expect === 'meridiem') return !measures(candidate);
-  // "5.30", "ten thirty", "11-1" and "1400" are seldom anything else, where "2" often is.
-  const looksLikeTime =
-    words.length > 1 ||
-    (words[0] ?? '').includes('.') ||
-    (Number(words[0]) % 5 === 0 && Number(words[0]) >= 100);
-  if (afterDay)
-    return !measures(candidate) || (looksLikeTime && before.from === 0) || before.kind === 'dayPart';
+  if (schedule.some(namesTime)) return isFurtherTime(candidate, expect);
+  if (measures(candidate)) {
+    // Notes put the time first: "tomorrow 5.30 dentist", "evening 6 call home".
+    const before = justBefore(candidate);
+    return (
+      followsDay(candidate) && before?.from === 0 && (looksLikeTime(candidate) || !!before.said.dayParts)
+    );
+  }
+  if (words[0] === 'for') return !COUNTED_FOR.has(wordBefore(candidate));
+  if (expect === 'time' || expect === 'meridiem' || followsDay(candidate)) return true;
+
   const after = justAfter(candidate);
-  if (after && namesDay(after)) return looksLikeTime || candidate.from === 0 || !!after.said.dayParts;
-  if (isBeside(candidate, ({ kind }) => kind === 'zone' || kind === 'bound' || kind === 'exclusion'))
-    return !measures(candidate);
+  if (after && namesDay(after))
+    return looksLikeTime(candidate) || candidate.from === 0 || !!after.said.dayParts;
+  if (isBeside(candidate, ({ kind }) => ['zone', 'bound', 'exclusion'].includes(kind))) return true;
+  return words.length > 1 && !words.includes('and') && (words.length === 2 || schedule.some(namesDay));
+}
+
+/** "Brunch sat 11", but not "we sat outside" or "SAT practice". */
+function supportsWeekday(candidate: Candidate, { schedule, expect }: Surroundings): boolean {
+  const isExam = candidate.sentence.tokens[candidate.from]?.text === 'SAT' && beforeContentWord(candidate);
+  if (isExam || OWNERS.has(wordBefore(candidate))) return false;
+  if (BEFORE_VERB_OR_NOUN.has(wordBefore(candidate)) && !expect) return false;
   return (
-    words.length > 1 &&
-    !measures(candidate) &&
-    (schedule.some(namesDay) || words.length === 2) &&
-    !words.includes('and')
+    isBeside(candidate, namesTime) ||
+    candidate.next?.from === candidate.to ||
+    !schedule.some(({ said }) => said.days)
   );
 }
 
-function supportsDate(candidate: Candidate, { schedule, expect }: Surroundings): boolean {
-  const day = candidate.said.days?.[0];
-  const besideTime = isBeside(candidate, namesTime);
-  if (day?.type === 'weekday' || day?.type === 'both' || day?.type === 'offset') {
-    const shouted = candidate.sentence.tokens[candidate.from]?.text === 'SAT' && beforeContentWord(candidate);
-    if (shouted || OWNERS.has(wordBefore(candidate))) return false;
-    if (BEFORE_VERB_OR_NOUN.has(wordBefore(candidate)) && !expect && wordBefore(candidate) !== 'it')
-      return false;
-    return besideTime || candidate.next?.from === candidate.to || !schedule.some(({ said }) => said.days);
-  }
+/** "15th", "3/4" and "Halloween", but not "Jen's 30th", "1/2 tablet" or "gifts for Christmas". */
+function supportsDate(candidate: Candidate, around: Surroundings): boolean {
+  const [day] = candidate.said.days ?? [];
+  const words = wordsIn(candidate);
+  if (day?.type !== 'date' && day?.type !== 'numeric') return supportsWeekday(candidate, around);
   if (isOwned(candidate)) return false;
-  if (expect && !measures(candidate)) return true;
-  if (schedule.some(({ kind }) => kind === 'date')) return false;
-  if (wordsIn(candidate).includes('the')) return true;
-  if (day?.type === 'date' && day.month) return wordsIn(candidate)[0] !== 'for' && !!justAfter(candidate);
+  if (around.expect && !measures(candidate)) return true;
+  if (around.schedule.some(({ kind }) => kind === 'date')) return false;
+  if (words.includes('the')) return true;
+  if (day.type === 'date' && day.month) return words[0] !== 'for' && !!justAfter(candidate);
   return (
-    !measures(candidate) &&
-    (isBeside(candidate, () => true) || (day?.type === 'date' && candidate.to - candidate.from > 1))
+    !measures(candidate) && (isBeside(candidate, () => true) || (day.type === 'date' && words.length > 1))
   );
 }
 
@@ -156,6 +176,7 @@ const SUPPORTS: [SpanKind, (candidate: Candidate, around: Surroundings) => boole
   ['time', supportsTime],
   ['length', supportsLength],
   ['zone', supportsZone],
+  ['bound', (_, { expect }) => expect === 'days'],
 ];
 
 /** "At 5, no, 6". */
@@ -166,10 +187,20 @@ function corrects(candidate: Candidate): boolean {
   return link === 'instead' || link === 'or';
 }
 
+/** "A 6 week course on Thursdays" keeps its name and ends after six weeks. */
+function measuresCourse(candidate: Candidate, { schedule }: Surroundings): boolean {
+  const isCourse = [1, 2, 3].some((distance) => COURSES.has(wordAfter(candidate, distance)));
+  const isEndless =
+    schedule.some(({ said }) => said.repeat) &&
+    !schedule.some(({ said }) => said.end ?? said.lasting ?? said.count);
+  return !!candidate.said.lasting && isCourse && isEndless;
+}
+
 export function supportWeakSpans(candidates: readonly Candidate[], around: Surroundings): void {
   for (const [kind, supports] of SUPPORTS) {
     for (const candidate of candidates) {
       if (candidate.role !== 'weak' || candidate.kind !== kind) continue;
+      if (measuresCourse(candidate, around)) candidate.role = 'both';
       if (!corrects(candidate) && !supports(candidate, around)) continue;
       candidate.role = 'schedule';
       around.schedule.push(candidate);

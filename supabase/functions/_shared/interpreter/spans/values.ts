@@ -68,6 +68,8 @@ export interface Repeat {
   months?: number[];
   /** "Saturdays from April to September each year". */
   everyYear?: boolean;
+  /** Its three months were called a quarter. */
+  quarterly?: boolean;
   /** "Twice a week". */
   often?: Length;
   /** Days on, then days off. */
@@ -101,9 +103,13 @@ export interface Details {
   after?: Clock;
   before?: Clock;
   fromNowMin?: number;
+  /** "Same time", of an item that is being moved. */
+  sameTime?: boolean;
   lengthMin?: number;
   /** "For 6 weeks". */
   lasting?: Length;
+  /** "All next week" means each of its days, where "next week" means one of them. */
+  throughout?: boolean;
   shift?: Length;
   /** The zones that a name can mean, the likeliest first. */
   zones?: string[];

@@ -15,11 +15,11 @@ const LIMITS_ANY = wordSet(
 /** These limit a series wherever they stand. */
 const LIMITS_SERIES =
   wordSet(`until only_on only_in only_during but_only not_on not_in not_during not_when not_if not_over
-  not_while term_time termtime school_days school_day school_nights school_night every_other alternate alternating
+  not_while not_the term_time termtime school_days school_day school_nights school_night every_other alternate alternating
   odd_weeks even_weeks odd_days even_days odd_months even_months`);
 /** These limit a series when they follow its schedule. */
 const LIMITS_AFTER_SERIES =
-  wordSet(`but bar barring besides minus skip skipping not if when whenever while during throughout through
+  wordSet(`but bar barring besides minus skip skipping if when whenever while during throughout through
   provided providing depending as_long weather_permitting starting beginning ending starts ends outside or`);
 
 const SEASONS =
@@ -35,7 +35,8 @@ const VAGUE = wordSet(
   'few_minutes few_hours few_days few_weeks few_months several_days several_weeks several_months night_before day_after week_after next_day following_day following_week',
 );
 const CLOCK_ENDINGS = wordSet("am pm o'clock");
-const SLIP_TARGETS = ['every', 'next', 'until', 'except', 'starting', 'other'];
+const SLIP_TARGETS = ['every', 'next', 'until', 'except', 'other'];
+const SLIPS_FOR_STARTING = wordSet('staring stating starring');
 const MONTH_SLIP_TARGETS = ['march', 'april', 'june', 'july'];
 const NOT_SLIPS = wordSet(
   'text very mother bother otter neat match marc marco marcy mark jane judy jury tune dune junk jule juno avril',
@@ -76,6 +77,7 @@ function isLimiter(place: Place): boolean {
 /** "During term", "in the summer", "on Easter Sunday". */
 function namesUnknownDays(place: Place): boolean {
   const { word, at, repeats, hasDay, spanBefore } = place;
+  if (spanBefore?.kind === 'lead' && isIn(MOVABLE_DAYS, place)) return !hasDay;
   if (!PLACES_IN_TIME.has(word) && !(spanBefore && ['for', 'from', 'this', 'next', 'all'].includes(word)))
     return false;
   const distance = [1, 2, 3].find((ahead) => !FILLS.has(at(ahead))) ?? 1;
@@ -111,6 +113,9 @@ function isImpossibleClock({ word, at, kindAt }: Place): boolean {
   );
 }
 
+const isSlipFor = (word: string, targets: string[]) =>
+  !targets.includes(word) && !!nearestWord(word, targets);
+
 /** "Ever Monday", "nest week", "5 marhc". */
 function isNearMiss({ word, at, kindAt, spanAfter, hasDay }: Place): boolean {
   if (kindAt(0) !== 'word' || NOT_SLIPS.has(word)) return false;
@@ -121,17 +126,22 @@ function isNearMiss({ word, at, kindAt, spanAfter, hasDay }: Place): boolean {
   const isBare =
     !spanAfter ||
     !['on', 'every', 'this', 'next', 'for'].includes(spanAfter.text.toLowerCase().split(' ')[0] ?? '');
-  if (beforeDay && isBare && !SLIP_TARGETS.includes(word) && nearestWord(word, SLIP_TARGETS)) return true;
+  if (beforeDay && isBare && (SLIPS_FOR_STARTING.has(word) || isSlipFor(word, SLIP_TARGETS))) return true;
   const besideNumber = (kindAt(1) === 'digits' && at(1) !== '') || (kindAt(-1) === 'digits' && at(-1) !== '');
-  return (
-    !hasDay && besideNumber && !MONTH_SLIP_TARGETS.includes(word) && !!nearestWord(word, MONTH_SLIP_TARGETS)
-  );
+  return !hasDay && besideNumber && isSlipFor(word, MONTH_SLIP_TARGETS);
 }
 
 const isVague = (place: Place) =>
   isIn(VAGUE, place) && (place.repeats || !place.hasDay || !!place.spanBefore);
 
+/** "6pm her time". */
+const isUnknownZone = ({ word, at, spanBefore }: Place) =>
+  !!spanBefore?.said.times &&
+  at(1) === 'time' &&
+  (['his', 'her', 'their', 'your', 'server'].includes(word) || word.endsWith("'s"));
+
 const CHECKS = [
+  isUnknownZone,
   isLimiter,
   namesUnknownDays,
   continuesExclusion,
@@ -148,7 +158,10 @@ export function findUnread(
 ): Stretch[] {
   const schedule = spans.filter(({ latent, alsoCounts }) => !latent || alsoCounts);
   const words = [...sentenceOf(tokens, taken).words];
-  for (const { from, to } of schedule) words.fill('', from, to);
+  for (const span of spans) {
+    // A time that was given to the title has been read: "the 3pm train".
+    if (schedule.includes(span) || span.kind === 'time') words.fill('', span.from, span.to);
+  }
   const endingAt = new Map(schedule.map((span) => [span.to, span]));
   const startingAt = new Map(schedule.map((span) => [span.from, span]));
   const repeats = schedule.some(({ said }) => impliesRepeat(said));

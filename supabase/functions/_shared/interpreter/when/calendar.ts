@@ -68,6 +68,9 @@ export const monthsFrom = (year: number, month: number, count = 1): Run => ({
   to: Date.UTC(year, month - 1 + count, 0),
 });
 
+/** The days of a month in a leap year. */
+export const longestMonth = (month: number): number => daysInMonth(2028, month);
+
 const isWorkday = (day: number) => partsOf(day).weekday < 5;
 
 function plusWorkdays(wall: number, count: number): number {

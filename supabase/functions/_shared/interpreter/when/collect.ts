@@ -1,6 +1,6 @@
 // Gathers spans into one When, whatever their order, and pairs days with their times.
 import type { Span } from '../spans/span.ts';
-import type { Ask, Days, Details, Repeat, Slot, Timing } from '../spans/values.ts';
+import type { Ask, DayPart, Days, Details, Repeat, Said, Slot, TimeOfDay, Timing } from '../spans/values.ts';
 import { defined, isSame } from './lists.ts';
 import { pairUp, withOtherTimes } from './pairs.ts';
 import { asWeekdays } from './pattern.ts';
@@ -25,7 +25,7 @@ const concat = <Item>(first?: Item[], second?: Item[]) =>
   first && second ? [...first, ...second] : (first ?? second);
 
 /** "Every Monday" and "every day" give way to "every other week". Null when the two contradict each other. */
-function bothRepeats(first: Repeat, second: Repeat): Repeat | null {
+function bothRepeats(first: Repeat, second: Repeat, link: Span['link']): Repeat | null {
   const merged = defined({
     ...first,
     ...second,
@@ -35,7 +35,7 @@ function bothRepeats(first: Repeat, second: Repeat): Repeat | null {
   });
   // "Weekdays, Monday to Thursday" narrows.
   const narrows = second.weekdays?.every((day) => first.weekdays?.includes(day));
-  if (narrows) merged.weekdays = second.weekdays;
+  if (narrows && link !== 'and') merged.weekdays = second.weekdays;
   if (!first.every || !second.every || isSame(first.every, second.every)) return merged;
 
   for (const [one, other] of [
@@ -61,41 +61,52 @@ function bothDays(first: Days[], second: Days[], link: Span['link']): Days[] | n
   return first.flatMap((one) => second.map((other): Days => ({ type: 'both', first: one, second: other })));
 }
 
-function timingOf(spans: Span[], doubts: Ask[]): Timing {
-  const timing: Timing = {};
-  const repeats = spans.some(({ said }) => said.repeat && !said.repeat.stepMin);
-  const hasPeriod = spans.some(({ kind }) => kind === 'period');
+function bothTimes(first: TimeOfDay[], second: TimeOfDay[], link: Span['link']): TimeOfDay[] | null {
+  if (link === 'and') return [...first, ...second];
+  return isSame(first, second) ? first : null;
+}
 
-  for (const span of spans) {
-    const { link } = span;
-    const fill = <Key extends keyof Timing>(
-      key: Key,
-      value: Timing[Key],
-      slot: Slot,
-      join: (first: NonNullable<Timing[Key]>, second: NonNullable<Timing[Key]>) => Timing[Key] | null,
-    ) => {
-      const first = timing[key];
-      if (!value) return;
-      const joined = first && link !== 'instead' ? join(first, value) : value;
-      if (!joined || (first && link === 'or'))
-        doubts.push(clash(slot, spans.find(({ said }) => said[key]) ?? span, span));
-      timing[key] = joined ?? first;
-    };
-    // In "weekly on Tuesday in March" the weekday is part of the repetition, not a day in March.
-    const weekdays = repeats && hasPeriod && span.said.days ? asWeekdays(span.said.days) : undefined;
-    fill('repeat', weekdays ? { weekdays } : span.said.repeat, 'days', bothRepeats);
-    fill('days', weekdays ? undefined : span.said.days, 'date', (first, second) =>
-      bothDays(first, second, link),
-    );
-    fill('dayParts', span.said.dayParts, 'time', (first, second) =>
-      link === 'and' ? [...first, ...second] : second.includes('later') ? first : second,
-    );
-    fill('times', span.said.times, 'time', (first, second) => {
-      if (isSame(first, second)) return first;
-      return link === 'and' ? [...first, ...second] : null;
-    });
+function bothDayParts(first: DayPart[], second: DayPart[], link: Span['link']): DayPart[] {
+  if (link === 'and') return [...first, ...second];
+  return second.includes('later') ? first : second;
+}
+
+/** In "weekly on Tuesday in March" the weekday is part of the repetition, not a day in March. */
+function withWeekdaysRepeating(spans: Span[]): Span[] {
+  const repeats = spans.some(({ said }) => said.repeat && !said.repeat.stepMin);
+  if (!repeats || !spans.some(({ kind }) => kind === 'period')) return spans;
+  return spans.map((span) => {
+    const weekdays = span.said.days && asWeekdays(span.said.days);
+    return weekdays ? { ...span, said: { ...span.said, days: undefined, repeat: { weekdays } } } : span;
+  });
+}
+
+function timingOf(group: Span[], doubts: Ask[]): Timing {
+  const spans = withWeekdaysRepeating(group);
+
+  /** One value from all the spans that give one. `join` returns null for two that contradict each other. */
+  function gathered<Value>(
+    slot: Slot,
+    valueOf: (said: Said) => Value | undefined,
+    join: (first: Value, second: Value, link: Span['link']) => Value | null,
+  ): Value | undefined {
+    let found: { value: Value; span: Span } | undefined;
+    for (const span of spans) {
+      const said = valueOf(span.said);
+      if (said === undefined) continue;
+      const value = found && span.link !== 'instead' ? join(found.value, said, span.link) : said;
+      if (found && (value === null || span.link === 'or')) doubts.push(clash(slot, found.span, span));
+      if (value !== null) found = { value, span };
+    }
+    return found?.value;
   }
-  return timing;
+
+  return defined({
+    repeat: gathered('days', (said) => said.repeat, bothRepeats),
+    days: gathered('date', (said) => said.days, bothDays),
+    dayParts: gathered('time', (said) => said.dayParts, bothDayParts),
+    times: gathered('time', (said) => said.times, bothTimes),
+  });
 }
 
 function detailsOf(spans: Span[], doubts: Ask[]): Details {

@@ -133,6 +133,15 @@ function settleEverySecond(pattern: Pattern, firstDay?: number): Pattern {
   ]);
 }
 
+/** "Quarterly on the last working day" follows the calendar's quarters, unless a start is given. */
+function atQuarterEnds(pattern: Pattern, firstDay?: number): Pattern {
+  const endsQuarter =
+    pattern.quarterly && pattern.nthDays?.every(({ nth, of }) => nth < 0 && typeof of === 'string');
+  return endsQuarter && firstDay === undefined
+    ? { ...pattern, every: undefined, months: [3, 6, 9, 12] }
+    : pattern;
+}
+
 function yearlyRules(pattern: Pattern, base: Rule, firstDay?: number): Rule[] {
   const { nthDays, months } = pattern;
   const first = firstDay === undefined ? undefined : partsOf(firstDay);
@@ -203,7 +212,7 @@ function unfilteredRules(pattern: Pattern, { firstDay, earliestDay, except }: Fr
 }
 
 export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
-  const pattern = settleEverySecond(said, frame.firstDay);
+  const pattern = atQuarterEnds(settleEverySecond(said, frame.firstDay), frame.firstDay);
   const { every, weekdays, nthDays, rota, stepMin, months = ALL_MONTHS } = pattern;
   const isOpen = !(every ?? weekdays ?? nthDays ?? rota ?? stepMin);
   if (isOpen || (every && (every.count < 1 || every.count > LARGEST_INTERVAL))) {

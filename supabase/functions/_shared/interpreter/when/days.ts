@@ -7,6 +7,7 @@ import { ask, resolved } from './ask.ts';
 import {
   dayWords,
   isOneDay,
+  longestMonth,
   monthsFrom,
   nthDayOf,
   oneDay,
@@ -17,8 +18,6 @@ import {
   type Calendar,
   type Run,
 } from './calendar.ts';
-
-const A_LEAP_YEAR = 2028;
 
 type Of<Type extends Days['type']> = Extract<Days, { type: Type }>;
 
@@ -58,7 +57,8 @@ function noSuchDate(day: number, month: number, year: number, { slot, calendar }
 
 function nextSuchDate({ day, month, year }: Omit<Of<'date'>, 'type'>, view: View): number {
   const start = partsOf(view.from);
-  if (day < 1 || day > (month ? daysInMonth(year ?? A_LEAP_YEAR, month) : 31)) {
+  const lastDay = month && year ? daysInMonth(year, month) : longestMonth(month ?? 1);
+  if (day < 1 || day > lastDay) {
     const named = month ?? start.month;
     noSuchDate(day, named, year ?? start.year + Number(named < start.month), view);
   }
@@ -147,10 +147,9 @@ function sameDay({ first, second, corrected }: Of<'both'>, view: View): Run {
     openness(first) > openness(second) || (openness(first) === openness(second) && second.type === 'month');
   const [open, other] = firstIsOpen ? [first, second] : [second, first];
   const fixed = runOf(other, view);
-  const from =
-    fixed.to < view.from || (open.type === 'weekday' && fixed.to - fixed.from < 7 * DAY)
-      ? fixed.from
-      : Math.max(fixed.from, view.from);
+  // Of a month's Fridays, only those still to come are choices.
+  const hasChoices = open.type === 'weekday' && fixed.to - fixed.from >= 7 * DAY && fixed.to >= view.from;
+  const from = hasChoices ? Math.max(fixed.from, view.from) : fixed.from;
   const found = runOf(open.type === 'weekday' ? { ...open, which: undefined } : open, { ...view, from });
   const overlap = { from: Math.max(found.from, fixed.from), to: Math.min(found.to, fixed.to) };
   if (overlap.from > overlap.to)

@@ -13,7 +13,12 @@ const isPeriod = (days: Days) => PERIODS.includes(days.type);
 
 /** "Wednesday" after "next week" is in that week, and "the 30th" after "April 31" is in April. */
 function answeredDay(draft: Days, answer: Days): Days {
-  const within = (first: Days): Days => ({ type: 'both', first, second: answer, corrected: true });
+  const within = (first: Days): Days => ({
+    type: 'both',
+    first,
+    second: answer,
+    corrected: first.type !== 'numeric',
+  });
   const date =
     draft.type === 'both' ? [draft.first, draft.second].find((part) => part.type !== 'weekday') : draft;
   const isPlainWeekday = answer.type === 'weekday' && !answer.which;
@@ -98,7 +103,8 @@ function nearDraft(time: TimeOfDay, [old]: TimeOfDay[] = []): TimeOfDay {
 }
 
 function mergedTimes(draft: Timing, answer: Timing, slot?: Slot): Pick<Timing, 'times' | 'dayParts'> {
-  const settled = slot === 'meridiem' && draft.times ? settledBy(draft.times, answer) : undefined;
+  const saysHalf = !answer.times && answer.dayParts?.every((part) => part === 'am' || part === 'pm');
+  const settled = (slot === 'meridiem' || saysHalf) && draft.times && settledBy(draft.times, answer);
   if (settled) return { times: settled };
   if (!answer.times) {
     const stillFits =
@@ -112,10 +118,18 @@ function mergedTimes(draft: Timing, answer: Timing, slot?: Slot): Pick<Timing, '
   return { times, dayParts: answer.dayParts ?? (stillHolds ? draft.dayParts : undefined) };
 }
 
+/** For a series, "Thursday" is its weekday. For one day in June, "the first Friday" is that day. */
+function inTermsOf(draft: Timing, answer: Timing): Timing {
+  const weekdays = draft.repeat && !draft.repeat.stepMin && answer.days && asWeekdays(answer.days);
+  if (weekdays) return { ...answer, days: undefined, repeat: { ...answer.repeat, weekdays } };
+  const [within] = draft.days ?? [];
+  const { nthDays, every } = answer.repeat ?? {};
+  if (draft.repeat || every || !nthDays || !within || !isPeriod(within)) return answer;
+  return { ...answer, repeat: undefined, days: nthDays.map((day) => ({ type: 'nth', day, within })) };
+}
+
 function mergedTiming(draft: Timing, said: Timing, slot?: Slot): Timing {
-  // For a series, "Thursday" is its weekday.
-  const weekdays = draft.repeat && !draft.repeat.stepMin && said.days ? asWeekdays(said.days) : undefined;
-  const answer = weekdays ? { ...said, days: undefined, repeat: { ...said.repeat, weekdays } } : said;
+  const answer = inTermsOf(draft, said);
   const repeat = mergedRepeat(draft.repeat, answer.repeat);
   return defined({ days: mergedDays(draft, answer), repeat, ...mergedTimes(draft, answer, slot) });
 }

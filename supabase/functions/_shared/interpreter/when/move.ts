@@ -11,7 +11,16 @@ import { minutesIn } from '../spans/rules/length.ts';
 import type { Days, Length, NthDay, Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { lastDayOf, startRun } from './bounds.ts';
-import { calendarOf, dateOfDay, dayWords, partsOf, plus, weekOf, type Calendar } from './calendar.ts';
+import {
+  calendarOf,
+  dateOfDay,
+  dayWords,
+  partsOf,
+  plus,
+  weekdayFrom,
+  weekOf,
+  type Calendar,
+} from './calendar.ts';
 import { findDays, findRun, inCalendar } from './days.ts';
 import { clockAt, minutesUntil } from './hours.ts';
 import { defined } from './lists.ts';
@@ -145,7 +154,11 @@ function newDay(days: Days, minute: number, change: Change): number {
   // "The 19th" is the one nearest to the item.
   const isDayOfMonth = days.type === 'date' && !days.month;
   const from = isDayOfMonth ? Math.max(calendar.today, midnightOf(wall) - 15 * DAY) : undefined;
-  const day = dayAhead(findRun(days, calendar, 'date', from), calendar);
+  const run = findRun(days, calendar, 'date', from);
+  // "Same time next week" keeps the weekday too.
+  if (change.when.sameTime && run.to - run.from === 6 * DAY)
+    return weekdayFrom(run.from, partsOf(wall).weekday);
+  const day = dayAhead(run, calendar);
   if (days.type !== 'weekday') return day;
   const first = day + minute * MINUTE > calendar.now ? day : day + 7 * DAY;
   return days.which ? first : weekdayNear(days.weekday, first, change);

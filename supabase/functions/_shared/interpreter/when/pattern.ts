@@ -2,8 +2,9 @@
 // "weekly, 5 March" its start, and "Tuesdays in March" its bounds.
 import { runOf, WEEKEND } from '../spans/rules/day-set.ts';
 import type { Days, NthDay, Repeat } from '../spans/values.ts';
-import { isOneDay, partsOf, type Calendar, type Run } from './calendar.ts';
+import { isOneDay, longestMonth, partsOf, type Run } from './calendar.ts';
 import { findDays } from './days.ts';
+import type { Request } from './starts.ts';
 
 export interface Pattern extends Repeat {
   /** Days of the year, for a yearly series. */
@@ -40,6 +41,12 @@ function nthDaysOf(days: Days): NthDay[] | undefined {
   return isOfTheMonth ? [days.day] : undefined;
 }
 
+function yearDaysOf(days: Days): Pattern['yearDays'] {
+  if (days.type !== 'date' || !days.month || days.year || days.day > longestMonth(days.month))
+    return undefined;
+  return [{ month: days.month, day: { nth: days.day, of: 'day' } }];
+}
+
 function monthsOf(days: Days): number[] | undefined {
   if (days.type === 'month') return days.year ? undefined : [days.month];
   if (days.type !== 'range') return undefined;
@@ -64,27 +71,32 @@ function asPartOfRule(repeat: Repeat, list: Days[]): Pattern | undefined {
   const isWeekend =
     unit === 'week' && !repeat.weekdays && only?.type === 'current' && only.unit === 'weekend';
   const weekdays = isWeekend ? WEEKEND : asWeekdays(list);
-  const countsDays = !!rota || (unit === 'day' && every?.count !== 1 && weekdays?.length === 1);
+  const countsDays = !!rota || (unit === 'day' && weekdays?.length === 1);
   if (weekdays && !countsDays) return { ...repeat, weekdays: [...(repeat.weekdays ?? []), ...weekdays] };
 
   const nthDays = allAs(list, nthDaysOf);
   const takesNthDays = unit ? unit === 'month' || unit === 'year' : !repeat.weekdays && !rota;
   if (nthDays && takesNthDays) return { ...repeat, nthDays: [...(repeat.nthDays ?? []), ...nthDays] };
 
+  const yearDays = unit === 'year' ? allAs(list, yearDaysOf) : undefined;
+  if (yearDays) return { ...repeat, yearDays };
+
   const months = allAs(list, monthsOf);
   return months && (unit === 'year' || everyYear || !isUnbroken(months)) ? { ...repeat, months } : undefined;
 }
 
-export function patternOf(repeat: Repeat, list: Days[] | undefined, calendar: Calendar): Pattern {
+export function patternOf(repeat: Repeat, list: Days[] | undefined, { when, calendar }: Request): Pattern {
   if (!list) return repeat;
   const completed = asPartOfRule(repeat, list);
   if (completed) return completed;
 
   const runs = findDays(list, calendar, 'date');
   const unit = repeat.every?.unit;
+  const hasOwnEnd =
+    !!(when.end ?? when.lasting ?? when.count) || (when.lengthMin ?? 0) >= (repeat.stepMin ?? 1);
   const isForTheseDays = repeatsByDay(repeat)
     ? unit === 'day' && runs.length > 1
-    : repeat.stepMin !== undefined;
+    : repeat.stepMin !== undefined && !hasOwnEnd;
   if (isForTheseDays || !runs.every(isOneDay)) {
     const startsOnDay = list[0]?.type === 'range' && list[0].from.type !== 'month';
     return { ...repeat, within: runs, firstDay: startsOnDay ? runs[0]?.from : undefined };

@@ -29,8 +29,12 @@ export function checkDoubt({ doubt }: When): void {
 const askIfDaily = (): never => ask('days', 'Is that every day, or just once?', ['Every day', 'Just once']);
 
 /** "Tuesday at 6 for 8 weeks" and "9am until Friday" repeat without saying so. */
-function impliedRepeat({ days, times }: Timing, { lasting, end, endClock, count }: When): Repeat | undefined {
+function impliedRepeat(
+  { days, times }: Timing,
+  { lasting, end, endClock, count, throughout }: When,
+): Repeat | undefined {
   if (count === 1) return undefined;
+  if (throughout) return DAILY;
   const hasHours = times?.some((time) => time.end);
   if (days?.[0]?.type === 'range') return hasHours ? DAILY : times && askIfDaily();
   if (!lasting && count === undefined && (!end || endClock)) return undefined;
@@ -49,13 +53,13 @@ function withFirstDay(timing: Timing, { start, end, count }: When): Timing {
   return timing.days || !days ? timing : { ...timing, days: [days] };
 }
 
-/** "Every day, starting in 10 minutes". */
+/** "Every day, starting in 10 minutes" and "this time tomorrow". */
 function startingFromNow(minutes: number, setting: Setting, request: Request): Request {
   const wall = instantToWall(instantIn(minutes, setting), request.calendar.timeZone);
   const { day, month, year } = partsOf(midnightOf(wall));
   const times = [{ start: clockAt((wall % DAY) / MINUTE) }];
   const timings = request.when.timings.map((timing) =>
-    timing.repeat?.stepMin || minutes === 0 ? timing : { times, ...timing },
+    timing.repeat && (timing.repeat.stepMin || minutes === 0) ? timing : { times, ...timing },
   );
   return { ...request, when: { start: dateOn(day, month, year), ...request.when, timings } };
 }
@@ -84,7 +88,7 @@ function planSchedules(setting: Setting, request: Request): Schedule[] {
   if (minutes === undefined) return schedulesOf(request);
   if (timings.some(({ repeat }) => repeat)) return schedulesOf(startingFromNow(minutes, setting, request));
   const saysMore = timings.some(({ days, times }) => times || days?.some(({ type }) => type !== 'today'));
-  if (saysMore && minutes === 0) return schedulesOf(request);
+  if (saysMore && minutes === 0) return schedulesOf(startingFromNow(minutes, setting, request));
   return saysMore
     ? ask('time', 'I read two different times there. What time should it be?')
     : [scheduleFromNow(minutes, setting, request)];

@@ -1,5 +1,6 @@
 // Repeating plans: the strands of every timing, cut to the bounds that they share.
 import { formatRule } from '../../recurrence/rule.ts';
+import { lastMatchBefore } from '../../recurrence/starts.ts';
 import { LIMITS } from '../../schemas/limits.ts';
 import type { Schedule } from '../../schemas/tools.ts';
 import { DAY, localOf, midnightOf, MINUTE } from '../../time/local.ts';
@@ -30,7 +31,7 @@ export function tooManyRules(): never {
 
 function boundStrands(timing: RepeatingTiming, request: Request): BoundStrand[] {
   const { when, calendar } = request;
-  const pattern = patternOf(timing.repeat, timing.days, calendar);
+  const pattern = patternOf(timing.repeat, timing.days, request);
   if (pattern.everyYear && pattern.within) ask('date', 'In which months each year?');
   const bounds = boundsOf(pattern, when, calendar);
   const earliest = Math.max(bounds.from ?? -Infinity, calendar.now + 1);
@@ -76,6 +77,9 @@ function sharedEnd(strands: BoundStrand[], { when: { lasting, count } }: Request
   return count && strands.length > 1 ? Math.min(byLength, countedEnd(strands, count)) : byLength;
 }
 
+const lastBy = ({ wallFrom, first }: BoundStrand, end: number): number =>
+  lastMatchBefore((from) => wallFrom(Math.max(from, first)), end + 1) ?? first;
+
 /** A day where that says the same as the moment, since a day reads better. */
 function untilOf({ wallFrom }: Strand, end: number): Schedule['until'] {
   if (end === Infinity) return undefined;
@@ -95,8 +99,8 @@ export function seriesSchedules(timings: RepeatingTiming[], request: Request): S
 
   const schedules = strands.flatMap((strand) => {
     const { rule, first, to, skip, durationMin } = strand;
-    const end = Math.min(to, shared);
-    if (first > end) return [];
+    if (first > Math.min(to, shared)) return [];
+    const end = shared < to ? lastBy(strand, shared) : to;
     if (skip.length > MOST_SKIPPED_RUNS)
       ask('exclusion', `I can leave out up to ${MOST_SKIPPED_RUNS} dates at once. Which ones?`);
     return defined({

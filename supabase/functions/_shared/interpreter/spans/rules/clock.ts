@@ -42,6 +42,8 @@ function moved({ hour, minute, notation }: Clock, minutes: number): Clock | fals
 
 const settled = (clock: Clock, part: DayPart) => inDayPart(clock, part) ?? false;
 const isRound = (minutes: number) => [5, 10, 20, 25].includes(minutes);
+const isOneToOne = (...clocks: Clock[]) =>
+  clocks.every(({ hour, minute, notation }) => hour === 1 && minute === 0 && notation === 'bare');
 const isBareHour = ({ start, end }: TimeOfDay) => !end && start.notation === 'bare' && start.minute === 0;
 const endsGlued = (site: Site) => gluedAt(site.sentence, site.to - 1);
 const unlabelled = (site: Site) => !isLabelled(site);
@@ -164,9 +166,14 @@ const HALVES_OF_DAY = [
 ];
 
 const RANGES_AND_LISTS = [
-  phrase('range', `<clock> ${TO} ${ROUGHLY}? <clock>`, (start, end) => ({ start, end }), {
-    where: (site) => !namesMinutesTo(site),
-  }),
+  phrase(
+    'range',
+    `<clock> ${TO} ${ROUGHLY}? <clock>`,
+    (start, end) => !isOneToOne(start, end) && { start, end },
+    {
+      where: (site) => !namesMinutesTo(site),
+    },
+  ),
   phrase('time', '<clock>', (start) => ({ start })),
   phrase('time', 'from|between!? <range>', same),
   phrase('time', 'between! the_hours_of? <clock> and <clock>', (start, end) => ({ start, end })),
@@ -207,9 +214,10 @@ const CLAUSES = [
   clause('time', `${RUNNING}? until|up_until|through! ${ROUGHLY}? <clock>`, (endClock) => ({ endClock })),
   clause('time', `${RUNNING} to! <clock>`, (endClock) => ({ endClock })),
   clause('time', `${ENDING}! at|by|around? <clock>`, (endClock) => ({ endClock })),
-  clause('time', 'sometime|anytime? after! <clock>', (after) => ({ after })),
+  clause('time', 'sometime|anytime? after|past|later_than! <clock>', (after) => ({ after })),
   clause('time', 'sometime|anytime? before! <clock>', (before) => ({ before })),
-  clause('time', 'at? the? same time', () => ({})),
+  clause('time', 'at? the? same time|day_and_time|time_and_day|slot', () => ({ sameTime: true })),
+  clause('time', 'at|around? this time <date>', (date) => ({ days: [date], fromNowMin: 0 })),
   clause('time', 'until late|whenever', () => ({})),
   clause('length', 'for|lasting? all_day|all_-_day|the_whole_day|all_day_long', () => ({})),
 ];

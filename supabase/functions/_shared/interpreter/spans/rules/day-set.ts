@@ -1,7 +1,8 @@
 // Sets of weekdays, of months and of days of the month, from which repetitions and exclusions are built.
 import { AND, joined, listOf, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { gluedAt, type Site } from '../site.ts';
-import type { NthDay } from '../values.ts';
+import { gluedAt, wordAfter, wordsIn, type Site } from '../site.ts';
+import type { Length, NthDay } from '../values.ts';
+import { isBetween } from './number.ts';
 
 export const WORKING_DAYS = [0, 1, 2, 3, 4];
 export const WEEKEND = [5, 6];
@@ -25,6 +26,12 @@ export function runOf(first: number, last: number, size: number, least = 0): num
 
 const each = (nths: number[], kinds: NthDay['of'][], most: number): NthDay[] | false =>
   nths.every((nth) => Math.abs(nth) <= most) && kinds.flatMap((of) => nths.map((nth) => ({ nth, of })));
+
+/** "The first 3 working days", "the last two days". */
+function daysAtEdge({ count, unit }: Length, sign: number): NthDay[] | false {
+  if ((unit !== 'day' && unit !== 'workday') || !isBetween(count, 1, 20)) return false;
+  return runOf(1, count, 31, 1).map((nth) => ({ nth: nth * sign, of: unit }));
+}
 
 const inOrder = (first: number, rest: number[]) => rest.every((day) => first < day) && [first, ...rest];
 
@@ -72,7 +79,7 @@ const WEEKDAY_SETS = [
   phrase('dayLetters', '<dayLetter> /|,? <dayLetters>', inOrder, { where: startsWord }),
   phrase('pluralWeekdays', '<dayLetters>', same, {
     strength: PLAIN,
-    where: ({ sentence, from, to }) => to - from > 2 && !sentence.words.slice(from, to).includes('we'),
+    where: (site) => wordsIn(site).length > 2 && wordsIn(site)[0] !== 'we' && wordsIn(site).at(-1) !== 'we',
   }),
 ];
 
@@ -99,10 +106,13 @@ const NTH_DAYS = [
   phrase('nthRun', '<nths> <weekday>', (nths, weekday) => each(nths, [weekday], 5)),
   phrase('nthRun', '<nths> <pluralWeekday>', (nths, weekday) => each(nths, [weekday], 5)),
   phrase('nthRun', `<nths> <weekday> ${AND} <weekday>`, (nths, ...weekdays) => each(nths, weekdays, 5)),
+  phrase('nthRun', 'first <length>', (length) => daysAtEdge(length, 1)),
+  phrase('nthRun', 'last <length>', (length) => daysAtEdge(length, -1)),
   phrase(
     'nthRun',
-    'first <number> days',
-    (count) => count >= 1 && count <= 28 && each(runOf(1, count, 31, 1), ['day'], 28),
+    `<ordinal> ${TO} the? <ordinal>`,
+    (first, last) => first < last && each(runOf(first, last, 99, 1), ['day'], 31),
+    { where: (site) => wordAfter(site) === 'of' && ['each', 'every'].includes(wordAfter(site, 2)) },
   ),
   phrase('nthDays', 'the? <nthRun>', same),
   phrase('nthDays', 'the? <nths>', (nths) => each(nths, ['day'], 31)),

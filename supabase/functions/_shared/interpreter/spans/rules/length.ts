@@ -113,7 +113,9 @@ const CLAUSES = [
   clause('shift', 'back|later! by? <length>', later),
   clause('shift', 'out|on! by? <length>', later, { where: goesLater }),
   clause('shift', 'earlier! by? <length>', earlier),
-  clause('shift', 'up! by? <length>', earlier, { where: (site) => saidEarlier(site, MOVING) }),
+  clause('shift', 'up! by? <length>', earlier, {
+    where: (site) => saidEarlier(site, MOVING) || site.to === site.sentence.words.length,
+  }),
   clause('shift', 'by|forward|forwards|forward_by! <length>', earlier, { where: goesEarlier }),
   clause('shift', 'forward|forwards|ahead! by? <length>', later, { where: goesLater }),
   clause('shift', 'forward|forwards|ahead! by? <length>', eitherWay),

@@ -1,5 +1,5 @@
 // Where a series starts and ends, and what it leaves out.
-import { AND, clause, listOf, phrase, PLAIN } from '../rule.ts';
+import { AND, clause, listOf, phrase, PLAIN, WEAK } from '../rule.ts';
 import { beforeContentWord, isPossessive, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
 import { offset, TODAY } from './date.ts';
@@ -57,6 +57,15 @@ const BOUNDS = [
     where: standsAlone,
   }),
   clause('bound', '<days> onwards|onward!', startsOn),
+  clause(
+    'time',
+    `${STARTING}|from! at|from? <clock> on? <date>`,
+    (clock, start) => ({ start, times: [{ start: clock }] }),
+    {
+      where: ({ sentence }) => sentence.words.some((word) => ['hours', 'minutes', 'hourly'].includes(word)),
+      needsRepeat: true,
+    },
+  ),
   clause('bound', `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`, startsOn, {
     needsRepeat: true,
   }),
@@ -86,6 +95,7 @@ const BOUNDS = [
     },
   ),
   clause('bound', 'just_once|only_once|once_only|one_time_only', () => ({ count: 1 })),
+  clause('bound', 'once|one_off|one_-_off', () => ({ count: 1 }), { strength: WEAK }),
   clause('bound', 'with? no end date?', () => ({ end: null })),
 
   clause(
@@ -164,12 +174,15 @@ const EXCLUSIONS = [
   phrase('excluded', 'in|during|over|for|from? the_month_of|all_of? <months>', (months) => ({ months })),
   phrase('excluded', 'on? <nthDays> of|in the|each|every|a? month', (nthDays) => ({ nthDays })),
   phrase('excluded', 'on? the? <nthRun>', (nthDays) => ({ nthDays })),
-  phrase('excluded', 'on? <date>', (date) => !isPlainWeekday(date) && { days: [date] }),
-  phrase('excluded', 'on? <dates>', (days) => !days.some(isPlainWeekday) && { days }),
+  phrase('excluded', 'on? <date>', (date) => !isSet(date) && { days: [date] }),
+  phrase('excluded', 'on? <dates>', (days) => !days.some(isSet) && { days }),
   phrase(
     'excluded',
     'in|on|during|over|for|from? <period>',
     (period) => !isSet(period) && { days: [period] },
+    {
+      where: (site) => !wordsIn(site).join(' ').endsWith('the weekend'),
+    },
   ),
   phrase('excluded', 'at? <time>', (time) => ({ times: [time] }), {
     where: (site) => !beforeContentWord(site),
@@ -207,12 +220,11 @@ const EXCLUSIONS = [
   ),
 ];
 
-const isPlainWeekday = (days: Days) => days.type === 'weekday' && !days.which;
-
 /** "August" and "Monday to Wednesday" are left out every time they come round. */
-function isSet(period: Days): boolean {
-  if (period.type === 'range') return isSet(period.from) && isSet(period.to);
-  return isPlainWeekday(period) || (period.type === 'month' && !period.year);
+function isSet(days: Days): boolean {
+  if (days.type === 'range') return isSet(days.from) && isSet(days.to);
+  if (days.type === 'nth') return days.within.type === 'current' && days.within.plus === 0;
+  return (days.type === 'weekday' && !days.which) || (days.type === 'month' && !days.year);
 }
 
 /** Not the "off" of "drop off Monday", nor the "break" of "coffee break on Fridays". */

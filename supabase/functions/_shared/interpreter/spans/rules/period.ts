@@ -1,5 +1,5 @@
-import { clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { beforeContentWord } from '../site.ts';
+import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
+import { beforeContentWord, wordSet, wordsIn } from '../site.ts';
 import type { Days } from '../values.ts';
 import { both, dateOn, TODAY } from './date.ts';
 
@@ -127,7 +127,7 @@ const RANGES = [
     (first, firstYear, last, lastYear) => range(monthOf(first, firstYear), monthOf(last, lastYear)),
     {
       strength: PLAIN,
-      where: (site) => !site.sentence.words.slice(site.from, site.to).includes('until'),
+      where: (site) => !wordsIn(site).includes('until'),
     },
   ),
   phrase('period', 'between! <days> and <days>', between),
@@ -137,14 +137,23 @@ const RANGES = [
   phrase('days', '<period>', same),
 ];
 
+/** "On the 5th until 30 June" is a day of the month and the end of its series. */
+const opensSeries = (period: Days) =>
+  period.type === 'range' && !(period.to.type === 'date' && !period.to.month);
+
+const WHOLE = wordSet('all whole entire rest remainder throughout');
 const SOMETIME = 'sometime|some_time|anytime|later|early|late|only|just';
 
 const CLAUSES = [
+  clause('period', 'for|throughout? <period>', (period) => ({ days: [period], throughout: true }), {
+    strength: ANCHORED,
+    where: (site) => wordsIn(site).some((word) => WHOLE.has(word)),
+  }),
   clause('period', `${SOMETIME}? in|during|throughout|over|within!? <period> only|inclusive?`, (period) => ({
     days: [period],
   })),
   clause('period', 'from! <period> inclusive?', (period) => period.type === 'range' && { days: [period] }),
-  clause('period', 'on|at|by <period>', (period) => period.type !== 'range' && { days: [period] }),
+  clause('period', 'on|at|by <period>', (period) => !opensSeries(period) && { days: [period] }),
   clause('period', 'for <period>', (period) => ({ days: [period] })),
   clause('period', 'for <period>', (period) => period.type !== 'year' && { days: [period] }, {
     strength: PLAIN,

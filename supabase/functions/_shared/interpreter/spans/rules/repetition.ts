@@ -1,3 +1,4 @@
+import { ordinal } from '../../../time/format.ts';
 import { ANCHORED, clause, phrase, PLAIN, same, WEAK } from '../rule.ts';
 import { beforeContentWord, wordBefore, wordsIn, type Site } from '../site.ts';
 import type { Ask, Length, NthDay, Repeat, Said } from '../values.ts';
@@ -76,6 +77,17 @@ function perhapsMonthly([day, other]: NthDay[]): Said | false {
   return { days: [day.nth > 0 ? dateOn(day.nth) : { type: 'nth', day, within: THIS_MONTH }], doubt };
 }
 
+function whichWeekendDay(nth: number): Said | false {
+  const place = nth === -1 ? 'Last' : ordinal(nth);
+  const chips = ['Saturday', 'Sunday', 'Saturday and Sunday'].map((days) => `${place} ${days} of each month`);
+  return (
+    isBetween(nth, -1, 4) && {
+      repeat: { every: MONTH },
+      doubt: { slot: 'days', question: 'Which day of that weekend?', chips },
+    }
+  );
+}
+
 const twoMeanings = (word: string, chips: string[]) => (): Said => ({
   repeat: {},
   doubt: { slot: 'days', question: `"${word}" can mean two things. Which is it?`, chips },
@@ -108,6 +120,10 @@ const INTERVALS = [
     'on|for? all_days|all_7_days|all_seven_days|every_day_of_the_week|each_day_of_the_week!',
     () => DAY,
   ),
+  phrase('repeat', '<interval>', (length) => ({ every: length, quarterly: true }), {
+    where: (site) =>
+      wordsIn(site).some((word) => word.startsWith('quarter')) && !wordsIn(site).includes('hour'),
+  }),
   phrase('repeat', '<interval>', every),
 
   phrase('howOften', 'once', () => 1),
@@ -217,6 +233,7 @@ const YEARLY = [
 ];
 
 const CLAUSES = [
+  clause('repeat', 'on|every? the? <nth> weekend of|in! the|a|each|every month', whichWeekendDay),
   clause('date', 'on|by|for? <nthDays> of! the month', perhapsMonthly),
   clause('repeat', `${REPEATING}|always|only|just|but_only!? on|at!? <repeat> only?`, (repeat) => ({
     repeat,
