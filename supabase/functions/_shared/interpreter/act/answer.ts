@@ -1,0 +1,61 @@
+// Turns a question into a look-up. The server words the answer from the rows that it finds.
+import { lastOccurrenceBefore } from '../../recurrence/expand.ts';
+import type { Item } from '../../schemas/item.ts';
+import type { ToolArguments } from '../../schemas/tools.ts';
+import { isoOf } from '../../time/zone.ts';
+import { termsOf } from '../find/terms.ts';
+import { candidatesFor, focusedItems } from '../find/targets.ts';
+import type { QuestionRequest } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { resolvePeriod } from '../when/index.ts';
+import { idsOf } from './choose.ts';
+import { remember } from './memory.ts';
+import { askAbout, type Outcome } from './outcome.ts';
+
+type Query = ToolArguments<'list_upcoming'>;
+
+/** Sharing one of these does not make "lunch with Tom" the same as "Lunch with Jess". */
+const COMMON = new Set(termsOf('meeting lunch dinner breakfast brunch coffee drinks party birthday call wedding').all);
+
+function resembles(name: string, { title }: Item): boolean {
+  const stored = termsOf(title).telling;
+  return termsOf(name).telling.some((term) => stored.includes(term) && !COMMON.has(term));
+}
+
+function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
+  const { name, sort } = ref;
+  if (name) {
+    const match = candidatesFor(ref, scene);
+    const items = match.sure ? match.items : match.items.filter((item) => resembles(name, item));
+    if (items.length > 0 || !general) return { itemIds: idsOf(items), about: name };
+  }
+  if (sort === 'event' || sort === 'reminder') return { kind: sort };
+  if (sort) {
+    const { items } = candidatesFor({ name: '', sort }, scene);
+    if (sort === 'alarm') return items.length > 0 ? { itemIds: idsOf(items) } : { kind: 'reminder' };
+    return items.every(({ category }) => category === sort) ? { category: sort } : { itemIds: idsOf(items) };
+  }
+  const aboutIt = !ref.next && !general && (ref.points || (!ref.when && focus !== undefined));
+  const focused = aboutIt ? focusedItems(scene) : [];
+  return focused.length > 0 ? { itemIds: idsOf(focused) } : {};
+}
+
+function latestOf({ itemIds }: Query, { items, now }: Scene): Query {
+  const named = items.filter(({ id }) => itemIds?.includes(id) ?? true);
+  const starts = named.map((item) => lastOccurrenceBefore(item, now)?.start ?? -Infinity);
+  const latest = starts.reduce((most, start) => Math.max(most, start), -Infinity);
+  return latest > -Infinity ? { from: isoOf(latest) } : {};
+}
+
+export function answer(request: QuestionRequest, scene: Scene): Outcome {
+  const { ref, focus, freeSlotMin, wants, recall } = request;
+  const { value: period, ask } = ref.when ? resolvePeriod(ref.when, scene.setting) : { value: {} };
+  if (ask) return askAbout(ask, 'days');
+  if (freeSlotMin) return { calls: [{ name: 'list_upcoming', args: { ...period, freeSlotMin, about: ref.name || undefined } }] };
+
+  const filter = filterFor(request, scene);
+  if (recall && !filter.itemIds?.length) return remember({ type: 'memory', action: 'recall', text: recall }, scene);
+  const since = wants === 'latest' ? latestOf(filter, scene) : {};
+  const limit = ref.next ?? (wants ? 1 : undefined);
+  return { calls: [{ name: 'list_upcoming', args: { ...filter, ...period, ...since, limit, focus } }] };
+}

@@ -1,0 +1,35 @@
+import type { ToolCall } from '../../schemas/tools.ts';
+import type { Request } from '../requests.ts';
+import type { Slot } from '../when/index.ts';
+import type { Ask } from '../when/index.ts';
+import { shortened } from '../words/words.ts';
+
+/** A chip, and the request as it stands once that chip is chosen. Null drops the request. */
+export interface Choice {
+  label: string;
+  request: Request | null;
+}
+
+export interface Question {
+  text: string;
+  /** What a typed answer fills in. */
+  awaits: 'when' | 'days' | 'item' | 'scope' | 'consent' | 'wording' | 'threshold' | 'lead' | 'friends';
+  /** For the time grammar's questions, whose chips are read back as text. */
+  slot?: Slot;
+  chips?: string[];
+  choices?: Choice[];
+}
+
+/** A request comes to tool calls, to a question, or to a remark on why nothing can be done. */
+export interface Outcome {
+  calls?: ToolCall[];
+  question?: Question;
+  remark?: string;
+}
+
+export const askAbout = ({ question, chips, slot }: Ask, awaits: 'when' | 'days' = 'when'): Outcome => ({
+  question: { text: question, chips, slot, awaits },
+});
+
+const LONGEST_QUOTE = 120;
+export const quoted = (text: string): string => `“${shortened(text, LONGEST_QUOTE)}”`;

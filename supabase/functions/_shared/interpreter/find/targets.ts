@@ -1,0 +1,146 @@
+// From a reference to the plans, and the occurrences, that it can mean.
+import { hasEnded, nextOccurrences, occurrencesBetween } from '../../recurrence/expand.ts';
+import { earliestAcross, type ItemOccurrence } from '../../recurrence/merge.ts';
+import type { Item } from '../../schemas/item.ts';
+import { addDays, timeOf, weekdayOf } from '../../time/local.ts';
+import { toInstant, toLocal } from '../../time/zone.ts';
+import { meansIt, type Reference } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { resolveSelection, type Resolved, type Selection } from '../when/index.ts';
+import { matchName, type NameMatch } from './names.ts';
+
+export type Found = ItemOccurrence<Item>;
+
+/** One plan: items that share a plan id or a title. */
+export interface Target {
+  title: string;
+  items: Item[];
+  /** Empty unless the user named days, said "next", or points at one occurrence. */
+  occurrences: Found[];
+}
+
+export interface Search extends Pick<NameMatch, 'sure'> {
+  targets: Target[];
+  selection: Selection;
+  /** True when the user means every target, and not one of them. */
+  together: boolean;
+}
+
+const ANY_TIME: Selection = { ranges: [], times: [], weekdays: [] };
+/** Enough occurrences to meet each weekday and time of an ordinary series. */
+const SAMPLE = 28;
+
+export function groupPlans(items: Item[], occurrences: Found[] = []): Target[] {
+  const plans = new Map<string, Target>();
+  for (const item of items) {
+    const title = `${item.ownerId} ${item.kind} ${item.title.toLowerCase()}`;
+    const plan = plans.get(item.planId) ?? plans.get(title) ?? { title: item.title, items: [], occurrences: [] };
+    plan.items.push(item);
+    plans.set(item.planId, plan).set(title, plan);
+  }
+  for (const occurrence of occurrences) plans.get(occurrence.item.planId)?.occurrences.push(occurrence);
+  return [...new Set(plans.values())];
+}
+
+const plansOf = (occurrences: Found[]): Target[] =>
+  groupPlans([...new Set(occurrences.map(({ item }) => item))], occurrences);
+
+export function focusedItems({ focus, items }: Scene): Item[] {
+  const ids = new Set(focus?.items.map(({ itemId }) => itemId));
+  return items.filter(({ id }) => ids.has(id));
+}
+
+/** What is over is meant only when nothing else fits. */
+function preferLive(items: Item[], now: number): Item[] {
+  const live = items.filter((item) => !hasEnded(item, now));
+  return live.length > 0 ? live : items;
+}
+
+/** "Gym and yoga" names two plans, unless one title holds both. */
+function matchList(ref: Reference, items: Item[]): NameMatch & { together?: boolean } {
+  const whole = matchName(ref, items);
+  const parts = ref.name.split(/,| and | & /i).filter((name) => name.trim());
+  if (parts.length < 2) return whole;
+  const matches = parts.map((name) => matchName({ ...ref, name }, items));
+  const found = [...new Set(matches.flatMap((match) => match.items))];
+  const shared = found.some((item) => matches.every((match) => match.items.includes(item)));
+  if (shared) return whole;
+  return { items: found, sure: matches.every(({ sure }) => sure), together: true };
+}
+
+export function candidatesFor(ref: Reference, scene: Scene): NameMatch & { together?: boolean } {
+  const { items } = scene;
+  if (ref.itemIds) {
+    const ids = new Set(ref.itemIds);
+    return { items: items.filter(({ id }) => ids.has(id)), sure: true, together: true };
+  }
+  const match = matchList(ref, items);
+  if (ref.except) {
+    const kept = matchName({ name: ref.except }, items);
+    return { ...match, items: match.items.filter((item) => !kept.items.includes(item)) };
+  }
+  if (!ref.points && !meansIt(ref)) return match;
+  const plans = new Set(focusedItems(scene).map(({ planId }) => planId));
+  const focused = match.items.filter(({ planId }) => plans.has(planId));
+  return focused.length > 0 ? { ...match, items: focused } : match;
+}
+
+export function fitsSelection({ start }: { start: number }, selection: Selection, timeZone: string): boolean {
+  const { times, hours, weekdays } = selection;
+  if (times.length + weekdays.length === 0 && !hours) return true;
+  const local = toLocal(start, timeZone);
+  const time = timeOf(local);
+  if (weekdays.length > 0 && !weekdays.includes(weekdayOf(local))) return false;
+  if (times.length > 0) return times.includes(time);
+  return !hours || (time >= hours.from && (time < hours.to || hours.to <= hours.from));
+}
+
+function onDays(items: Item[], selection: Selection, { user: { timeZone }, now }: Scene): Found[] {
+  const found = selection.ranges.flatMap((range) => {
+    const [from, to] = [toInstant(range.from, timeZone), toInstant(addDays(range.to, 1), timeZone)];
+    return items.flatMap((item) => occurrencesBetween(item, from, to).map((each) => ({ ...each, item })));
+  });
+  const fitting = found.filter((each) => fitsSelection(each, selection, timeZone));
+  const ahead = fitting.filter(({ start }) => start >= now);
+  return (ahead.length > 0 ? ahead : fitting).sort((first, second) => first.start - second.start);
+}
+
+/** The one occurrence that was last reported, moved or alerted. */
+function focusedOccurrence(items: Item[], { focus }: Scene): Found[] {
+  const [only, ...others] = focus?.items ?? [];
+  const item = items.find(({ id }) => id === only?.itemId);
+  if (!item || !only?.originalStart || others.length > 0) return [];
+  const originalStart = Date.parse(only.originalStart);
+  const exception = item.exceptions.find((each) => Date.parse(each.originalStart) === originalStart);
+  if (exception?.action === 'skip') return [];
+  return [{ item, originalStart, start: Date.parse(exception?.newStart ?? only.originalStart) }];
+}
+
+function narrow(candidates: Item[], ref: Reference, selection: Selection, scene: Scene): Target[] {
+  const { now, user } = scene;
+  if (selection.ranges.length > 0) return plansOf(onDays(candidates, selection, scene).slice(0, ref.next));
+
+  const fits = (occurrence: { start: number }) => fitsSelection(occurrence, selection, user.timeZone);
+  const live = preferLive(candidates, now);
+  const items = ref.when ? live.filter((item) => nextOccurrences(item, now, SAMPLE).some(fits)) : live;
+  if (ref.next) {
+    const upcoming = earliestAcross(items, now, Infinity, ref.next + SAMPLE).filter(fits);
+    return plansOf(upcoming.slice(0, ref.next));
+  }
+  const pointed = meansIt(ref) && (ref.scope ?? 'one') === 'one' ? focusedOccurrence(items, scene) : [];
+  return pointed.length > 0 ? plansOf(pointed) : groupPlans(items);
+}
+
+export function findTargets(ref: Reference, scene: Scene): Resolved<Search> {
+  const { value: selection, ask } = ref.when ? resolveSelection(ref.when, scene.setting) : { value: ANY_TIME };
+  if (ask) return { ask };
+  const { items, sure, together = ref.many === true } = candidatesFor(ref, scene);
+  return { value: { targets: narrow(items, ref, selection, scene), selection, sure, together } };
+}
+
+/** True when the reference surely fits something that is saved. */
+export function isSaved(ref: Reference, scene: Scene): boolean {
+  if (!ref.name && !ref.sort) return false;
+  const { value } = findTargets(ref, scene);
+  return value ? value.sure && value.targets.length > 0 : isSaved({ ...ref, when: undefined }, scene);
+}

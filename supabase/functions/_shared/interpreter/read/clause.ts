@@ -1,0 +1,62 @@
+import type { Slot } from '../when/index.ts';
+import { ASKING, CORRECTION, NEEDING, trimCourtesy } from '../words/courtesy.ts';
+import { phrase, without, type Phrase, type Words } from '../words/phrase.ts';
+import { Timing } from '../words/timing.ts';
+
+/** How a clause hangs on the one before it. */
+export type Link = 'stop' | 'pause' | 'and' | 'reason';
+
+/** A part of a message that holds at most one request. */
+export interface Clause {
+  link: Link;
+  typed: Words;
+  /** Without the courtesy at either end. */
+  words: Words;
+  timing: Timing;
+  /** Also without dates and times, so that "tomorrow at 5 please remind me" opens with "remind me". */
+  plain: Words;
+  /** What an open question asked for, when this clause may be its answer. */
+  expect?: Slot;
+  /** "Actually…", "sorry, I meant…", "…instead". */
+  corrects: boolean;
+  /** "Could you…", "please…". */
+  polite: boolean;
+  /** "I need to…". */
+  needs: boolean;
+  questionMark: boolean;
+}
+
+const CORRECTS = phrase(`${CORRECTION}|instead|no`);
+const POLITE = phrase(ASKING);
+const NEEDS = phrase(NEEDING);
+
+export function clauseOf(typed: Words, link: Link, expect?: Slot): Clause {
+  const words = trimCourtesy(typed);
+  const timing = new Timing(words, { expect });
+  const plain = trimCourtesy(timing.rest);
+  const courtesy = [...without(typed, words), ...without(timing.rest, plain)];
+  return {
+    link,
+    typed,
+    words,
+    timing,
+    plain,
+    expect,
+    corrects: CORRECTS.occursIn(courtesy),
+    polite: POLITE.occursIn(courtesy),
+    needs: NEEDS.occursIn(courtesy),
+    questionMark: courtesy.some(({ normal }) => normal === '?'),
+  };
+}
+
+/** The clause's words, dates and times included, less some of its plain ones and the courtesy among them. */
+export const wordsBesides = ({ words, timing, plain }: Clause, claimed: Words): Words =>
+  without(words, [...claimed, ...without(timing.rest, plain).filter(({ kind, normal }) => kind === 'word' && normal !== 'and')]);
+
+/** What follows an opening command, or null when the clause does not open with it. */
+export function afterCommand(clause: Clause, command: Phrase): Words | null {
+  const direct = command.lengthAt(clause.words, 0);
+  if (direct > 0) return clause.words.slice(direct);
+  const length = command.lengthAt(clause.plain, 0);
+  return length > 0 ? wordsBesides(clause, clause.plain.slice(0, length)) : null;
+}

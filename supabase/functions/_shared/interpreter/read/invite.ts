@@ -1,0 +1,79 @@
+// Reads a request to invite friends. The server decides whom each name means.
+import { wordsOf } from '../../memory/keywords.ts';
+import { LIMITS } from '../../schemas/limits.ts';
+import { isSaved } from '../find/targets.ts';
+import { IT, type Request } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { textOf } from '../text/tokenise.ts';
+import { trimCourtesy } from '../words/courtesy.ts';
+import { phrase, type Phrase, type Words } from '../words/phrase.ts';
+import { shortened } from '../words/words.ts';
+import { clauseOf, type Clause } from './clause.ts';
+import { readCreate } from './create.ts';
+import { readReference } from './reference.ts';
+
+const INVITE = '[a|an|the] (invite|invites|invitation|invitations)';
+const COMING = '(come|join [me|us]|attend|tag) [along] [to|for|on]';
+
+interface Wording {
+  opens: Phrase;
+  /** Stands between the two halves. */
+  between: Phrase;
+  /** The friends come second: "share the picnic with Sam". */
+  reversed?: boolean;
+  /** It says "invite", so the names need not be known and the second half may be missing. */
+  sure?: boolean;
+}
+
+const WORDINGS: Wording[] = [
+  { opens: phrase(`send [out] ${INVITE} for`), between: phrase('to'), reversed: true, sure: true },
+  { opens: phrase(`invite|inv|send [out] ${INVITE} [to]`), between: phrase(`[along|over] (to [${COMING}]|for)`), sure: true },
+  { opens: phrase('send|shoot|give'), between: phrase(`${INVITE} [to|for]`) },
+  { opens: phrase('(ask|see|check) [if|whether]|get|tell'), between: phrase(`(to|can|(wants|want|would like) to|wanna) ${COMING}|to`) },
+  { opens: phrase('add|include|bring|loop in|put'), between: phrase('[along] (to|in|on|into)') },
+  { opens: phrase('share'), between: phrase('with'), reversed: true },
+];
+
+const SAYS_INVITE = phrase(INVITE);
+const NAME_GAP = phrase(', [and]|and|+|plus|/');
+const NAME_PADDING = phrase('my (friend|friends|mate|mates|buddy|pal)|both|also|along|to|someone|people|a friend');
+
+export const namesIn = (words: Words): string[] =>
+  NAME_GAP.split(words)
+    .map((name) => shortened(textOf(NAME_PADDING.trim(trimCourtesy(name))), LIMITS.titleLength))
+    .filter((name) => name !== '')
+    .slice(0, LIMITS.itemsPerMessage);
+
+const isFriend = (name: string, { friends }: Scene): boolean =>
+  friends.some(({ displayName, username }) =>
+    wordsOf(name).every((part) => [...wordsOf(displayName), ...wordsOf(username)].includes(part)),
+  );
+
+export function splitInvite(words: Words, scene: Scene): { friends: string[]; naming: Words; known: boolean } | null {
+  for (const { opens, between, reversed, sure } of WORDINGS) {
+    const rest = opens.after(words);
+    if (!rest) continue;
+    const gap = between.find(rest);
+    const [first, second] = [rest.slice(0, gap?.from), gap ? rest.slice(gap.to) : []];
+    const friends = namesIn(reversed ? second : first);
+    const known = friends.length > 0 && friends.every((name) => isFriend(name, scene));
+    const whole = gap !== null || words[0]?.normal === 'add' || words[0]?.normal === 'include';
+    if (sure || (whole && known) || (gap && SAYS_INVITE.opens(rest.slice(gap.from)))) {
+      return { friends, naming: reversed ? first : second, known };
+    }
+  }
+  return null;
+}
+
+export function readInvite(clause: Clause, scene: Scene): Request[] | null {
+  const invite = splitInvite(clause.words, scene);
+  if (!invite) return null;
+  const { friends, naming } = invite;
+  const { ref } = readReference(naming, scene);
+  const event = clauseOf(naming, clause.link);
+  // "Invite Sam to dinner on Friday at 7" makes the dinner if there is none.
+  if (ref.name && event.timing.says.time && !isSaved(ref, scene)) {
+    return [{ ...readCreate(event, scene), form: 'command' }, { type: 'invite', ref: IT, friends }];
+  }
+  return [{ type: 'invite', ref, friends }];
+}

@@ -1,0 +1,107 @@
+// Reads the words that point at saved items: "all my Spanish lessons", "tomorrow's piano", "it".
+import { LIMITS } from '../../schemas/limits.ts';
+import { withinTitle } from '../find/names.ts';
+import { termsOf } from '../find/terms.ts';
+import type { Reference, Unread } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { textOf } from '../text/tokenise.ts';
+import { ALARM, CALENDAR, FROM_NOW_ON, JUST_ONCE, REMINDER } from '../words/fragments.ts';
+import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
+import { DAY_KINDS, Timing } from '../words/timing.ts';
+import { shortened, trimFully } from '../words/words.ts';
+
+const ON_CALENDAR = phrase(`[from|off [of]|out of|on|in|to] (my|the|our|this) [whole|entire|work] ${CALENDAR} [app]
+  |(from|off|on|in) ${CALENDAR} [app]|${CALENDAR}`);
+
+const FOLLOWING = phrase(`${FROM_NOW_ON}|any more|anymore|[this and] [all] (future|following|remaining) [ones]
+  |the rest of (them|my)|all the rest`);
+const WHOLE_SERIES = phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot
+  |altogether|completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
+const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
+const NOT_A_SCOPE = phrase('all (day|week|weekend|month|hands|morning|afternoon|evening|night)|the following _');
+const SCOPES: [Reference['scope'], Phrase][] = [
+  ['one', ONE],
+  ['following', FOLLOWING],
+  ['all', WHOLE_SERIES],
+];
+
+const SORTS: [Reference['sort'], Phrase][] = [
+  ['alarm', phrase(ALARM)],
+  ['reminder', phrase(REMINDER)],
+  ['lesson', phrase('lesson|lessons|class|classes')],
+  ['appointment', phrase('appointment|appointments')],
+  ['event', phrase('event|events')],
+];
+const PLURAL = phrase(`all|everything|every|both|any|anything|them|those|these|events|reminders|alerts|alarms|items
+  |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
+const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
+const EVERY = phrase('every|each');
+const NEXT = phrase('next|soonest');
+const EXCEPT = phrase('except [for]|apart from|other than|besides|but (not|keep|leave)');
+
+/** Words around a name that are no part of it. */
+const PADDING = phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan|plans
+  |task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest|same|current
+  |scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled|regarding|referencing|that's
+  |i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences|pending|existing|usual|regular|after all|"|'`);
+const EDGE = phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
+  |do|me|up|with|there|any|so|but`);
+
+/** Takes out the words that say how much of a series is meant. */
+export function readScope(words: Words): { scope: Reference['scope']; rest: Words } {
+  const free = NOT_A_SCOPE.cut(words);
+  const scopeWords = SCOPES.flatMap(([, wording]) => within(free, wording.findAll(free)));
+  return { scope: SCOPES.find(([, wording]) => wording.occursIn(free))?.[0], rest: without(words, scopeWords) };
+}
+
+/** In a reference a day word picks an occurrence, unless a saved title has it: "Sunday roast", "game night". */
+function timingOf(words: Words, scene: Scene): Timing {
+  const firm = ({ kind }: Timing['spans'][number]) => [...DAY_KINDS, 'dayPart'].includes(kind);
+  const timing = new Timing(words, { firm });
+  const inTitle = (from: number) =>
+    from >= 0 &&
+    from + 2 <= words.length &&
+    !EDGE.occursIn(words.slice(from, from + 2).filter(({ normal }) => normal !== 'with')) &&
+    withinTitle(textOf(words, from, from + 2), scene.items);
+  const spare = timing.spans.flatMap(({ from, to }) => [
+    ...(inTitle(from - 1) ? words.slice(from, from + 1) : []),
+    ...(inTitle(to - 1) ? words.slice(to - 1, to) : []),
+  ]);
+  return spare.length > 0 ? new Timing(words, { firm, spare }) : timing;
+}
+
+/** "The next three": how many, and the words that say so. */
+function readNext({ words, rest, latent }: Timing): { next?: number; count: Words } {
+  const [word] = within(rest, NEXT.findAll(rest));
+  if (!word) return { count: [] };
+  const number = latent.find(({ kind, from }) => kind === 'number' && words[from - 1] === word);
+  const next = Math.min(Math.max(Math.round(number?.amount ?? 1), 1), LIMITS.occurrencesAhead);
+  return { next, count: within(words, number ? [number] : []) };
+}
+
+function nameOf(words: Words): string {
+  const naming = SORTS.reduce((rest, [, wording]) => wording.cut(rest), PADDING.cut(words));
+  const name = shortened(textOf(trimFully(naming, (rest) => EDGE.trim(rest))), LIMITS.titleLength);
+  return termsOf(name).all.length > 0 ? name : '';
+}
+
+export function readReference(words: Words, scene: Scene): { ref: Reference; unread?: Unread } {
+  const { scope, rest } = readScope(ON_CALENDAR.cut(words));
+  const timing = timingOf(rest, scene);
+  const { next, count } = readNext(timing);
+  const [naming = [], kept] = EXCEPT.split(without(timing.rest, count));
+  const except = kept && nameOf(kept);
+  const unread = except ? [] : timing.unread.filter((word) => !PADDING.covers([word]));
+
+  const ref: Reference = {
+    name: nameOf(naming),
+    sort: SORTS.find(([, wording]) => wording.occursIn(naming))?.[0],
+    when: timing.says.anything ? timing.when : undefined,
+    scope: scope ?? (timing.says.repeat || EVERY.opens(naming) ? 'following' : undefined),
+    next,
+    many: PLURAL.occursIn(NOT_A_SCOPE.cut(without(words, within(rest, timing.spans)))) || undefined,
+    points: POINTER.opens(EDGE.trimStart(naming)) || POINTER.opens(naming) || undefined,
+    except: except || undefined,
+  };
+  return { ref, unread: unread.length > 0 ? { text: textOf(unread) } : undefined };
+}

@@ -1,0 +1,169 @@
+// What a message asks for, once read. Requests are plain JSON, so an unfinished one can wait in a draft.
+import type { ItemKind, WeatherRule } from '../schemas/item.ts';
+import type { SmallTalk } from '../schemas/model.ts';
+import type { ToolArguments } from '../schemas/tools.ts';
+import type { When } from './when/index.ts';
+
+/** The user's way of pointing at saved items. With nothing set, it means "it". */
+export interface Reference {
+  /** The naming words as typed: "lunch with Omar". */
+  name: string;
+  /** A general noun that narrows the search. */
+  sort?: 'event' | 'reminder' | 'alarm' | 'lesson' | 'appointment';
+  /** Days and times that pick out occurrences. */
+  when?: When;
+  scope?: 'one' | 'following' | 'all';
+  /** "The next three". */
+  next?: number;
+  /** "All", "everything" or a plural: several matches are what the user means. */
+  many?: boolean;
+  /** "It", "that meeting": what was last talked about comes first. */
+  points?: boolean;
+  /** The name after "except". */
+  except?: string;
+  /** Settled by an answer. */
+  itemIds?: string[];
+}
+
+/** Words that limit a request and were not understood. Nothing is written until the user settles them. */
+export interface Unread {
+  text: string;
+  /** The title if they turn out to be part of it. */
+  title?: string;
+}
+
+export interface CreateRequest {
+  type: 'create';
+  /** How it was put: "add lunch", "I have lunch", or just "lunch". */
+  form: 'command' | 'sentence' | 'note';
+  kind: ItemKind;
+  alarm?: boolean;
+  /** Words outside the title that hint at the hour: "wake me". */
+  cue?: string;
+  /** Empty when the message gives no subject. */
+  title: string;
+  location?: string;
+  when: When;
+  /** "30 minutes before" a saved item, or else before `when`. After it is negative. */
+  lead?: { minutes: number; anchor?: Reference; anchorTitle?: string };
+  unread?: Unread;
+}
+
+export interface ChangeRequest {
+  type: 'change';
+  ref: Reference;
+  /** Only details, with no verb: "4:30", "at the library". */
+  bare?: boolean;
+  /** It came with "actually" or "sorry". */
+  corrects?: boolean;
+  when: When;
+  /** "Make it 45 minutes before". */
+  leadMin?: number;
+  /** "Half an hour longer". Shorter is negative. */
+  longerMin?: number;
+  title?: string;
+  /** "With Sam", to go after the present title. */
+  company?: string;
+  location?: string | null;
+  kind?: ItemKind;
+  unread?: Unread;
+}
+
+export interface RemoveRequest {
+  type: 'remove';
+  ref: Reference;
+  confirmed?: boolean;
+  unread?: Unread;
+}
+
+export interface RestoreRequest {
+  type: 'restore';
+  ref: Reference;
+}
+
+export interface SnoozeRequest {
+  type: 'snooze';
+  ref: Reference;
+  minutes?: number;
+  until?: When;
+}
+
+export interface QuestionRequest extends Pick<ToolArguments<'list_upcoming'>, 'focus' | 'freeSlotMin'> {
+  type: 'question';
+  ref: Reference;
+  /** "When is…" wants one occurrence, and "when was…" the latest. */
+  wants?: 'first' | 'latest';
+  /** "What's on…": words that name no item narrow nothing. */
+  general?: boolean;
+  /** The question's words, when Memory can answer it should no item fit: "when is my anniversary?". */
+  recall?: string;
+}
+
+export interface WeatherWish {
+  action: 'add' | 'change' | 'remove';
+  /** `weather` is a check with no rule named, and `unknown` one that no rule can make, such as wind. */
+  rule: WeatherRule | 'weather' | 'unknown';
+  /** In °C. */
+  threshold?: number;
+  offsetMin?: number;
+  alwaysAlert?: boolean;
+}
+
+export interface WeatherRequest {
+  type: 'weather';
+  ref: Reference;
+  wishes: WeatherWish[];
+  city?: string;
+  /** "Check at 8am", where a lead was expected. */
+  at?: When;
+  /** The user wanted the forecast to cancel or move the item. */
+  decides?: boolean;
+}
+
+export interface InviteRequest {
+  type: 'invite';
+  ref: Reference;
+  friends: string[];
+}
+
+export interface MemoryRequest {
+  type: 'memory';
+  action: 'save' | 'forget' | 'recall';
+  /** The fact to save, or the words that pick facts. Empty picks all. */
+  text: string;
+  factIds?: string[];
+}
+
+export interface TalkRequest {
+  type: 'talk';
+  about: SmallTalk;
+}
+
+/** Words that may or may not be a plan. */
+export interface DoubtRequest {
+  type: 'doubt';
+  text: string;
+  plan: CreateRequest;
+}
+
+export type Request =
+  | CreateRequest
+  | ChangeRequest
+  | RemoveRequest
+  | RestoreRequest
+  | SnoozeRequest
+  | QuestionRequest
+  | WeatherRequest
+  | InviteRequest
+  | MemoryRequest
+  | TalkRequest
+  | DoubtRequest;
+
+/** A request about saved items. */
+export type ItemRequest = Extract<Request, { ref: Reference }>;
+
+export const IT: Reference = { name: '', points: true };
+
+/** True when only the conversation can tell which item is meant. */
+export const meansIt = (ref: Reference): boolean =>
+  !ref.name && !ref.itemIds && !ref.next && (ref.points === true || !(ref.when ?? ref.sort ?? ref.many));
