@@ -26,13 +26,14 @@ export function MemoryScreen() {
             />
           ) : (
             <>
-              <Text color="supporting">
-                Brolly keeps these in mind when you chat. It holds {facts.length} of {LIMITS.facts} facts.
-              </Text>
+              <Text color="supporting">Brolly keeps these in mind when you chat.</Text>
               <Button compact icon="add" {...add} />
               {facts.map((fact) => (
                 <FactCard key={fact.id} fact={fact} onEdit={editor.open} onDelete={removal.open} />
               ))}
+              <Text variant="caption" color="supporting" center>
+                {facts.length} of {LIMITS.facts} facts. At the limit, the oldest from chat makes room.
+              </Text>
             </>
           )
         }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useAnswerInvite } from '../../api/invites';
 import { useDateStyle } from '../../hooks/useDateStyle';
-import { formatDayTime, formatMinutes, type Invitation } from '../../lib/shared';
+import { formatDayTime, formatMinutes, type DateStyle, type Invitation } from '../../lib/shared';
 import { themedStyles } from '../../theme';
 import { Card, Icon, Text, type IconName } from '../ui';
 import { AnswerButtons } from './AnswerButtons';
@@ -18,10 +18,17 @@ function Detail({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
+/** Null where the schedule line already gives the date on the guest's own clock. */
+function nextDateText(next: Invitation['next'], style: DateStyle): string | null {
+  if (!next?.repeats && !next?.elsewhere) return null;
+  const when = formatDayTime(next.local, style) + (next.elsewhere ? ' your time' : '');
+  return next.repeats ? `Next: ${when}` : when;
+}
+
 export function InviteCard({ invite }: { invite: Invitation }) {
   const { itemId, title, host, schedule, next, locationText } = invite;
   const styles = useStyles();
-  const style = useDateStyle();
+  const nextDate = nextDateText(next, useDateStyle());
   const answer = useAnswerInvite();
 
   return (
@@ -36,12 +43,7 @@ export function InviteCard({ invite }: { invite: Invitation }) {
       </View>
       <View style={styles.details}>
         <Detail icon={next?.repeats ? 'repeat' : 'calendar-outline'} text={schedule.join('\n')} />
-        {next && (next.repeats || next.elsewhere) && (
-          <Detail
-            icon="time-outline"
-            text={`${next.repeats ? 'Next: ' : ''}${formatDayTime(next.local, style)}${next.elsewhere ? ' your time' : ''}`}
-          />
-        )}
+        {nextDate ? <Detail icon="time-outline" text={nextDate} /> : null}
         {next?.durationMin ? (
           <Detail icon="hourglass-outline" text={formatMinutes(next.durationMin)} />
         ) : null}

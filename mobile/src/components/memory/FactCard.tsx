@@ -16,19 +16,24 @@ export function FactCard({ fact, onEdit, onDelete }: Props) {
   const styles = useStyles();
   return (
     <Card style={styles.card} testID="fact">
-      <View style={styles.words}>
-        <Text variant="strong">{fact.text}</Text>
-        <Text variant="caption" color="supporting">
+      <Text variant="strong" style={styles.text}>
+        {fact.text}
+      </Text>
+      <View style={styles.footer}>
+        <Text variant="caption" color="supporting" style={styles.origin}>
           {SOURCES[fact.source]} · {format(fact.createdAt, 'd MMM yyyy')}
         </Text>
+        <IconButton icon="create-outline" label={`Edit “${fact.text}”`} onPress={() => onEdit(fact)} />
+        <IconButton icon="trash-outline" label={`Delete “${fact.text}”`} onPress={() => onDelete(fact)} />
       </View>
-      <IconButton icon="create-outline" label={`Edit “${fact.text}”`} onPress={() => onEdit(fact)} />
-      <IconButton icon="trash-outline" label={`Delete “${fact.text}”`} onPress={() => onDelete(fact)} />
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: 0, paddingRight: space.xs },
-  words: { flex: 1, gap: space.xs },
+  // The buttons bring their own margin.
+  card: { gap: 0, paddingRight: space.xs, paddingBottom: space.xs },
+  text: { paddingRight: space.md },
+  footer: { flexDirection: 'row', alignItems: 'center' },
+  origin: { flex: 1 },
 }));
