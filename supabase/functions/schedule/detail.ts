@@ -19,7 +19,7 @@ import { loadPlans } from '../_shared/repositories/items.ts';
 import type { Item } from '../_shared/schemas/item.ts';
 import type { ItemDetail, ScheduleRequest } from '../_shared/schemas/schedule.ts';
 import { dateOf, localOf } from '../_shared/time/local.ts';
-import { toInstant, toLocal } from '../_shared/time/zone.ts';
+import { startOfDay, toLocal } from '../_shared/time/zone.ts';
 import { describeCondition } from '../_shared/weather/describe.ts';
 import type { Forecaster } from '../_shared/weather/forecaster.ts';
 import { conditionOutlook } from '../_shared/weather/outlook.ts';
@@ -31,7 +31,7 @@ const MOST_SKIPPED = 60;
 function askedFor(item: Item, at: number): Occurrence | undefined {
   checkInCalendar(at);
   const candidates = [...movedOccurrences(item), ...occurrencesBetween(item, at, at + 1)];
-  const dayStart = toInstant(dateOf(toLocal(at, item.timeZone)), item.timeZone);
+  const dayStart = startOfDay(at, item.timeZone);
   return (
     candidates.find(({ originalStart }) => originalStart === at) ?? nextOccurrences(item, dayStart, 1)[0]
   );

@@ -6,9 +6,11 @@ import { formatRule, parseRule } from '../recurrence/rule.ts';
 import { exceptionFor, onceAt } from '../recurrence/series.ts';
 import { skippedDays } from '../recurrence/shift.ts';
 import type { Series } from '../schemas/item.ts';
+import { LIMITS } from '../schemas/limits.ts';
+import type { LocalDate } from '../schemas/time.ts';
 import type { Schedule } from '../schemas/tools.ts';
 import { addDays, dateOf, weekdayOf } from '../time/local.ts';
-import { toInstant, toLocal } from '../time/zone.ts';
+import { startOfDay, toInstant, toLocal } from '../time/zone.ts';
 import { partOf, type Update } from './new-times.ts';
 import type { Part, Situation } from './step.ts';
 
@@ -31,19 +33,17 @@ function withCount(schedules: Schedule[], count: number, toPart: (schedule: Sche
 
 /** A moved occurrence stands in for the one on its old day or, failing that, the only one in that week. */
 function keepMoved(parts: Part[], moved: Occurrence, timeZone: string): Part[] {
-  const day = dateOf(toLocal(moved.originalStart, timeZone));
-  const onlyOneIn = (first: string, days: number) => {
-    const found = earliestAcross(
-      parts,
-      toInstant(first, timeZone),
-      toInstant(addDays(first, days), timeZone),
-      8,
-    );
+  const isOnNewPattern = earliestAcross(parts, moved.start, moved.start + 1, 1).length > 0;
+  if (isOnNewPattern) return parts;
+
+  const onlyOneIn = (firstDay: LocalDate, days: number) => {
+    const end = toInstant(addDays(firstDay, days), timeZone);
+    const found = earliestAcross(parts, toInstant(firstDay, timeZone), end, LIMITS.occurrencesAhead);
     const unmoved = found.filter(({ start, originalStart }) => start === originalStart);
     return unmoved.length === 1 ? unmoved[0] : undefined;
   };
+  const day = dateOf(toLocal(moved.originalStart, timeZone));
   const replaced = onlyOneIn(day, 1) ?? onlyOneIn(addDays(day, -weekdayOf(day)), 7);
-  if (earliestAcross(parts, moved.start, moved.start + 1, 1).length > 0) return parts;
   if (!replaced?.item.rrule) return [...parts, onceAt(moved.start, timeZone)];
 
   const exceptions = [...replaced.item.exceptions, exceptionFor(replaced.originalStart, moved.start)];
@@ -54,8 +54,8 @@ export function replacePattern(old: Series, asked: Schedule[], update: Update, s
   const timeZone = update.timeZone ?? old.timeZone;
   const toPart = (schedule: Schedule) => partOf(schedule, timeZone, situation);
   const newStart = Math.min(...asked.map(({ start }) => toInstant(start, timeZone)));
-  const from = Math.min(situation.now, toInstant(dateOf(toLocal(newStart, timeZone)), timeZone));
-  const since = newStart < situation.now ? from : situation.now;
+  // A pattern that starts in the past replaces the old one from that day, and any other from now.
+  const since = newStart < situation.now ? startOfDay(newStart, timeZone) : situation.now;
 
   const keepsEnd = update.until === undefined && old.rrule !== null && !hasEnded(old, since);
   const isCounted = keepsEnd && Boolean(parseRule(old.rrule ?? '').count) && asked.every(isOpenEnded);

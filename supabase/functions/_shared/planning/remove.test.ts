@@ -10,6 +10,11 @@ test('skipping one day leaves the rest, and can be taken back', () => {
   expect(update({ ...one, restore: true }).changes).toEqual(['back on Tue 19 Jan at 5:00 PM']);
 });
 
+test("skipping a series' only date is still a skip, not a deletion", () => {
+  const { remove } = planWith({ schedule: { start: '2027-01-12T17:00', rrule: 'FREQ=WEEKLY;COUNT=1' } });
+  expect(remove({ scope: 'one' }).changes).toEqual(['skipped Tue 12 Jan at 5:00 PM']);
+});
+
 test('a range goes by where occurrences are now, and spares the past', () => {
   const { remove, update, starts } = planWith();
   update({ scope: 'one', occurrence: '2027-01-19', date: '2027-01-30' });

@@ -1,5 +1,5 @@
 // delete_item: a whole item, some of its occurrences, or the rest of a series.
-import { hasEnded, lastOccurrenceBefore, occurrencesBetween, type Occurrence } from '../recurrence/expand.ts';
+import { lastOccurrenceBefore, occurrencesBetween, type Occurrence } from '../recurrence/expand.ts';
 import { checkInCalendar } from '../recurrence/series.ts';
 import { skipping, splitSeries } from '../recurrence/split.ts';
 import { BrollyError } from '../schemas/errors.ts';
@@ -10,7 +10,7 @@ import { joinWords } from '../time/format.ts';
 import { isoOf, toInstant, toLastInstant } from '../time/zone.ts';
 import type { Done } from './outcome.ts';
 import { cutAt, occurrencesAt, whyNoOccurrence } from './selection.ts';
-import { done, spreadOver, unchanged, type Situation, type Step } from './step.ts';
+import { done, spreadOver, unchanged, withTimes, type Situation, type Step } from './step.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
 type Removal = ToolArguments<'delete_item'>;
@@ -25,11 +25,11 @@ function cancel(item: Item): Step {
 
 /** An item with no occurrence left, past or future, is deleted. */
 function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {
-  const kept = parts.filter((part) => !hasEnded(part, -Infinity));
-  return kept.length > 0 ? done('changed', spreadOver(item, kept), details) : cancel(item);
+  return parts.length > 0 ? done('changed', spreadOver(item, parts), details) : cancel(item);
 }
 
 function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step {
+  if (!item.rrule) return cancel(item);
   const originals = occurrences.map(({ originalStart }) => originalStart);
   const times = occurrences.map(({ start }) => timeWords(start, situation));
   const which =
@@ -37,7 +37,7 @@ function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step
       ? `${times.length} times, from ${times[0]} to ${times.at(-1)}`
       : joinWords(times);
   const [only] = originals.length === 1 ? originals : [];
-  return keepOnly(item, [skipping(item, originals)], {
+  return done('changed', [withTimes(item, skipping(item, originals))], {
     changes: [`skipped ${which}`],
     ...(only !== undefined && { originalStart: isoOf(only) }),
   });

@@ -29,23 +29,25 @@ function retime(series: Repeating, { date, time, shiftMin, timeZone }: Update): 
 }
 
 /** A series that had not begun still has not, so "10 lessons" loses none to a time that has passed. */
-function startingFrom(now: number, series: Repeating): Series[] {
-  if (Date.parse(series.startAt) >= now) return [series];
-  const { count } = parseRule(series.rrule);
-  const [rest, ...moved] = splitSeries(count ? endingAt(series, null) : series, now).after;
+function startingFrom(now: number, part: Part): Part[] {
+  if (!part.rrule || Date.parse(part.startAt) >= now) return [part];
+  const { count } = parseRule(part.rrule);
+  const [rest, ...moved] = splitSeries(count ? endingAt(part, null) : part, now).after;
   if (!rest) return [];
-  if (!count || !rest.rrule) return [rest, ...moved];
-  const counted = toSeries({ start: localOf(firstWallOf(rest)), rrule: series.rrule }, series.timeZone);
-  return [{ ...counted, exceptions: rest.exceptions }, ...moved];
+  const start = localOf(firstWallOf(rest));
+  const recounted = count && rest.rrule ? toSeries({ start, rrule: part.rrule }, part.timeZone) : rest;
+  return [{ ...part, ...recounted, exceptions: rest.exceptions }, ...moved];
 }
 
 export function reschedule(series: Series, update: Update, situation: Situation): Part[] {
-  if (update.schedules) return replacePattern(series, update.schedules, update, situation);
-  if (repeats(series)) {
-    const parts = retime(series, update);
-    const hasBegun = Date.parse(series.startAt) < situation.now;
-    return hasBegun ? parts : parts.flatMap((part) => startingFrom(situation.now, part));
+  const hasBegun = Date.parse(series.startAt) < situation.now;
+  const keptAhead = (parts: Part[]) =>
+    hasBegun ? parts : parts.flatMap((part) => startingFrom(situation.now, part));
+  if (update.schedules) {
+    const parts = replacePattern(series, update.schedules, update, situation);
+    return update.scope === 'following' ? keptAhead(parts) : parts;
   }
+  if (repeats(series)) return keptAhead(retime(series, update));
   const start = movedStart(Date.parse(series.startAt), series.timeZone, update, situation);
   return [onceAt(start, update.timeZone ?? series.timeZone)];
 }

@@ -1,5 +1,5 @@
 // update_item for a whole item, or for a series from some point on.
-import { hasEnded, lastOccurrenceBefore, nextOccurrences } from '../recurrence/expand.ts';
+import { lastOccurrenceBefore, nextOccurrences } from '../recurrence/expand.ts';
 import { earliestAcross } from '../recurrence/merge.ts';
 import { checkInCalendar } from '../recurrence/series.ts';
 import { endingAt, splitSeries } from '../recurrence/split.ts';
@@ -19,8 +19,8 @@ const lastStartOf = (series: Series): number =>
 
 /** The series with the end that the update asks for. A new pattern takes its end by itself. */
 function withEnd(item: Item, { until, schedules }: Update, situation: Situation) {
-  if (until === undefined || schedules || (until === null && !item.rrule))
-    return { parts: [item], changes: [] };
+  const asItIs = { parts: [item], changes: [] };
+  if (until === undefined || schedules || (until === null && !item.rrule)) return asItIs;
   if (!item.rrule) throw new BrollyError('refused', `${named(item)} doesn't repeat, so it has no end date.`);
 
   let parts = [endingAt(item, null)];
@@ -31,7 +31,7 @@ function withEnd(item: Item, { until, schedules }: Update, situation: Situation)
     if (parts.length === 0) throw new BrollyError('refused', `${named(item)} would end before it starts.`);
   }
   const last = Math.max(...parts.map(lastStartOf));
-  if (last === lastStartOf(item)) return { parts: [item], changes: [] };
+  if (last === lastStartOf(item)) return asItIs;
   const change = last === Infinity ? 'now has no end date' : `now ends after ${timeWords(last, situation)}`;
   return { parts, changes: [change] };
 }
@@ -70,20 +70,18 @@ export function updateItem(item: Item, update: Update, situation: Situation): St
   const newDetails = rescheduled.flatMap((part) => detailChanges(item, withTimes(edited, part)));
   const changes = [...new Set([...newDetails, ...newTimes, ...ended.changes])];
   if (changes.length === 0) return unchanged(`${named(item)} is already set that way.`);
-  if (changes.length === ended.changes.length)
-    return done('changed', spreadOver(item, ended.parts), { changes });
+  const onlyTheEndChanges = changes.length === ended.changes.length;
+  if (onlyTheEndChanges) return done('changed', spreadOver(item, ended.parts), { changes });
 
-  const parts =
-    newTimes.length > 0 ? rescheduled : [{ ...series, ownLengthMin: rescheduled[0]?.ownLengthMin }];
-  const notes = newTimes.length > 0 ? [...notesOn(parts), ...lostToday(series, parts, situation)] : [];
-  if (earlier.length === 0)
-    return done('changed', spreadOver(edited, [...parts, ...moved]), { changes, notes });
+  const isRetimed = newTimes.length > 0;
+  const asBefore = { ...series, ownLengthMin: rescheduled[0]?.ownLengthMin };
+  const parts = [...(isRetimed ? rescheduled : [asBefore]), ...moved];
+  const notes = isRetimed ? [...notesOn(parts), ...lostToday(series, parts, situation)] : [];
+  if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes });
 
-  const later = [...parts, ...moved].map((part) => siblingOf(edited, part));
-  if (!earlier.every((part) => hasEnded(part, situation.now))) {
-    notes.push(
-      `Dates up to ${dayWords(Math.max(...earlier.map(lastStartOf)), situation)} stay as they were.`,
-    );
-  }
+  const later = parts.map((part) => siblingOf(edited, part));
+  const lastKept = Math.max(...earlier.map(lastStartOf));
+  if (lastKept >= situation.now)
+    notes.push(`Dates up to ${dayWords(lastKept, situation)} stay as they were.`);
   return { ...done('changed', later, { changes, notes }), items: [...spreadOver(item, earlier), ...later] };
 }

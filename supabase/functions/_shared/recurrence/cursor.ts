@@ -1,6 +1,5 @@
 import type { Series } from '../schemas/item.ts';
-import type { Finder } from './pattern.ts';
-import { firstIndex } from './search.ts';
+import { firstIndex, type Finder } from './search.ts';
 import { startFinder } from './starts.ts';
 
 export interface Occurrence {

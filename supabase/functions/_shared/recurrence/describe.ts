@@ -14,9 +14,10 @@ import {
 import { DAY, localOf, midnightOf, timeOf, wallOf } from '../time/local.ts';
 import { instantToWall, toInstant, toLastInstant, toLocal } from '../time/zone.ts';
 import { skippedStarts } from './expand.ts';
-import { dailyTimes, wallFinder, withDaysOf, type Finder } from './pattern.ts';
+import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { ruleWords } from './rule-words.ts';
+import type { Finder } from './search.ts';
 import { missingDays, unclamped } from './short-months.ts';
 import { firstWallOf, intendedWall } from './starts.ts';
 

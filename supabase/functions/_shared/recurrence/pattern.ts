@@ -4,11 +4,8 @@
 import { cached } from '../time/cached.ts';
 import { DAY, HOUR, midnightOf, MINUTE } from '../time/local.ts';
 import { dayFinder } from './days.ts';
-import { formatRule, isSubDaily, type Rule } from './rule.ts';
-import { firstAtLeast } from './search.ts';
-
-/** The first match at or after a time, or Infinity. */
-export type Finder = (from: number) => number;
+import { isSubDaily, type Rule } from './rule.ts';
+import { firstAtLeast, type Finder } from './search.ts';
 
 const PERIOD_LENGTH = { MINUTELY: MINUTE, HOURLY: HOUR, DAILY: DAY, WEEKLY: 7 * DAY };
 const A_MONDAY = Date.UTC(1970, 0, 5);
@@ -84,28 +81,12 @@ function periodFinder(rule: Rule, startWall: number): Finder {
   };
 }
 
-function dayRuleOf(rule: Rule): string {
-  const { byDay, byMonth, byWeekNo, byYearDay, byMonthDay, bySetPos, weekStart } = rule;
-  const freq = isSubDaily(rule) ? 'DAILY' : rule.freq;
-  return formatRule({
-    freq,
-    interval: 1,
-    byDay,
-    byMonth,
-    byWeekNo,
-    byYearDay,
-    byMonthDay,
-    bySetPos,
-    weekStart,
-  });
-}
-
 /** A rule by the minute allows up to 1,440 times whatever its start, so its series share one list. */
 const minutelyTimes = cached(500, (rule: Rule) => allowedTimes(rule, 0));
 
 /** Searches a rule's wall times, on either side of the start that sets its phase. */
 export function wallFinder(rule: Rule, startWall: number): Finder {
-  const dayFrom = dayFinder(dayRuleOf(withDaysOf(rule, startWall)));
+  const dayFrom = dayFinder(withDaysOf(rule, startWall));
   const times = rule.freq === 'MINUTELY' ? minutelyTimes(rule) : allowedTimes(rule, startWall);
   const keptFrom = periodFinder(rule, startWall);
   const seconds = (startWall - midnightOf(startWall)) % MINUTE;

@@ -10,8 +10,7 @@ import { inZone } from './retime.ts';
 import { shiftRule } from './shift.ts';
 import { splitSeries } from './split.ts';
 
-const holds = (...given) =>
-  fc.assert(fc.property(...given), { seed: 27, numRuns: Number(process.env.RUNS ?? 400) });
+const holds = (...given) => fc.assert(fc.property(...given), { seed: 27, numRuns: 400 });
 const startsOf = (occurrences) => occurrences.map(({ start }) => start);
 const firstStarts = (all, count) => startsOf(earliestAcross(all, -Infinity, Infinity, count));
 

@@ -6,7 +6,8 @@ import { cached } from '../time/cached.ts';
 
 const FREQUENCIES = ['MINUTELY', 'HOURLY', 'DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 const DAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
-const LARGEST_NUMBER = 10_000;
+const LONGEST_INTERVAL = 10_000;
+const HIGHEST_COUNT = 2000;
 
 /** The lowest and highest value of each list. Negative values count from the end. */
 const LISTS = {
@@ -85,10 +86,10 @@ function readPart(name: string, value: string): Partial<Rule> {
       if (value === 'SECONDLY') throw new BrollyError('refused', TOO_DENSE);
       return { freq: FREQUENCIES.find((freq) => freq === value) ?? refuse(`FREQ can't be "${value}"`) };
     case 'INTERVAL':
-      return { interval: readNumber(name, value, [1, LARGEST_NUMBER]) };
+      return { interval: readNumber(name, value, [1, LONGEST_INTERVAL]) };
     case 'COUNT':
-      if (Number(value) > LARGEST_NUMBER) refuse('I can count up to 10,000 times');
-      return { count: readNumber(name, value, [1, LARGEST_NUMBER]) };
+      if (Number(value) > HIGHEST_COUNT) refuse('I can count up to 2,000 times');
+      return { count: readNumber(name, value, [1, HIGHEST_COUNT]) };
     case 'UNTIL':
       return { until: readUntil(value) };
     case 'WKST':

@@ -1,3 +1,6 @@
+/** The first match at or after a time, or Infinity. */
+export type Finder = (from: number) => number;
+
 /** The index of the first value that passes, or the list's length. All that fail must come first. */
 export function firstIndex<Value>(sorted: readonly Value[], passes: (value: Value) => boolean): number {
   let low = 0;

@@ -20,7 +20,8 @@ export function endingAt(series: Series, until: number | null): Series {
 
 function partsBefore(series: Series, at: number): Series[] {
   const startFrom = startFinder(series);
-  if (startFrom(at) === Infinity) return [series];
+  const hasEnd = !series.rrule || series.until;
+  if (hasEnd && startFrom(at) === Infinity) return [series];
   const last = lastMatchBefore(startFrom, at);
   return last === null ? [] : [endingAt(series, last)];
 }

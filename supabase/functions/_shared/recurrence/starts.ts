@@ -3,8 +3,9 @@ import type { Series } from '../schemas/item.ts';
 import { DAY } from '../time/local.ts';
 import { instantToWall, toLastInstant, wallToInstant } from '../time/zone.ts';
 import { LAST_YEAR } from './days.ts';
-import { wallFinder, type Finder } from './pattern.ts';
+import { wallFinder } from './pattern.ts';
 import { isSubDaily, parseRule } from './rule.ts';
+import type { Finder } from './search.ts';
 
 export const CALENDAR_END = Date.UTC(LAST_YEAR + 1, 0);
 

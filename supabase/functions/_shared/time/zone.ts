@@ -72,6 +72,9 @@ export const toInstant = (when: LocalDate | Moment, timeZone: string): number =>
 export const toLastInstant = (when: LocalDate | Moment, timeZone: string): number =>
   when.length === 10 ? wallToInstant(wallOf(when) + DAY, timeZone) - 1 : toInstant(when, timeZone);
 
+export const startOfDay = (at: number, timeZone: string): number =>
+  toInstant(dateOf(toLocal(at, timeZone)), timeZone);
+
 export const isoOf = (at: number): Instant => new Date(at).toISOString();
 
 export const dateStyleOf = (reader: { clock24: boolean; timeZone: string }, now: number): DateStyle => ({
