@@ -1,7 +1,7 @@
 // Composes rules into every clause that a sentence could hold. It works from the last word to the
 // first, so all phrases to the right of a word are known by the time a rule starts at that word.
 import { sensesOf, type Sense } from './lexicon.ts';
-import { ANCHORED, PLAIN, WEAK, type Part, type Rule } from './rule.ts';
+import { ANCHORED, FIRST_PART, PLAIN, WEAK, type Part, type Rule } from './rule.ts';
 import type { Sentence, Site } from './site.ts';
 import type { SpanKind } from './span.ts';
 import type { Said } from './values.ts';
@@ -24,33 +24,38 @@ interface Phrase extends Sense {
   to: number;
 }
 
-type RankedRule = Rule & { rank: number };
-
 /** A rule, entered at one of the parts that can come first. */
 interface Opening {
-  rule: RankedRule;
+  rule: Rule;
   part: number;
 }
 
-/** Openings by first word, or by "<type>" of first phrase. */
-export type Grammar = ReadonlyMap<string, Opening[]>;
+export interface Grammar {
+  byWord: Map<string, Opening[]>;
+  byPhrase: Map<string, Opening[]>;
+  ranks: Map<Rule, number>;
+}
 
 export function grammarOf(rules: Rule[]): Grammar {
-  const openings = new Map<string, Opening[]>();
-  for (const rule of rules.map((unranked, rank) => ({ ...unranked, rank }))) {
+  const grammar: Grammar = { byWord: new Map(), byPhrase: new Map(), ranks: new Map() };
+  for (const rule of rules) {
+    grammar.ranks.set(rule, grammar.ranks.size);
     for (const [part, { type, choices, optional }] of rule.parts.entries()) {
-      const keys = type ? [`<${type}>`] : new Set(choices.map(([first = '']) => first));
-      for (const key of keys) openings.set(key, [...(openings.get(key) ?? []), { rule, part }]);
+      const openings = type ? grammar.byPhrase : grammar.byWord;
+      const keys = type ? [type] : new Set(choices.map(([first = '']) => first));
+      for (const key of keys) {
+        if (!openings.get(key)?.push({ rule, part })) openings.set(key, [{ rule, part }]);
+      }
       if (!optional) break;
     }
   }
-  return openings;
+  return grammar;
 }
 
 function strengthOf(rule: Rule, parts: (Phrase | undefined)[], anchored: boolean): number {
   if (anchored) return ANCHORED;
-  if (typeof rule.strength === 'number') return rule.strength;
-  if (rule.strength === 'first' || parts.length === 0) return parts[0]?.strength ?? PLAIN;
+  if (rule.strength === FIRST_PART) return parts[0]?.strength ?? WEAK;
+  if (rule.strength !== undefined || parts.length === 0) return rule.strength ?? PLAIN;
   return parts.reduce((strongest, part) => Math.max(strongest, part?.strength ?? WEAK), WEAK);
 }
 
@@ -76,11 +81,12 @@ class Chart {
       this.add({ type: 'digits', value: word, strength: WEAK, to });
     }
     for (const { type, value, strength } of sensesOf(word)) this.add({ type, value, strength, to });
-    for (const { rule, part } of this.grammar.get(word) ?? []) this.matchWords(rule, part, from, [], false);
+    for (const { rule, part } of this.grammar.byWord.get(word) ?? [])
+      this.matchWords(rule, part, from, [], false);
 
     // The list grows while it is walked: each new phrase may open further rules.
     for (const phrase of this.phrases[from] ?? []) {
-      for (const { rule, part } of this.grammar.get(`<${phrase.type}>`) ?? []) {
+      for (const { rule, part } of this.grammar.byPhrase.get(phrase.type) ?? []) {
         this.match(rule, part + 1, phrase.to, [phrase], false);
       }
     }
@@ -95,13 +101,7 @@ class Chart {
     this.size += 1;
   }
 
-  private match(
-    rule: RankedRule,
-    index: number,
-    at: number,
-    found: (Phrase | undefined)[],
-    anchored: boolean,
-  ) {
+  private match(rule: Rule, index: number, at: number, found: (Phrase | undefined)[], anchored: boolean) {
     const part = rule.parts[index];
     if (!part) return this.finish(rule, at, found, anchored);
     if (part.type) {
@@ -115,7 +115,7 @@ class Chart {
   }
 
   private matchWords(
-    rule: RankedRule,
+    rule: Rule,
     index: number,
     at: number,
     found: (Phrase | undefined)[],
@@ -130,15 +130,16 @@ class Chart {
     }
   }
 
-  private finish(rule: RankedRule, to: number, found: (Phrase | undefined)[], anchored: boolean): void {
+  private finish(rule: Rule, to: number, found: (Phrase | undefined)[], anchored: boolean): void {
     const { sentence, from } = this;
-    if (rule.where && !rule.where({ sentence, from, to })) return;
-    const value = rule.build(...(found.map((phrase) => phrase?.value) as never[]));
+    if (rule.fits && !rule.fits({ sentence, from, to })) return;
+    const value = rule.build(...(found.map((phrase) => phrase?.value) as never));
     if (value === false) return;
     const strength = strengthOf(rule, found, anchored);
     if ('phrase' in rule.makes) return this.add({ type: rule.makes.phrase, value, strength, to });
     const { amount, ...said } = value as Said & { amount?: number };
-    const { needsRepeat, rank } = rule;
+    const { needsRepeat } = rule;
+    const rank = this.grammar.ranks.get(rule) ?? 0;
     this.clauses.push({
       sentence,
       from,

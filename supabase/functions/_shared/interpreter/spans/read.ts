@@ -1,12 +1,16 @@
 import { textOf, type Token } from '../text/tokenise.ts';
 import { isSchedule, linkBetween, taskStart, type Candidate } from './candidate.ts';
 import { findClauses, grammarOf, type Clause } from './chart.ts';
+import { dateOn } from './days.ts';
+import { isName } from './names.ts';
 import { findPlaceZones } from './place-zones.ts';
 import { WEAK } from './rule.ts';
+import { CALENDAR_DATE_RULES } from './rules/calendar-date.ts';
 import { CLOCK_RULES } from './rules/clock.ts';
-import { DATE_RULES, dateOn } from './rules/date.ts';
+import { DATE_RULES } from './rules/date.ts';
 import { DAY_PART_RULES } from './rules/day-part.ts';
 import { DAY_SET_RULES } from './rules/day-set.ts';
+import { HOLIDAY_RULES } from './rules/holiday.ts';
 import { LENGTH_RULES } from './rules/length.ts';
 import { LIMIT_RULES } from './rules/limit.ts';
 import { isBetween, NUMBER_RULES } from './rules/number.ts';
@@ -16,7 +20,7 @@ import { ZONE_RULES } from './rules/zone.ts';
 import { selectClauses } from './select.ts';
 import type { Span } from './span.ts';
 import { supportWeakSpans } from './support.ts';
-import { isName, leaveToTitle } from './title-words.ts';
+import { leaveToTitle } from './title-words.ts';
 import type { Slot } from './values.ts';
 import { sentenceOf } from './words.ts';
 
@@ -25,6 +29,8 @@ const GRAMMAR = grammarOf([
   ...REPETITION_RULES,
   ...CLOCK_RULES,
   ...DATE_RULES,
+  ...CALENDAR_DATE_RULES,
+  ...HOLIDAY_RULES,
   ...LENGTH_RULES,
   ...PERIOD_RULES,
   ...LIMIT_RULES,

@@ -60,28 +60,14 @@ export type PhraseType = keyof Phrases;
 export const WEAK = 0;
 export const PLAIN = 1;
 export const ANCHORED = 2;
-
-interface Options {
-  /** By default, that of the strongest part. */
-  strength?: number | 'first';
-  /** Looks at the words around a match. */
-  where?: (site: Site) => boolean;
-  /** The clause means something only in a message that repeats: "10 sessions". */
-  needsRepeat?: boolean;
-}
+/** A list is only as strong as its opening, so that "room 12, 3pm" is not two times. */
+export const FIRST_PART = -1;
 
 export interface Part {
   type?: PhraseType;
   choices: string[][];
   optional: boolean;
   anchors: boolean;
-}
-
-export interface Rule extends Options {
-  /** A phrase is a part for other rules. A clause is a finished span. */
-  makes: { phrase: PhraseType } | { clause: SpanKind };
-  parts: Part[];
-  build: (...values: never[]) => unknown;
 }
 
 type Values<Pattern> = Pattern extends `${string}<${infer Type extends PhraseType}>${infer Rest}`
@@ -98,25 +84,51 @@ function partOf(notation: string): Part {
   return { type: undefined, choices: body.split('|').map((choice) => choice.split('_')), ...flags };
 }
 
-function rule(makes: Rule['makes'], pattern: string, build: unknown, options: Options): Rule {
-  const { strength, where, needsRepeat } = options;
-  const parts = pattern.split(' ').map(partOf);
-  return { makes, parts, build: build as Rule['build'], strength, where, needsRepeat };
+export class Rule {
+  readonly parts: Part[];
+  /** By default, that of the strongest part. */
+  strength?: number;
+  fits?: (site: Site) => boolean;
+  needsRepeat = false;
+
+  constructor(
+    /** A phrase is a part for other rules. A clause is a finished span. */
+    readonly makes: { phrase: PhraseType } | { clause: SpanKind },
+    pattern: string,
+    readonly build: (...values: never) => unknown,
+  ) {
+    this.parts = pattern.split(' ').map(partOf);
+  }
+
+  as(strength: number): this {
+    this.strength = strength;
+    return this;
+  }
+
+  /** Looks at the words around a match. */
+  where(fits: (site: Site) => boolean): this {
+    this.fits = fits;
+    return this;
+  }
+
+  /** The clause means something only in a message that repeats: "10 sessions". */
+  inSeries(): this {
+    this.needsRepeat = true;
+    return this;
+  }
 }
 
 export const phrase = <Type extends PhraseType, Pattern extends string>(
   type: Type,
   pattern: Pattern,
   build: Build<Pattern, Phrases[Type]>,
-  options: Options = {},
-): Rule => rule({ phrase: type }, pattern, build, options);
+): Rule => new Rule({ phrase: type }, pattern, build);
 
 export const clause = <Pattern extends string>(
   kind: SpanKind,
   pattern: Pattern,
   build: Build<Pattern, Said & { amount?: number }>,
-  options: Options = {},
-): Rule => rule({ clause: kind }, pattern, build, options);
+): Rule => new Rule({ clause: kind }, pattern, build);
 
 export const same = <Value>(value: Value): Value => value;
 export const listOf = <Value>(value: Value): Value[] => [value];

@@ -1,5 +1,6 @@
 // Questions about the words around a stretch of the message.
 import type { Token } from '../text/tokenise.ts';
+import { hasSense } from './lexicon.ts';
 import type { Stretch } from './span.ts';
 
 export interface Sentence {
@@ -36,6 +37,9 @@ export const wordAfter = ({ sentence, to }: Site, distance = 1): string =>
 
 export const wordsIn = ({ sentence, from, to }: Site): string[] => sentence.words.slice(from, to);
 
+export const firstWord = ({ sentence, from }: Site): string => sentence.words[from] ?? '';
+export const lastWord = ({ sentence, to }: Site): string => sentence.words[to - 1] ?? '';
+
 export const saidEarlier = ({ sentence, from }: Site, words: ReadonlySet<string>): boolean =>
   sentence.tokens.slice(Math.max(0, from - 16), from).some((token) => words.has(token.normal));
 
@@ -43,11 +47,26 @@ export const saidEarlier = ({ sentence, from }: Site, words: ReadonlySet<string>
 export const gluedAt = ({ tokens }: Sentence, index: number): boolean =>
   index > 0 && tokens[index - 1]?.end === tokens[index]?.start;
 
+export const endsGlued = (site: Site): boolean => gluedAt(site.sentence, site.to - 1);
+
 export const isContentWord = (token: Token | undefined): boolean =>
   token?.kind === 'word' && !FUNCTION_WORDS.has(token.normal);
 
 export const beforeContentWord = (site: Site): boolean =>
   wordAfter(site) !== '' && isContentWord(site.sentence.tokens[site.to]);
+
+/** Nothing follows that the stretch could be describing. */
+export const standsAlone = (site: Site): boolean => !beforeContentWord(site);
+
+export const after =
+  (...words: string[]) =>
+  (site: Site): boolean =>
+    words.includes(wordBefore(site));
+
+export const not =
+  (test: (site: Site) => boolean) =>
+  (site: Site): boolean =>
+    !test(site);
 
 export function isLabelled(site: Site): boolean {
   const before = wordBefore(site);
@@ -60,4 +79,24 @@ export function isPossessive({ sentence, to }: Site): boolean {
   const typed = sentence.tokens[to - 1]?.normal;
   const read = sentence.words[to - 1];
   return typed === `${read}'s` || typed === `${read}s`;
+}
+
+export const OWNERS = wordSet('the a an my our your his her their');
+
+/** It follows "the", "my" or "Jen's". */
+export function isOwned(site: Site): boolean {
+  const before = wordBefore(site);
+  const isOwner = before.endsWith("'s") && !before.startsWith('wh') && !FUNCTION_WORDS.has(before);
+  return isOwner || OWNERS.has(before);
+}
+
+/** Things that are counted with ordinals. */
+const NUMBERED = wordSet(`
+  floor grade grader graders birthday anniversary street st avenue ave round time attempt dose jab shot year
+  class edition place half quarter session lesson interview date one option aid wedding tee hole`);
+
+/** The stretch ends in the ordinal of "5th floor" or "second opinion". */
+export function countsSomething(site: Site): boolean {
+  if (hasSense(lastWord(site), 'ordinal')) return beforeContentWord(site);
+  return ['st', 'nd', 'rd', 'th'].includes(lastWord(site)) && NUMBERED.has(wordAfter(site));
 }

@@ -11,7 +11,16 @@ import {
   type Candidate,
 } from './candidate.ts';
 import { hasSense } from './lexicon.ts';
-import { beforeContentWord, isContentWord, wordAfter, wordBefore, wordSet, wordsIn } from './site.ts';
+import {
+  beforeContentWord,
+  isContentWord,
+  isOwned,
+  OWNERS,
+  wordAfter,
+  wordBefore,
+  wordSet,
+  wordsIn,
+} from './site.ts';
 import type { SpanKind } from './span.ts';
 import type { Slot } from './values.ts';
 
@@ -22,19 +31,12 @@ export interface Surroundings {
   expect?: Slot;
 }
 
-const OWNERS = wordSet('the a an my our your his her their');
 const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you has had was just get some in of');
 const COUNTED_FOR = wordSet(
   'table dinner lunch brunch breakfast reservation booking tickets room seats cook food party enough',
 );
 const COURSES = wordSet('course class program programme challenge block bootcamp workshop series');
 const LONGEST_DESCRIBING_MIN = 12 * 60;
-
-export const isOwned = (candidate: Candidate): boolean =>
-  OWNERS.has(wordBefore(candidate)) ||
-  (wordBefore(candidate).endsWith("'s") &&
-    isContentWord(candidate.sentence.tokens[candidate.from - 1]) &&
-    !wordBefore(candidate).startsWith('wh'));
 
 const measures = (candidate: Candidate) =>
   beforeContentWord(candidate) || ['of', '%', '°'].includes(wordAfter(candidate));

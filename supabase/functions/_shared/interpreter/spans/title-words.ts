@@ -1,8 +1,7 @@
-// When words that could be schedule belong to the title: "Black Friday", "the weekly report", "5th floor".
+// When words that could be schedule belong to the title, because of what else the message says.
 import {
   isBeside,
   isSchedule,
-  justAfter,
   justBefore,
   linkBetween,
   namesDay,
@@ -10,12 +9,14 @@ import {
   onlyDay,
   type Candidate,
 } from './candidate.ts';
-import { hasSense } from './lexicon.ts';
+import { isDayOfMonth, isPlainWeekday } from './days.ts';
+import { endsInBareNumber, isCustom, isName } from './names.ts';
 import { ANCHORED } from './rule.ts';
-import { countsSomething } from './rules/date.ts';
 import { MOVING } from './rules/length.ts';
 import {
   beforeContentWord,
+  firstWord,
+  isOwned,
   isPossessive,
   saidEarlier,
   wordAfter,
@@ -23,62 +24,31 @@ import {
   wordSet,
   wordsIn,
 } from './site.ts';
-import { isOwned, type Surroundings } from './support.ts';
+import type { Surroundings } from './support.ts';
 
-const NAMES = wordSet(`
-  black_friday good_friday cyber_monday easter_sunday easter_monday palm_sunday ash_wednesday shrove_tuesday
-  pancake_tuesday maundy_thursday mothering_sunday holiday_monday ruby_tuesday ruby_tuesdays tgi_fridays tgi_friday
-  freaky_friday usa_today today_show wednesday_addams daily_mail daily_show sun_cream sun_screen sun_block sun_lotion
-  sun_hat sun_salutation sun_salutations sun_room sun_lounger sun_glasses sun_tan sat_nav sat_prep sat_exam sat_test
-  sat_tutoring sat_tutor sat_down five_guys four_seasons 5_guys one_point 7_eleven seven_eleven`);
-
-/** Names that also say which day it is. */
-const CUSTOMS =
-  wordSet(`sunday_roast sunday_school sunday_service sunday_mass friday_prayers friday_prayer taco_tuesday
-  taco_tuesdays`);
-
-const STREETS = wordSet('street st road rd avenue ave lane ln drive boulevard blvd way terrace crescent');
-const INTRODUCES = wordSet('for about of re regarding from before after since');
+const INTRODUCES = wordSet('for about of re regarding from by before after since plan planning discuss');
 const PLAN_NOUNS = wordSet('reminder reminders alarm alarms alert event recurring repeating');
 
-function isIn(names: ReadonlySet<string>, candidate: Candidate): boolean {
-  const words = wordsIn(candidate);
-  const pairs = [[wordBefore(candidate), words[0]], [words.at(-1), wordAfter(candidate)], words.slice(-2)];
-  return pairs.some((pair) => names.has(pair.join('_')));
+/** The rest of the message, as one span sees it. */
+interface Rest {
+  others: Candidate[];
+  /** The word that opens the task of a reminder ("to", "that", "about"), when the span lies in that task. */
+  task?: string;
+  /** For a span in the task, those that stand before the task. */
+  upFront: Candidate[];
+  repeats: boolean;
 }
 
-function endsInBareNumber(candidate: Candidate): boolean {
-  const last = wordsIn(candidate).at(-1) ?? '';
-  return candidate.kind === 'time' && (Number.isInteger(Number(last)) || hasSense(last, 'spelled'));
-}
+type TitleRule = (candidate: Candidate, rest: Rest) => boolean;
 
-/** "At 10 Downing Street", "at 180 degrees". */
-function isAddressOrMeasure(candidate: Candidate): boolean {
-  if (!endsInBareNumber(candidate)) return false;
-  if (['degrees', '°', '%', 'percent', 'mph'].includes(wordAfter(candidate))) return true;
-  if (!beforeContentWord(candidate)) return false;
-  const second = wordAfter(candidate, 2);
-  return (
-    STREETS.has(second) ||
-    (STREETS.has(wordAfter(candidate, 3)) && !['on', 'at', 'in', 'the'].includes(second))
-  );
-}
-
-/** Title words whatever else the message says. */
-export function isName(candidate: Candidate): boolean {
-  const day = onlyDay(candidate);
-  const isOrdinal = day?.type === 'date' && !day.month;
-  return isIn(NAMES, candidate) || isAddressOrMeasure(candidate) || (isOrdinal && countsSomething(candidate));
-}
-
-const isIntroduced = (candidate: Candidate) =>
-  INTRODUCES.has(wordsIn(candidate)[0] ?? '') || INTRODUCES.has(wordBefore(candidate));
+const isAdjective = (candidate: Candidate) => candidate.strength < ANCHORED && beforeContentWord(candidate);
+const standsApart = (candidate: Candidate) => !isBeside(candidate, () => true);
 
 /** "Friday's party", "a table for Friday", "the 3pm train". */
-const describes = (candidate: Candidate) =>
-  isPossessive(candidate) ||
-  isIntroduced(candidate) ||
-  (isOwned(candidate) && candidate.strength < ANCHORED && beforeContentWord(candidate));
+function describes(candidate: Candidate): boolean {
+  const isIntroduced = INTRODUCES.has(firstWord(candidate)) || INTRODUCES.has(wordBefore(candidate));
+  return isPossessive(candidate) || isIntroduced || (isOwned(candidate) && isAdjective(candidate));
+}
 
 /** Joined by "and" or a comma to more of the schedule, as in "Monday at 5 and Thursday at 6". */
 const continuesSchedule = (candidate: Candidate) =>
@@ -86,122 +56,146 @@ const continuesSchedule = (candidate: Candidate) =>
 
 /** It leaves no day open, as "weekly" and "next week" do. */
 function settlesDay({ kind, said: { repeat } }: Candidate): boolean {
+  if (repeat) return !!(repeat.weekdays ?? repeat.nthDays) || repeat.every?.unit === 'day';
+  return kind === 'date' || kind === 'fromNow';
+}
+
+const isOneTime = ({ others, repeats }: Rest) =>
+  !repeats && others.some(namesTime) && others.some(settlesDay);
+
+/** Of two spans that both describe, the first is the schedule. */
+const outranks = (candidate: Candidate) => (rival: Candidate) =>
+  !describes(rival) || rival.from < candidate.from;
+
+/** "Remind me to prepare tomorrow's lunch at 8" */
+const ownsPartOfTask: TitleRule = (candidate, { task }) =>
+  isPossessive(candidate) && !!task && wordBefore(candidate) !== task;
+
+/** "Remind me at 5 to book a table for Friday" */
+const isDescribingDay: TitleRule = (candidate, { others, upFront }) =>
+  describes(candidate) && (others.filter(settlesDay).some(outranks(candidate)) || upFront.some(namesTime));
+
+/** "Remind me tomorrow that the rent is due on Friday" */
+const isReportedDay: TitleRule = (candidate, { upFront, repeats }) =>
+  upFront.some(settlesDay) && !continuesSchedule(candidate) && (!repeats || upFront.some(namesTime));
+
+/** "Sunday lunch on the 14th", "Christmas Eve rehearsal tomorrow" */
+const namesTheOccasion: TitleRule = (candidate, { others }) => {
+  const type = onlyDay(candidate)?.type;
+  const hasDigits = wordsIn(candidate).some((word) => Number(word) > 0);
   return (
-    kind === 'date' ||
-    !!(repeat?.weekdays ?? repeat?.nthDays) ||
-    repeat?.every?.unit === 'day' ||
-    kind === 'fromNow'
+    (type === 'weekday' || type === 'date') && !hasDigits && isAdjective(candidate) && others.some(settlesDay)
   );
+};
+
+/** "Collect the keys from Jan at 5" */
+const isPerson: TitleRule = (candidate, { others, repeats }) =>
+  candidate.said.start?.type === 'month' &&
+  candidate.to - candidate.from === 2 &&
+  firstWord(candidate) === 'from' &&
+  !repeats &&
+  others.some(({ from }) => from >= candidate.to) &&
+  others.some(namesTime);
+
+/** "Meal prep for the week every Sunday" */
+const isLoosePeriod: TitleRule = (candidate) =>
+  candidate.kind === 'period' &&
+  candidate.strength < ANCHORED &&
+  wordsIn(candidate).at(-2) === 'the' &&
+  !justBefore(candidate);
+
+function rulesForDay(candidate: Candidate, { repeats }: Rest): TitleRule[] {
+  if (isPossessive(candidate)) return [ownsPartOfTask, isDescribingDay];
+  if (continuesSchedule(candidate) && !beforeContentWord(candidate)) return [];
+  const boundsSeries = repeats && candidate.kind !== 'date';
+  return boundsSeries ? [isLoosePeriod] : [isDescribingDay, isReportedDay, namesTheOccasion, isPerson];
 }
 
-function dayIsTitle(candidate: Candidate, others: Candidate[], taskStart: number): boolean {
-  if (continuesSchedule(candidate) && !isPossessive(candidate) && !beforeContentWord(candidate)) return false;
-  const rivals = others.filter(settlesDay);
-  const upFront = candidate.from > taskStart ? others.filter(({ to }) => to <= taskStart) : [];
-  const repeats = others.some(({ said }) => said.repeat);
-  const bounds = repeats && (candidate.kind !== 'date' || wordsIn(candidate)[0] === 'from');
+/** "Remind me tomorrow to book the 9:15 train" */
+const describesPartOfTask: TitleRule = (candidate, { task }) =>
+  task === 'to' && isOwned(candidate) && isAdjective(candidate);
 
-  if (isPossessive(candidate) && candidate.from > taskStart + 1) return true;
-  if (bounds && !isPossessive(candidate))
-    return (
-      wordsIn(candidate).includes('the') &&
-      !isBeside(candidate, () => true) &&
-      !wordsIn(candidate).includes('of') &&
-      candidate.strength < ANCHORED
-    );
-  if (describes(candidate))
-    return (
-      rivals.some((rival) => !describes(rival) || rival.from < candidate.from) || upFront.some(namesTime)
-    );
-  // "Remind me tomorrow that the rent is due on Friday"
-  if (upFront.some(settlesDay)) return !continuesSchedule(candidate) && (!repeats || upFront.some(namesTime));
-  // "Sunday lunch on the 14th"
-  const isBareName =
-    candidate.strength < ANCHORED && ['weekday', 'date'].includes(onlyDay(candidate)?.type ?? '');
-  const isSpelled = candidate.sentence.tokens
-    .slice(candidate.from, candidate.to)
-    .every(({ kind }) => kind === 'word');
-  return isBareName && isSpelled && beforeContentWord(candidate) && rivals.length > 0;
-}
+/** "Remind me tomorrow to book a table for Friday at 7" */
+const followsDayOfTitle: TitleRule = ({ previous, from }, { task, others }) =>
+  !!task &&
+  previous?.role === 'title' &&
+  previous.kind === 'date' &&
+  previous.to === from &&
+  !isName(previous) &&
+  others.length > 0;
 
-function timeIsTitle(candidate: Candidate, others: Candidate[], taskStart: number): boolean {
-  const { previous, from, strength } = candidate;
-  const inTask = from > taskStart && candidate.sentence.tokens[taskStart]?.normal === 'to';
-  if (inTask && isOwned(candidate) && strength < ANCHORED && beforeContentWord(candidate)) return true;
-  // The time of a day that was itself given to the title: "…book a table for Friday at 7".
-  if (
-    previous?.role === 'title' &&
-    previous.kind === 'date' &&
-    previous.to === from &&
-    from > taskStart &&
-    !isName(previous)
-  )
-    return true;
+/** "At 2 shops tomorrow at 5pm" */
+const isCount: TitleRule = (candidate, { others }) =>
+  endsInBareNumber(candidate) &&
+  beforeContentWord(candidate) &&
+  !justBefore(candidate)?.said.repeat &&
+  others.some((other) => namesTime(other) && !endsInBareNumber(other));
 
-  const rivals = others.filter(namesTime);
-  if (rivals.length === 0) return false;
-  if (endsInBareNumber(candidate) && beforeContentWord(candidate) && !rivals.every(endsInBareNumber))
-    return !justBefore(candidate)?.said.repeat;
+/** "Remind me at 2 about the 3pm meeting", "remind me at 6 that the game starts at 7" */
+const isSecondTime: TitleRule = (candidate, { others, upFront }) => {
   if (continuesSchedule(candidate)) return false;
-  if (describes(candidate) && rivals.some((rival) => !describes(rival) || rival.from < from)) return true;
-  if (from > taskStart && rivals.some(({ to }) => to <= taskStart)) return true;
-  // "John 3:16"
   return (
-    strength < ANCHORED &&
-    candidate.to - from === 1 &&
-    !isBeside(candidate, namesDay) &&
-    rivals.some((rival) => rival.strength === ANCHORED)
+    upFront.some(namesTime) || (describes(candidate) && others.filter(namesTime).some(outranks(candidate)))
   );
-}
+};
+
+/** "Read John 3:16 at 9" */
+const isReference: TitleRule = (candidate, { others }) =>
+  candidate.to - candidate.from === 1 &&
+  !isBeside(candidate, namesDay) &&
+  !continuesSchedule(candidate) &&
+  others.some((other) => namesTime(other) && other.strength === ANCHORED);
+
+/** "Remind me tomorrow at 9 that the pool opens on Sundays" */
+const isReportedHabit: TitleRule = (candidate, { task, upFront, repeats }) =>
+  task === 'that' &&
+  !repeats &&
+  !continuesSchedule(candidate) &&
+  upFront.some(settlesDay) &&
+  upFront.some(namesTime);
 
 /** "Send the weekly report", and "quarterly review on Thursday", which is one meeting. */
-function repeatIsTitle(candidate: Candidate, others: Candidate[], taskStart: number): boolean {
+const describesHowOften: TitleRule = (candidate, { others, task }) => {
   const { every, weekdays } = candidate.said.repeat ?? {};
-  const inTask = candidate.from > taskStart;
-  const rivals = others.flatMap(({ said }) => said.repeat ?? []);
-  if (inTask && !continuesSchedule(candidate) && rivals.length === 0) {
-    const upFront = others.filter(({ to }) => to <= taskStart);
-    const isReported = candidate.sentence.tokens[taskStart]?.normal === 'that';
-    if (isReported && upFront.some(settlesDay) && upFront.some(namesTime)) return true;
-  }
-  const isAdjective =
-    candidate.strength < ANCHORED && beforeContentWord(candidate) && !PLAN_NOUNS.has(wordAfter(candidate));
-  if (!isAdjective || weekdays || !every) return false;
-  if (inTask) return !justBefore(candidate) && !(every.count > 1 && rivals.some((rival) => !rival.every));
-  if (rivals.length > 0)
-    return rivals.some((rival) => rival.every && (rival.every.unit !== every.unit || every.count === 1));
-  if (others.some(({ kind }) => kind === 'bound') || justBefore(candidate)) return false;
-  const day = others.find(({ kind }) => kind === 'date')?.said.days?.[0];
-  if (!day) return every.unit === 'year';
-  return every.unit === 'week'
-    ? day.type !== 'weekday' || !!day.which
-    : every.unit !== 'month' || day.type !== 'date' || !!day.month;
-}
+  if (!every || weekdays || !isAdjective(candidate) || PLAN_NOUNS.has(wordAfter(candidate))) return false;
+  if (justBefore(candidate)) return false;
 
-function belongsToTitle(candidate: Candidate, others: Candidate[], taskStart: number): boolean {
+  const rivals = others.flatMap(({ said }) => said.repeat ?? []);
+  const addsInterval =
+    every.count > 1 && rivals.every((rival) => !rival.every || rival.every.unit === every.unit);
+  if (rivals.length > 0) return !addsInterval && (!!task || rivals.some((rival) => rival.every));
+  if (others.some(({ kind }) => kind === 'bound')) return false;
+
+  const day = others.find(({ kind }) => kind === 'date')?.said.days?.[0];
+  if (task || !day) return !!task || every.unit === 'year';
+  return !((every.unit === 'week' && isPlainWeekday(day)) || (every.unit === 'month' && isDayOfMonth(day)));
+};
+
+/** "28 Days Later tomorrow at 9" */
+const movesNothing: TitleRule = (candidate, rest) =>
+  isOneTime(rest) && !saidEarlier(candidate, MOVING) && candidate.said.shift?.unit !== 'minute';
+
+/** "Remind me tomorrow at 9 to book the hotel for 3 days" */
+const measuresTask: TitleRule = (candidate, rest) => !!rest.task && standsApart(candidate) && isOneTime(rest);
+
+function rulesFor(candidate: Candidate, rest: Rest): TitleRule[] {
   const { kind, said } = candidate;
-  const isComplete = () =>
-    others.some(namesTime) && others.some((other) => other.kind === 'date' || other.kind === 'fromNow');
-  if (kind === 'repeat') return repeatIsTitle(candidate, others, taskStart);
-  if (said.days ?? said.start ?? said.end) return dayIsTitle(candidate, others, taskStart);
-  if (namesTime(candidate) || said.before || said.after) return timeIsTitle(candidate, others, taskStart);
-  // "28 Days Later"
-  if (kind === 'shift')
-    return isComplete() && !saidEarlier(candidate, MOVING) && said.shift?.unit !== 'minute';
-  // "Remind me tomorrow at 9 to book the hotel for 3 days"
-  const isAside = candidate.from > taskStart && !justBefore(candidate) && !justAfter(candidate);
-  return (
-    !!(said.lasting ?? said.count) && isAside && isComplete() && !others.some((other) => other.said.repeat)
-  );
+  if (kind === 'repeat') return [isReportedHabit, describesHowOften];
+  if (kind === 'shift') return [movesNothing];
+  if (said.days ?? said.start ?? said.end) return rulesForDay(candidate, rest);
+  if (namesTime(candidate) || said.before || said.after)
+    return [describesPartOfTask, followsDayOfTitle, isCount, isSecondTime, isReference];
+  return (said.lasting ?? said.count) ? [measuresTask] : [];
 }
 
 export function leaveToTitle({ schedule, taskStart }: Surroundings): void {
   for (const candidate of schedule) {
     const others = schedule.filter((other) => other !== candidate && isSchedule(other));
-    if (isIn(CUSTOMS, candidate) && candidate.to - candidate.from === 1) {
-      candidate.role = others.some(settlesDay) ? 'title' : 'both';
-    } else if (belongsToTitle(candidate, others, taskStart)) {
-      candidate.role = 'title';
-    }
+    const task = candidate.from > taskStart ? candidate.sentence.tokens[taskStart]?.normal : undefined;
+    const upFront = task ? others.filter(({ to }) => to <= taskStart) : [];
+    const rest = { others, task, upFront, repeats: others.some(({ said }) => said.repeat) };
+
+    if (isCustom(candidate)) candidate.role = others.some(settlesDay) ? 'title' : 'both';
+    else if (rulesFor(candidate, rest).some((isTitle) => isTitle(candidate, rest))) candidate.role = 'title';
   }
 }

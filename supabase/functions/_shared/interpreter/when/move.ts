@@ -6,7 +6,7 @@ import { intendedWall } from '../../recurrence/starts.ts';
 import type { Series } from '../../schemas/item.ts';
 import { DAY, midnightOf, MINUTE, timeAtMinute, wallOf } from '../../time/local.ts';
 import { instantToWall } from '../../time/zone.ts';
-import { dateOn } from '../spans/rules/date.ts';
+import { dateOn } from '../spans/days.ts';
 import { minutesIn } from '../spans/rules/length.ts';
 import type { Days, Length, NthDay, Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';

@@ -3,7 +3,7 @@ import { LIMITS } from '../../schemas/limits.ts';
 import type { Schedule } from '../../schemas/tools.ts';
 import { DAY, midnightOf, MINUTE } from '../../time/local.ts';
 import { instantToWall } from '../../time/zone.ts';
-import { dateOn } from '../spans/rules/date.ts';
+import { dateOn } from '../spans/days.ts';
 import type { Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';

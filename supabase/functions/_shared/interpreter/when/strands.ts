@@ -1,6 +1,7 @@
 // A strand is what one RRULE can hold: some days, and times that have the same minutes in each of their hours.
-import { wallFinder, type Finder } from '../../recurrence/pattern.ts';
+import { wallFinder } from '../../recurrence/pattern.ts';
 import type { Rule } from '../../recurrence/rule.ts';
+import type { Finder } from '../../recurrence/search.ts';
 import { atTimes } from '../../recurrence/series.ts';
 import { clampToMonthEnd, missingDays } from '../../recurrence/short-months.ts';
 import { DAY, MINUTE } from '../../time/local.ts';

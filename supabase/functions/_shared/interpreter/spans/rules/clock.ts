@@ -1,6 +1,15 @@
 import { inDayPart } from '../day-parts.ts';
-import { ANCHORED, AND, clause, joined, listOf, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { beforeContentWord, gluedAt, isLabelled, wordBefore, wordsIn, type Site } from '../site.ts';
+import { ANCHORED, AND, clause, FIRST_PART, listOf, phrase, PLAIN, same, TO } from '../rule.ts';
+import {
+  after,
+  beforeContentWord,
+  endsGlued,
+  isLabelled,
+  not,
+  wordBefore,
+  wordsIn,
+  type Site,
+} from '../site.ts';
 import type { Clock, DayPart, TimeOfDay } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -45,26 +54,23 @@ const isRound = (minutes: number) => [5, 10, 20, 25].includes(minutes);
 const isOneToOne = (...clocks: Clock[]) =>
   clocks.every(({ hour, minute, notation }) => hour === 1 && minute === 0 && notation === 'bare');
 const isBareHour = ({ start, end }: TimeOfDay) => !end && start.notation === 'bare' && start.minute === 0;
-const endsGlued = (site: Site) => gluedAt(site.sentence, site.to - 1);
-const unlabelled = (site: Site) => !isLabelled(site);
-const afterAt = (site: Site) => wordBefore(site) === 'at';
+const afterAt = after('at');
 
 /** "At 5 and 2 tickets" ends in a count, not in a time. */
 const endsInTime = (site: Site) => !beforeContentWord(site) || Number.isNaN(Number(wordsIn(site).at(-1)));
 
 const FACES = [
-  phrase('clock', '<digits>', (digits) => punctuated(digits, ':'), { strength: PLAIN }),
-  phrase('clock', '<digits>', (digits) => digits.startsWith('0') && digits.length === 4 && compact(digits), {
-    strength: PLAIN,
-    where: unlabelled,
-  }),
-  phrase('clock', '<digits>', (digits) => punctuated(digits, '.') || compact(digits), { where: unlabelled }),
+  phrase('clock', '<digits>', (digits) => punctuated(digits, ':')).as(PLAIN),
+  phrase('clock', '<digits>', (digits) => digits.startsWith('0') && digits.length === 4 && compact(digits))
+    .as(PLAIN)
+    .where(not(isLabelled)),
+  phrase('clock', '<digits>', (digits) => punctuated(digits, '.') || compact(digits)).where(not(isLabelled)),
   phrase(
     'clock',
     '<digits>',
     (digits) => digits.length === 2 && digits < '10' && clockOf(Number(digits), 0, true),
   ),
-  phrase('hour', '<number>', (hour) => isBetween(hour, 1, 24) && hour, { where: unlabelled }),
+  phrase('hour', '<number>', (hour) => isBetween(hour, 1, 24) && hour).where(not(isLabelled)),
   phrase('clock', '<hour>', (hour) => clockOf(hour, 0)),
   phrase('minutes', '<spelled>', (minutes) => minutes >= 10 && minutes),
   phrase('minutes', 'oh|o|zero -? <spelled>', (minutes) => minutes < 10 && minutes),
@@ -78,30 +84,23 @@ const FACES = [
     'clock',
     '<hour> :? <digits>',
     (hour, digits) => digits.length === 2 && clockOf(hour, Number(digits)),
-    {
-      where: afterAt,
-    },
-  ),
+  ).where(afterAt),
   phrase('clock', 'oh|zero? <hour> hundred hours?', (hour) => clockOf(hour, 0, true)),
-  phrase('clock', 'oh|zero <spelled> <minutes>', (hour, minute) => clockOf(hour, minute, true), {
-    where: afterAt,
-  }),
-  phrase('clock', '<hour> h <digits>', (hour, digits) => hour > 4 && clockOf(hour, Number(digits), true), {
-    strength: PLAIN,
-    where: endsGlued,
-  }),
-  phrase('clock', '<hour> h|hours', (hour) => clockOf(hour, 0, true), { where: afterAt }),
-  phrase(
-    'clock',
-    '<digits> hours|hour|h',
-    (digits) => {
-      const clock =
-        punctuated(digits, ':') ||
-        (digits.length > 4 ? punctuated(digits, '.') : digits.length === 4 && compact(digits));
-      return clock && { ...clock, notation: '24h' };
-    },
-    { strength: PLAIN, where: (site) => !['for', 'in'].includes(wordBefore(site)) },
+  phrase('clock', 'oh|zero <spelled> <minutes>', (hour, minute) => clockOf(hour, minute, true)).where(
+    afterAt,
   ),
+  phrase('clock', '<hour> h <digits>', (hour, digits) => hour > 4 && clockOf(hour, Number(digits), true))
+    .as(PLAIN)
+    .where(endsGlued),
+  phrase('clock', '<hour> h|hours', (hour) => clockOf(hour, 0, true)).where(afterAt),
+  phrase('clock', '<digits> hours|hour|h', (digits) => {
+    const clock =
+      punctuated(digits, ':') ||
+      (digits.length > 4 ? punctuated(digits, '.') : digits.length === 4 && compact(digits));
+    return clock && { ...clock, notation: '24h' };
+  })
+    .as(PLAIN)
+    .where(not(after('for', 'in'))),
 ];
 
 const SPOKEN = [
@@ -111,58 +110,46 @@ const SPOKEN = [
     notation: '12h',
   })),
   phrase('clock', '12|twelve|12:00? midnight|mid_night', () => ({ hour: 24, minute: 0, notation: '12h' })),
-  phrase('clock', "<clock> '? o'clock|ish|-_ish|sharp|on_the_dot", same, { strength: PLAIN }),
+  phrase('clock', "<clock> '? o'clock|ish|-_ish|sharp|on_the_dot", same).as(PLAIN),
   phrase('clock', '<clock> or_so|exactly|at_the_latest|latest', same),
-  phrase('clock', 'half -? past? -? <clock>', (clock) => moved(clock, 30), { strength: PLAIN }),
-  phrase('clock', 'a? quarter|qtr -? past|after -? <clock>', (clock) => moved(clock, 15), {
-    strength: PLAIN,
-  }),
-  phrase('clock', 'a? quarter|qtr -? to|of|until|before -? <clock>', (clock) => moved(clock, -15), {
-    strength: PLAIN,
-  }),
-  phrase('clock', '<number> minutes|minute? past <clock>', (minutes, clock) => moved(clock, minutes), {
-    strength: PLAIN,
-  }),
+  phrase('clock', 'half -? past? -? <clock>', (clock) => moved(clock, 30)).as(PLAIN),
+  phrase('clock', 'a? quarter|qtr -? past|after -? <clock>', (clock) => moved(clock, 15)).as(PLAIN),
+  phrase('clock', 'a? quarter|qtr -? to|of|until|before -? <clock>', (clock) => moved(clock, -15)).as(PLAIN),
+  phrase('clock', '<number> minutes|minute? past <clock>', (minutes, clock) => moved(clock, minutes)).as(
+    PLAIN,
+  ),
   phrase(
     'clock',
     '<number> minutes? after <clock>',
     (minutes, clock) => isRound(minutes) && moved(clock, minutes),
-    {
-      strength: PLAIN,
-    },
-  ),
-  phrase('clock', '<number> minutes|minute to <clock>', (minutes, clock) => moved(clock, -minutes), {
-    strength: PLAIN,
-  }),
-  phrase('clock', '<spelled> to <clock>', (minutes, clock) => isRound(minutes) && moved(clock, -minutes), {
-    strength: ANCHORED,
-    where: (site) => !['from', 'between'].includes(wordBefore(site)),
-  }),
-  phrase('clock', '20 to <clock>', (clock) => clock.notation !== '24h' && moved(clock, -20), {
-    strength: ANCHORED,
-    where: afterAt,
-  }),
-  phrase('clock', '25 to <clock>', (clock) => moved(clock, -25), { strength: ANCHORED, where: afterAt }),
+  ).as(PLAIN),
+  phrase('clock', '<number> minutes|minute to <clock>', (minutes, clock) => moved(clock, -minutes)).as(PLAIN),
+  phrase('clock', '<spelled> to <clock>', (minutes, clock) => isRound(minutes) && moved(clock, -minutes))
+    .as(ANCHORED)
+    .where(not(after('from', 'between'))),
+  phrase('clock', '20 to <clock>', (clock) => clock.notation !== '24h' && moved(clock, -20))
+    .as(ANCHORED)
+    .where(afterAt),
+  phrase('clock', '25 to <clock>', (clock) => moved(clock, -25))
+    .as(ANCHORED)
+    .where(afterAt),
 ];
 
 const HALVES_OF_DAY = [
-  phrase('clock', '<clock> in_the? am', (clock) => withMeridiem(clock, 'am'), { strength: PLAIN }),
-  phrase('clock', '<clock> in_the? pm', (clock) => withMeridiem(clock, 'pm'), { strength: PLAIN }),
+  phrase('clock', '<clock> in_the? am', (clock) => withMeridiem(clock, 'am')).as(PLAIN),
+  phrase('clock', '<clock> in_the? pm', (clock) => withMeridiem(clock, 'pm')).as(PLAIN),
   // A label cannot claim the number of "tennis court 5pm".
   ...(['am', 'pm'] as const).map((meridiem) =>
-    phrase(
-      'clock',
-      `<digits> ${meridiem}`,
-      (digits) => {
-        const clock = punctuated(digits, '.') || compact(digits) || clockOf(Number(digits), 0);
-        return clock && withMeridiem(clock, meridiem);
-      },
-      { strength: PLAIN, where: isLabelled },
-    ),
+    phrase('clock', `<digits> ${meridiem}`, (digits) => {
+      const clock = punctuated(digits, '.') || compact(digits) || clockOf(Number(digits), 0);
+      return clock && withMeridiem(clock, meridiem);
+    })
+      .as(PLAIN)
+      .where(isLabelled),
   ),
-  phrase('clock', '<clock> a', (clock) => withMeridiem(clock, 'am'), { where: endsGlued }),
-  phrase('clock', '<clock> p', (clock) => withMeridiem(clock, 'pm'), { where: endsGlued }),
-  phrase('clock', '<clock> in_the|at|in|of_a <dayPart>', settled, { strength: PLAIN }),
+  phrase('clock', '<clock> a', (clock) => withMeridiem(clock, 'am')).where(endsGlued),
+  phrase('clock', '<clock> p', (clock) => withMeridiem(clock, 'pm')).where(endsGlued),
+  phrase('clock', '<clock> in_the|at|in|of_a <dayPart>', settled).as(PLAIN),
 ];
 
 const RANGES_AND_LISTS = [
@@ -170,29 +157,21 @@ const RANGES_AND_LISTS = [
     'range',
     `<clock> ${TO} ${ROUGHLY}? <clock>`,
     (start, end) => !isOneToOne(start, end) && { start, end },
-    {
-      where: (site) => !namesMinutesTo(site),
-    },
-  ),
+  ).where(not(namesMinutesTo)),
   phrase('time', '<clock>', (start) => ({ start })),
   phrase('time', 'from|between!? <range>', same),
   phrase('time', 'between! the_hours_of? <clock> and <clock>', (start, end) => ({ start, end })),
   phrase('times', '<time>', listOf),
-  phrase(
-    'times',
-    `<time> ${AND}|then|,_then|and_then again? at? <times>`,
-    (first, rest) => [first, ...rest],
-    {
-      strength: 'first',
-      where: endsInTime,
-    },
-  ),
+  phrase('times', `<time> ${AND}|then|,_then|and_then again? at? <times>`, (first, rest) => [first, ...rest])
+    .as(FIRST_PART)
+    .where(endsInTime),
   phrase(
     'times',
     '<time> ,|/ at? <times>',
     (first, rest) => (rest.length > 1 || !rest.some(isBareHour)) && [first, ...rest],
-    { strength: 'first', where: endsInTime },
-  ),
+  )
+    .as(FIRST_PART)
+    .where(endsInTime),
   phrase('times', '<time> <times>', (first, rest) => {
     const times = [first, ...rest];
     return times.every(({ start }) => start.notation === '12h') && times;
@@ -214,8 +193,8 @@ const CLAUSES = [
   clause('time', `${RUNNING}? until|up_until|through! ${ROUGHLY}? <clock>`, (endClock) => ({ endClock })),
   clause('time', `${RUNNING} to! <clock>`, (endClock) => ({ endClock })),
   clause('time', `${ENDING}! at|by|around? <clock>`, (endClock) => ({ endClock })),
-  clause('time', 'sometime|anytime? after|past|later_than! <clock>', (after) => ({ after })),
-  clause('time', 'sometime|anytime? before! <clock>', (before) => ({ before })),
+  clause('time', 'sometime|anytime? after|past|later_than! <clock>', (clock) => ({ after: clock })),
+  clause('time', 'sometime|anytime? before! <clock>', (clock) => ({ before: clock })),
   clause('time', 'at? the? same time|day_and_time|time_and_day|slot', () => ({ sameTime: true })),
   clause('time', 'at|around? this time <date>', (date) => ({ days: [date], fromNowMin: 0 })),
   clause('time', 'until late|whenever', () => ({})),

@@ -42,9 +42,7 @@ const startsWord = (site: Site) =>
 const WEEKDAY_SETS = [
   phrase('weekdayRun', '<weekday>', listOf),
   phrase('weekdayRun', '<pluralWeekday>', listOf),
-  phrase('weekdayRun', `<weekday> ${TO} <weekday>`, (first, last) => runOf(first, last, 7), {
-    strength: PLAIN,
-  }),
+  phrase('weekdayRun', `<weekday> ${TO} <weekday>`, (first, last) => runOf(first, last, 7)).as(PLAIN),
   phrase('weekdayRun', '<weekday> - <weekday> - <weekdays>', (first, second, rest) => [
     first,
     second,
@@ -53,7 +51,7 @@ const WEEKDAY_SETS = [
   phrase('weekdayRun', `${WORKDAY}|${WORKDAYS}`, () => WORKING_DAYS),
   phrase('weekdayRun', 'the? weekend|weekends|weekend_day|weekend_days', () => WEEKEND),
   phrase('weekdays', '<weekdayRun>', same),
-  phrase('weekdays', `<weekdayRun> ${AND}|,|/? <weekdays>`, joined, { strength: PLAIN }),
+  phrase('weekdays', `<weekdayRun> ${AND}|,|/? <weekdays>`, joined).as(PLAIN),
   phrase('weekdays', '<pluralWeekdays>', same),
 
   phrase('pluralWeekdays', '<pluralWeekday>', listOf),
@@ -67,20 +65,17 @@ const WEEKDAY_SETS = [
     'pluralWeekdays',
     '<dayLetter> -|to|through <dayLetter>',
     (first, last) => first + 1 < last && runOf(first, last, 7),
-    {
-      strength: PLAIN,
-      where: startsWord,
-    },
+  )
+    .as(PLAIN)
+    .where(startsWord),
+  phrase('dayLetters', '<dayLetter> /|,|and|+? <dayLetter>', (first, last) => inOrder(first, [last])).where(
+    startsWord,
   ),
-  phrase('dayLetters', '<dayLetter> /|,|and|+? <dayLetter>', (first, last) => inOrder(first, [last]), {
-    where: startsWord,
-  }),
   phrase('dayLetters', '<dayLetter> - <dayLetter> - <dayLetter>', (first, ...rest) => inOrder(first, rest)),
-  phrase('dayLetters', '<dayLetter> /|,? <dayLetters>', inOrder, { where: startsWord }),
-  phrase('pluralWeekdays', '<dayLetters>', same, {
-    strength: PLAIN,
-    where: (site) => wordsIn(site).length > 2 && wordsIn(site)[0] !== 'we' && wordsIn(site).at(-1) !== 'we',
-  }),
+  phrase('dayLetters', '<dayLetter> /|,? <dayLetters>', inOrder).where(startsWord),
+  phrase('pluralWeekdays', '<dayLetters>', same)
+    .as(PLAIN)
+    .where((site) => wordsIn(site).length > 2 && wordsIn(site)[0] !== 'we' && wordsIn(site).at(-1) !== 'we'),
 ];
 
 const MONTH_SETS = [
@@ -93,8 +88,8 @@ const MONTH_SETS = [
 
 const NTH_DAYS = [
   phrase('nth', '<ordinal>', same),
-  phrase('nth', 'last|final|very_last', () => -1, { strength: WEAK }),
-  phrase('nth', 'penultimate|next_to_last|next_-_to_-_last|last_but_one', () => -2, { strength: WEAK }),
+  phrase('nth', 'last|final|very_last', () => -1).as(WEAK),
+  phrase('nth', 'penultimate|next_to_last|next_-_to_-_last|last_but_one', () => -2).as(WEAK),
   phrase('nth', '<ordinal> to|from|to_the|-|-_to_-? last', (nth) => nth > 1 && nth <= 5 && -nth),
   phrase('nths', '<nth>', listOf),
   phrase('nths', '<nth> <nths>', (first, rest) => rest[0] !== -1 && joined([first], rest)),
@@ -112,8 +107,7 @@ const NTH_DAYS = [
     'nthRun',
     `<ordinal> ${TO} the? <ordinal>`,
     (first, last) => first < last && each(runOf(first, last, 99, 1), ['day'], 31),
-    { where: (site) => wordAfter(site) === 'of' && ['each', 'every'].includes(wordAfter(site, 2)) },
-  ),
+  ).where((site) => wordAfter(site) === 'of' && ['each', 'every'].includes(wordAfter(site, 2))),
   phrase('nthDays', 'the? <nthRun>', same),
   phrase('nthDays', 'the? <nths>', (nths) => each(nths, ['day'], 31)),
   phrase('nthDays', `the? <nthRun> ${AND}|, on? <nthDays>`, (first, rest) => [...first, ...rest]),

@@ -1,6 +1,6 @@
 import { countOf, formatMinutes } from '../../../time/format.ts';
 import { clause, phrase, WEAK } from '../rule.ts';
-import { beforeContentWord, gluedAt, saidEarlier, wordBefore, wordSet, type Site } from '../site.ts';
+import { endsGlued, saidEarlier, standsAlone, wordBefore, wordSet, type Site } from '../site.ts';
 import type { Length, Said } from '../values.ts';
 
 const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
@@ -16,8 +16,6 @@ const TOWARDS_LATER = wordSet('push pushed postpone postponed delay delayed');
 const FORWARD = wordSet('forward forwards ahead');
 
 const minutes = (count: number): Length => ({ count, unit: 'minute' });
-const endsGlued = (site: Site) => gluedAt(site.sentence, site.to - 1);
-const standsAlone = (site: Site) => !beforeContentWord(site);
 
 /** Fractions are kept only where a smaller unit can hold them. */
 function times(factor: number, { count, unit }: Length): Length | false {
@@ -54,18 +52,18 @@ const goesEarlier = (site: Site) => saidEarlier(site, TOWARDS_EARLIER) && !saidE
 const goesLater = (site: Site) => saidEarlier(site, TOWARDS_LATER);
 
 const LENGTHS = [
-  phrase('unit', 'working|business|work day|days', () => ({ count: 1, unit: 'workday' }), { strength: WEAK }),
+  phrase('unit', 'working|business|work day|days', () => ({ count: 1, unit: 'workday' })).as(WEAK),
   phrase('length', '<number> -|more|full|whole|straight? <unit>', times),
-  phrase('length', '<number> m', minutes, { where: endsGlued }),
-  phrase('length', '<number> d', (count) => times(count, { count: 1, unit: 'day' }), { where: endsGlued }),
+  phrase('length', '<number> m', minutes).where(endsGlued),
+  phrase('length', '<number> d', (count) => times(count, { count: 1, unit: 'day' })).where(endsGlued),
   phrase('length', '<number> nights', (count) => times(count, { count: 1, unit: 'day' })),
   phrase('length', 'a|an|another full|whole? <unit>', (unit) => unit),
   phrase('length', 'a? couple of? <unit>', (unit) => times(2, unit)),
   phrase('length', 'a? half|1/2 -? a|an? -? <unit>', (unit) => times(0.5, unit)),
-  phrase('length', 'a? quarter|1/4 of? an? hour', () => minutes(15), { strength: WEAK }),
-  phrase('length', 'three_quarters|3_quarters|3/4 of? an? hour', () => minutes(45), { strength: WEAK }),
+  phrase('length', 'a? quarter|1/4 of? an? hour', () => minutes(15)).as(WEAK),
+  phrase('length', 'three_quarters|3_quarters|3/4 of? an? hour', () => minutes(45)).as(WEAK),
   phrase('length', 'a|an? <unit> and a? half', (unit) => times(1.5, unit)),
-  phrase('length', 'a|an hour and a quarter', () => minutes(75), { strength: WEAK }),
+  phrase('length', 'a|an hour and a quarter', () => minutes(75)).as(WEAK),
   phrase('length', '<number> <unit> and a? half', (count, unit) => times(count + 0.5, unit)),
   phrase('length', '<length> and? <length>', (large, small) => {
     if (large.unit === 'week' && small.unit === 'day')
@@ -78,22 +76,19 @@ const LENGTHS = [
     'length',
     '<number> h|hour|hours <number>',
     (hours, rest) => rest % 5 === 0 && rest < 60 && minutes(hours * 60 + rest),
-    {
-      where: standsAlone,
-    },
-  ),
+  ).where(standsAlone),
 ];
 
 const CLAUSES = [
-  clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow, { where: (site) => TIMERS.has(wordBefore(site)) }),
+  clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow).where((site) => TIMERS.has(wordBefore(site))),
   clause('fromNow', `in|after|within! ${ROUGHLY}? <length> time|'_time|or_so|from_now?`, fromNow),
   clause('fromNow', `for? ${ROUGHLY}? <length> from_now!`, fromNow),
   clause('fromNow', 'right_now|straight_away|right_away|starting_now|starting_from_now|beginning_now', () =>
     fromNow(minutes(0)),
   ),
-  clause('fromNow', 'now', () => fromNow(minutes(0)), { strength: WEAK }),
+  clause('fromNow', 'now', () => fromNow(minutes(0))).as(WEAK),
 
-  clause('length', '<length>', lasts, { strength: WEAK }),
+  clause('length', '<length>', lasts).as(WEAK),
   clause('length', `${LASTING}! ${ROUGHLY}? <length> or_so|straight|in_a_row|only|total|each_time?`, lasts),
   clause('length', `it|that? will|should|to last|take|be! for? ${ROUGHLY}? <length> long?`, lasts),
   clause('length', `and last! for? ${ROUGHLY}? <length>`, lasts),
@@ -111,19 +106,17 @@ const CLAUSES = [
   clause('shift', 'by? <length> later|back!', later),
   clause('shift', 'by? <length> earlier|sooner!', earlier),
   clause('shift', 'back|later! by? <length>', later),
-  clause('shift', 'out|on! by? <length>', later, { where: goesLater }),
+  clause('shift', 'out|on! by? <length>', later).where(goesLater),
   clause('shift', 'earlier! by? <length>', earlier),
-  clause('shift', 'up! by? <length>', earlier, {
-    where: (site) => saidEarlier(site, MOVING) || site.to === site.sentence.words.length,
-  }),
-  clause('shift', 'by|forward|forwards|forward_by! <length>', earlier, { where: goesEarlier }),
-  clause('shift', 'forward|forwards|ahead! by? <length>', later, { where: goesLater }),
+  clause('shift', 'up! by? <length>', earlier).where(
+    (site) => saidEarlier(site, MOVING) || site.to === site.sentence.words.length,
+  ),
+  clause('shift', 'by|forward|forwards|forward_by! <length>', earlier).where(goesEarlier),
+  clause('shift', 'forward|forwards|ahead! by? <length>', later).where(goesLater),
   clause('shift', 'forward|forwards|ahead! by? <length>', eitherWay),
-  clause('shift', 'by? <length> forward|forwards!', earlier, { where: goesEarlier }),
+  clause('shift', 'by? <length> forward|forwards!', earlier).where(goesEarlier),
   clause('shift', 'by? <length> forward|forwards!', eitherWay),
-  clause('shift', 'by! <length>', eitherWay, {
-    where: (site) => saidEarlier(site, FORWARD) && !goesLater(site),
-  }),
+  clause('shift', 'by! <length>', eitherWay).where((site) => saidEarlier(site, FORWARD) && !goesLater(site)),
   clause('shift', 'by! <length>', later),
 ];
 

@@ -1,8 +1,8 @@
 // Where a series starts and ends, and what it leaves out.
 import { AND, clause, listOf, phrase, PLAIN, WEAK } from '../rule.ts';
-import { beforeContentWord, isPossessive, wordsIn, type Site } from '../site.ts';
+import { after, beforeContentWord, isPossessive, not, standsAlone, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
-import { offset, TODAY } from './date.ts';
+import { offset, TODAY } from '../days.ts';
 import { isBetween } from './number.ts';
 
 const STARTING = 'starting|starts|start|started|beginning|begins|begin|commencing|effective|kicking_off';
@@ -24,7 +24,6 @@ const through = (days: Days): Said => ({ end: { days } });
 
 /** "Until the end of the week" takes the whole of it. "Until next week" stops short. */
 const namesEnd = (site: Site) => wordsIn(site).includes('end');
-const standsAlone = (site: Site) => !isPossessive(site);
 const counted = (count: number): Said | false => isBetween(count, 0, 100_000) && { count };
 
 /** "The next 3 weekends" has six days, and "the next 3 weekdays" three. */
@@ -38,8 +37,7 @@ function countedDays(count: number, weekdays: number[]): Said | false {
 }
 
 /** Not the verb of "remind me to finish by Friday", nor the noun of "the end of June". */
-const endsSeries = (site: Site) =>
-  !['to', 'the', 'bus'].includes(site.sentence.tokens[site.from - 1]?.normal ?? '');
+const endsSeries = not(after('to', 'the', 'bus'));
 
 const followsStart = ({ sentence, from }: Site) =>
   sentence.words.slice(Math.max(0, from - 8), from).some((word) => word === 'from' || word === 'starting');
@@ -53,60 +51,55 @@ const BOUNDS = [
   ),
   clause('bound', `${STARTING}|from! from? tonight`, () => ({ start: TODAY, dayParts: ['night'] })),
   clause('bound', `${STARTING}|from! from? this <dayPart>`, (part) => ({ start: TODAY, dayParts: [part] })),
-  clause('bound', 'from|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?', startsOn, {
-    where: standsAlone,
-  }),
-  clause('bound', '<days> onwards|onward!', startsOn),
   clause(
-    'time',
-    `${STARTING}|from! at|from? <clock> on? <date>`,
-    (clock, start) => ({ start, times: [{ start: clock }] }),
-    {
-      where: ({ sentence }) => sentence.words.some((word) => ['hours', 'minutes', 'hourly'].includes(word)),
-      needsRepeat: true,
-    },
+    'bound',
+    'from|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?',
+    startsOn,
+  ).where(not(isPossessive)),
+  clause('bound', '<days> onwards|onward!', startsOn),
+  clause('time', `${STARTING}|from! at|from? <clock> on? <date>`, (clock, start) => ({
+    start,
+    times: [{ start: clock }],
+  }))
+    .where(({ sentence }) => sentence.words.some((word) => ['hours', 'minutes', 'hourly'].includes(word)))
+    .inSeries(),
+  clause(
+    'bound',
+    `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`,
+    startsOn,
+  ).inSeries(),
+  clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) })).where(
+    not(isPossessive),
   ),
-  clause('bound', `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`, startsOn, {
-    needsRepeat: true,
-  }),
-  clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) }), {
-    where: standsAlone,
-  }),
 
-  clause('bound', `only? ${UNTIL}! <days>`, through, { where: namesEnd }),
-  clause('bound', `only? ${UNTIL}! <days>`, (days) => ({ end: { days, short: true } }), {
-    where: standsAlone,
-  }),
+  clause('bound', `only? ${UNTIL}! <days>`, through).where(namesEnd),
+  clause('bound', `only? ${UNTIL}! <days>`, (days) => ({ end: { days, short: true } })).where(
+    not(isPossessive),
+  ),
   clause('bound', `${UNTIL}! <days> inclusive|included|(_inclusive_)`, through),
   clause('bound', `only? ${THROUGH}! <days> inclusive?`, through),
-  clause('bound', `${ENDING}! on|by|at|in|after|:? <days>`, through, { where: endsSeries }),
+  clause('bound', `${ENDING}! on|by|at|in|after|:? <days>`, through).where(endsSeries),
   clause('bound', `with? the? last|final ${ONE}|one's! is|being|will_be|:? on? <date>`, through),
-  clause('bound', 'to <days>', through, {
-    needsRepeat: true,
-    where: (site) => !beforeContentWord(site) && followsStart(site),
-  }),
-  clause('bound', 'before! <days>', (days) => ({ end: { days: offset(days, -1) } }), { where: standsAlone }),
+  clause('bound', 'to <days>', through)
+    .inSeries()
+    .where((site) => !beforeContentWord(site) && followsStart(site)),
+  clause('bound', 'before! <days>', (days) => ({ end: { days: offset(days, -1) } })).where(not(isPossessive)),
   clause(
     'bound',
     'forever|indefinitely|ongoing|until_further_notice|until_i_say_stop|until_i_cancel',
     () => ({ end: null }),
-    {
-      needsRepeat: true,
-    },
-  ),
+  ).inSeries(),
   clause('bound', 'just_once|only_once|once_only|one_time_only', () => ({ count: 1 })),
-  clause('bound', 'once|one_off|one_-_off', () => ({ count: 1 }), { strength: WEAK }),
+  clause('bound', 'once|one_off|one_-_off', () => ({ count: 1 })).as(WEAK),
   clause('bound', 'with? no end date?', () => ({ end: null })),
 
   clause(
     'bound',
     `for|a_total_of|for_a_total_of|only|just? the_next|next? <number> more? ${SESSIONS} in_total|total|in_all|only|altogether?`,
     counted,
-    {
-      strength: PLAIN,
-      needsRepeat: true,
-    },
-  ),
+  )
+    .as(PLAIN)
+    .inSeries(),
   clause('bound', `${ENDING} after! <number> more? ${SESSIONS}?`, counted),
   clause('bound', `${ENDING} after|in! <length>`, (lasting) => lasting.unit !== 'minute' && { lasting }),
   clause(
@@ -114,15 +107,11 @@ const BOUNDS = [
     'for|repeat|repeated|repeating|repeat_it!? <number> more? times in_total|total|only?',
     counted,
   ),
-  clause('bound', '<number> in_total|total|in_all|of_them|x', counted, {
-    strength: PLAIN,
-    needsRepeat: true,
-  }),
-  clause('bound', 'x|× <number>', counted, { strength: PLAIN, needsRepeat: true }),
-  clause('bound', 'x|× <length>', (lasting) => lasting.unit !== 'minute' && { lasting }, {
-    strength: PLAIN,
-    needsRepeat: true,
-  }),
+  clause('bound', '<number> in_total|total|in_all|of_them|x', counted).as(PLAIN).inSeries(),
+  clause('bound', 'x|× <number>', counted).as(PLAIN).inSeries(),
+  clause('bound', 'x|× <length>', (lasting) => lasting.unit !== 'minute' && { lasting })
+    .as(PLAIN)
+    .inSeries(),
   clause('repeat', 'for|on? the? next|coming|for! <number> <pluralWeekdays>', countedDays),
   clause('repeat', 'for|on? <number> consecutive|straight! <pluralWeekdays>', countedDays),
   clause('repeat', 'for? <number> <pluralWeekdays> in_a_row|running!', countedDays),
@@ -135,15 +124,15 @@ const BOUNDS = [
 ];
 
 const LATER_DAY = [
-  clause('time', 'to|-! <date> ,? at? <clock>', (days, endClock) => ({ end: { days }, endClock }), {
-    where: followsTime,
-  }),
-  clause('time', `${UNTIL}|to! <clock> on? <date>`, (endClock, days) => ({ end: { days }, endClock }), {
-    where: followsTime,
-  }),
-  clause('time', 'to! <clock>', (endClock) => endClock.notation !== 'bare' && { endClock }, {
-    where: followsTime,
-  }),
+  clause('time', 'to|-! <date> ,? at? <clock>', (days, endClock) => ({ end: { days }, endClock })).where(
+    followsTime,
+  ),
+  clause('time', `${UNTIL}|to! <clock> on? <date>`, (endClock, days) => ({ end: { days }, endClock })).where(
+    followsTime,
+  ),
+  clause('time', 'to! <clock>', (endClock) => endClock.notation !== 'bare' && { endClock }).where(
+    followsTime,
+  ),
   clause(
     'date',
     'from|on? <date> at|from? <range> on? <date>',
@@ -155,9 +144,7 @@ const LATER_DAY = [
         endClock: end,
       },
   ),
-  clause('time', 'at|from? <range> the? next|following day|morning', (time) => ({ times: [time] }), {
-    strength: PLAIN,
-  }),
+  clause('time', 'at|from? <range> the? next|following day|morning', (time) => ({ times: [time] })).as(PLAIN),
 ];
 
 /** A start time stands a few words back, as in "from 6pm on Friday to 2pm on Sunday". */
@@ -180,44 +167,32 @@ const EXCLUSIONS = [
     'excluded',
     'in|on|during|over|for|from? <period>',
     (period) => !isSet(period) && { days: [period] },
-    {
-      where: (site) => !wordsIn(site).join(' ').endsWith('the weekend'),
-    },
-  ),
-  phrase('excluded', 'at? <time>', (time) => ({ times: [time] }), {
-    where: (site) => !beforeContentWord(site),
-  }),
+  ).where((site) => !wordsIn(site).join(' ').endsWith('the weekend')),
+  phrase('excluded', 'at? <time>', (time) => ({ times: [time] })).where(standsAlone),
   phrase('exclusions', '<excluded>', listOf),
   phrase('exclusions', `<excluded> ${AND}|or|nor|,_or|and_not|,|/ <exclusions>`, (first, rest) => {
     // In "except Sundays, 5pm" the time is the plan's own.
     const mixesTimes = rest.some(({ times }) => !times !== !first.times);
     return !mixesTimes && [first, ...rest];
   }),
-  clause(
-    'repeat',
-    'but|except! at? <time> on|at <weekdays>',
-    (time, weekdays) => ({ repeat: { weekdays }, times: [time] }),
-    {
-      needsRepeat: true,
-    },
-  ),
+  clause('repeat', 'but|except! at? <time> on|at <weekdays>', (time, weekdays) => ({
+    repeat: { weekdays },
+    times: [time],
+  })).inSeries(),
   // One list of dates outranks a list of lists, because its days share a month: "the 3rd and 10th of May".
   clause('exclusion', `${EXCEPT}! <excluded>`, (excluded) => ({ except: [excluded] })),
   clause('exclusion', `${EXCEPT}! <exclusions>`, (except) => ({ except })),
-  clause('exclusion', `${SKIPPING}! <excluded>`, (excluded) => !excluded.times && { except: [excluded] }, {
-    needsRepeat: true,
-    where: leavesOut,
-  }),
-  clause('exclusion', `${SKIPPING}! <exclusions>`, (except) => !except[0]?.times && { except }, {
-    needsRepeat: true,
-    where: leavesOut,
-  }),
+  clause('exclusion', `${SKIPPING}! <excluded>`, (excluded) => !excluded.times && { except: [excluded] })
+    .inSeries()
+    .where(leavesOut),
+  clause('exclusion', `${SKIPPING}! <exclusions>`, (except) => !except[0]?.times && { except })
+    .inSeries()
+    .where(leavesOut),
   clause(
     'exclusion',
     'with? <excluded> off|excluded|excepted!',
     (excluded) => !excluded.times && { except: [excluded] },
-    { needsRepeat: true },
-  ),
+  ).inSeries(),
 ];
 
 /** "August" and "Monday to Wednesday" are left out every time they come round. */

@@ -1,14 +1,10 @@
 import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { beforeContentWord, wordSet, wordsIn } from '../site.ts';
+import { after, not, standsAlone, wordSet, wordsIn } from '../site.ts';
 import type { Days } from '../values.ts';
-import { both, dateOn, TODAY } from './date.ts';
+import { both, current, dateOn, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
 
 const UNITS = ['week', 'weekend', 'month', 'quarter', 'year'] as const;
 
-export const THIS_MONTH: Days = { type: 'current', unit: 'month', plus: 0 };
-
-const range = (from: Days, to: Days): Days => ({ type: 'range', from, to });
-const monthOf = (month: number, year?: number): Days => ({ type: 'month', month, year });
 const edge = (nth: number, within: Days): Days => ({ type: 'nth', day: { nth, of: 'day' }, within });
 
 /** "The end of the week" is Friday to some and Sunday to others, so it stays a period. */
@@ -26,37 +22,27 @@ function between(from: Days, to: Days): Days | false {
 const isRange = (from: Days, to: Days) => from.type === to.type || ![from.type, to.type].includes('weekday');
 
 const CURRENT = UNITS.flatMap((unit) => {
-  const current = (plus: number) => (): Days => ({ type: 'current', unit, plus });
+  const later = (plus: number) => () => current(unit, plus);
   return [
-    phrase('period', `this|the_current|this_whole|this_entire ${unit}`, current(0)),
-    phrase('period', `the|my|the_whole|the_entire ${unit}`, current(0), {
-      strength: unit === 'weekend' ? PLAIN : WEAK,
-    }),
-    phrase('period', `next ${unit}`, current(1)),
-    phrase('period', `last|this_past|the_past|previous ${unit}`, current(-1)),
-    phrase('period', `the? ${unit} after next`, current(2)),
-    phrase('period', `next_to_next|next_next ${unit}`, current(2)),
+    phrase('period', `this|the_current|this_whole|this_entire ${unit}`, later(0)),
+    phrase('period', `the|my|the_whole|the_entire ${unit}`, later(0)).as(unit === 'weekend' ? PLAIN : WEAK),
+    phrase('period', `next ${unit}`, later(1)),
+    phrase('period', `last|this_past|the_past|previous ${unit}`, later(-1)),
+    phrase('period', `the? ${unit} after next`, later(2)),
+    phrase('period', `next_to_next|next_next ${unit}`, later(2)),
   ];
 });
 
 const PERIODS = [
-  phrase('period', 'this|the? coming|upcoming weekend', () => ({
-    type: 'current',
-    unit: 'weekend',
-    plus: 0,
-  })),
-  phrase('period', 'the new year', () => monthOf(1), { strength: WEAK }),
-  phrase('period', 'this|the|my? coming|upcoming <unit>', (length) => ({ type: 'coming', length }), {
-    strength: PLAIN,
-  }),
-  phrase('period', 'the|my <unit> ahead', (length) => ({ type: 'coming', length }), { strength: PLAIN }),
-  phrase('period', 'the next <unit>', (length) => length.unit !== 'day' && { type: 'coming', length }, {
-    strength: PLAIN,
-  }),
-  phrase('period', 'the|my? next|coming <length>', (length) => ({ type: 'coming', length }), {
-    strength: PLAIN,
-  }),
-  phrase('period', '<month> <year>', monthOf, { strength: PLAIN }),
+  phrase('period', 'this|the? coming|upcoming weekend', () => current('weekend')),
+  phrase('period', 'the new year', () => monthOf(1)).as(WEAK),
+  phrase('period', 'this|the|my? coming|upcoming <unit>', (length) => ({ type: 'coming', length })).as(PLAIN),
+  phrase('period', 'the|my <unit> ahead', (length) => ({ type: 'coming', length })).as(PLAIN),
+  phrase('period', 'the next <unit>', (length) => length.unit !== 'day' && { type: 'coming', length }).as(
+    PLAIN,
+  ),
+  phrase('period', 'the|my? next|coming <length>', (length) => ({ type: 'coming', length })).as(PLAIN),
+  phrase('period', '<month> <year>', monthOf).as(PLAIN),
   phrase('period', 'the_month_of|this|next!? <month>', (month) => monthOf(month)),
   phrase(
     'period',
@@ -73,24 +59,19 @@ const PERIODS = [
   phrase('period', 'christmas week', () => ({ type: 'around', unit: 'week', date: dateOn(25, 12) })),
   phrase('period', 'the? rest|remainder|whole|all of! <period>', same),
   phrase('period', 'all <period>', same),
-  phrase('period', 'all week', () => ({ type: 'current', unit: 'week', plus: 0 })),
-  phrase('period', 'all month', () => ({ type: 'current', unit: 'month', plus: 0 })),
+  phrase('period', 'all week', () => current('week')),
+  phrase('period', 'all month', () => current('month')),
   phrase('period', 'the? end|start|beginning|middle of! <period>', (period) => isWeek(period) && period),
 
   phrase('date', 'the? end! of? <period>', (period) => !isWeek(period) && edge(-1, period)),
   phrase('date', 'the? start|beginning of! <period>', (period) => !isWeek(period) && edge(1, period)),
   phrase('date', 'the? end_of_month|month_end|month_-_end|eom', () => edge(-1, THIS_MONTH)),
-  phrase('date', 'the? end_of_year|year_end|year_-_end', () =>
-    edge(-1, { type: 'current', unit: 'year', plus: 0 }),
-  ),
+  phrase('date', 'the? end_of_year|year_end|year_-_end', () => edge(-1, current('year'))),
   phrase(
     'date',
     'the? <ordinal> of <period>',
     (day, period) => period.type === 'current' && both(dateOn(day), period),
-    {
-      strength: PLAIN,
-    },
-  ),
+  ).as(PLAIN),
 ];
 
 const RANGES = [
@@ -99,20 +80,15 @@ const RANGES = [
     `<month> <dayNumber> ${TO} <dayNumber> <year>?`,
     (month, first, last, year) =>
       first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
-    {
-      strength: PLAIN,
-    },
-  ),
+  ).as(PLAIN),
   phrase(
     'period',
     `<dayNumber> ${TO} <dayNumber> of? <month> <year>?`,
     (first, last, month, year) =>
       first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
-    {
-      strength: PLAIN,
-      where: (site) => site.sentence.words[site.from - 1] !== 'at',
-    },
-  ),
+  )
+    .as(PLAIN)
+    .where(not(after('at'))),
   phrase('period', '<date> - <date>', (from, to) => isRange(from, to) && between(from, to)),
   phrase('period', '<date> to|through_to|up_to|upto the_following? <date>', between),
   // "Tuesday until 5 June" is a weekday and the end of its series.
@@ -125,11 +101,9 @@ const RANGES = [
     'period',
     `<month> <year>? ${TO} the_end_of|end_of? <month> <year>?`,
     (first, firstYear, last, lastYear) => range(monthOf(first, firstYear), monthOf(last, lastYear)),
-    {
-      strength: PLAIN,
-      where: (site) => !wordsIn(site).includes('until'),
-    },
-  ),
+  )
+    .as(PLAIN)
+    .where((site) => !wordsIn(site).includes('until')),
   phrase('period', 'between! <days> and <days>', between),
   phrase('period', 'between! now and <days>', (to) => range(TODAY, to)),
   phrase('period', 'between! <dateRun>', ([from, to]) => !!from && !!to && range(from, to)),
@@ -145,20 +119,18 @@ const WHOLE = wordSet('all whole entire rest remainder throughout');
 const SOMETIME = 'sometime|some_time|anytime|later|early|late|only|just';
 
 const CLAUSES = [
-  clause('period', 'for|throughout? <period>', (period) => ({ days: [period], throughout: true }), {
-    strength: ANCHORED,
-    where: (site) => wordsIn(site).some((word) => WHOLE.has(word)),
-  }),
+  clause('period', 'for|throughout? <period>', (period) => ({ days: [period], throughout: true }))
+    .as(ANCHORED)
+    .where((site) => wordsIn(site).some((word) => WHOLE.has(word))),
   clause('period', `${SOMETIME}? in|during|throughout|over|within!? <period> only|inclusive?`, (period) => ({
     days: [period],
   })),
   clause('period', 'from! <period> inclusive?', (period) => period.type === 'range' && { days: [period] }),
   clause('period', 'on|at|by <period>', (period) => !opensSeries(period) && { days: [period] }),
   clause('period', 'for <period>', (period) => ({ days: [period] })),
-  clause('period', 'for <period>', (period) => period.type !== 'year' && { days: [period] }, {
-    strength: PLAIN,
-    where: (site) => !beforeContentWord(site),
-  }),
+  clause('period', 'for <period>', (period) => period.type !== 'year' && { days: [period] })
+    .as(PLAIN)
+    .where(standsAlone),
   clause('period', 'in|for|over|within? the? next|coming few|several days', () => ({
     days: [{ type: 'coming', length: { count: 4, unit: 'day' } }],
   })),

@@ -1,11 +1,10 @@
 import { ordinal } from '../../../time/format.ts';
 import { ANCHORED, clause, phrase, PLAIN, same, WEAK } from '../rule.ts';
-import { beforeContentWord, wordBefore, wordsIn, type Site } from '../site.ts';
+import { beforeContentWord, not, wordBefore, wordsIn, type Site } from '../site.ts';
 import type { Ask, Length, NthDay, Repeat, Said } from '../values.ts';
-import { dateOn } from './date.ts';
+import { dateOn, THIS_MONTH } from '../days.ts';
 import { WORKING_DAYS } from './day-set.ts';
 import { isBetween } from './number.ts';
-import { THIS_MONTH } from './period.ts';
 
 const EVERY = 'every|each|every_single|each_and_every|once_every|once_in_every';
 const EVERY_OTHER = 'every_other|every_alternate|alternate|alternating|each_alternate|alt';
@@ -104,10 +103,7 @@ const INTERVALS = [
     'frequency',
     '<spelled> <frequency>',
     (count, length) => length.unit !== 'day' && isBetween(count, 2, 12) && scaled(count, length),
-    {
-      where: (site) => wordBefore(site) !== 'at',
-    },
-  ),
+  ).where((site) => wordBefore(site) !== 'at'),
   phrase('interval', '<frequency>', same),
   phrase('interval', 'on a|an <frequency> basis!', same),
   phrase('interval', `${EVERY}! <unit>`, same),
@@ -120,10 +116,9 @@ const INTERVALS = [
     'on|for? all_days|all_7_days|all_seven_days|every_day_of_the_week|each_day_of_the_week!',
     () => DAY,
   ),
-  phrase('repeat', '<interval>', (length) => ({ every: length, quarterly: true }), {
-    where: (site) =>
-      wordsIn(site).some((word) => word.startsWith('quarter')) && !wordsIn(site).includes('hour'),
-  }),
+  phrase('repeat', '<interval>', (length) => ({ every: length, quarterly: true })).where(
+    (site) => wordsIn(site).some((word) => word.startsWith('quarter')) && !wordsIn(site).includes('hour'),
+  ),
   phrase('repeat', '<interval>', every),
 
   phrase('howOften', 'once', () => 1),
@@ -168,13 +163,10 @@ const MONTHLY = [
     'repeat',
     `${EVERY}? <nthDays> of|in|,? <interval>`,
     (nthDays, length) => length.unit === 'month' && { every: length, nthDays },
-    {
-      where: (site) => wordsIn(site).at(-1) !== 'quarter',
-    },
-  ),
+  ).where((site) => wordsIn(site).at(-1) !== 'quarter'),
   phrase('repeat', `${EVERY}? <nthDays> of|in! the|a? month`, (nthDays) => ({ nthDays })),
   phrase('repeat', `${EVERY}? <nthDays> of|in? every|each|the! quarter`, quarterly),
-  phrase('repeat', `${EVERY}! <nthDays>`, (nthDays) => ({ nthDays }), { where: (site) => !countsDays(site) }),
+  phrase('repeat', `${EVERY}! <nthDays>`, (nthDays) => ({ nthDays })).where(not(countsDays)),
   phrase(
     'repeat',
     `the|day? <number> of ${EVERY}! month`,
@@ -241,14 +233,10 @@ const CLAUSES = [
   clause('repeat', `that|which|to|that_is|and ${REPEATING}! it|this? on? <repeat>`, (repeat) => ({ repeat })),
   clause('repeat', 'for|of|during <repeat>', (repeat) => ({ repeat })),
   clause('repeat', 'for|only? on!? <repeat> <dayParts>', (repeat, dayParts) => ({ repeat, dayParts })),
-  clause(
-    'repeat',
-    'for|only? on!? <weekdays> <pluralDayPart>',
-    (weekdays, part) => ({ repeat: { weekdays }, dayParts: [part] }),
-    {
-      strength: PLAIN,
-    },
-  ),
+  clause('repeat', 'for|only? on!? <weekdays> <pluralDayPart>', (weekdays, part) => ({
+    repeat: { weekdays },
+    dayParts: [part],
+  })).as(PLAIN),
   clause('repeat', `for? ${EVERY}! <dayParts>`, (dayParts) => ({ repeat: { every: DAY }, dayParts })),
   clause('repeat', `on? ${EVERY_OTHER}|every_second! <dayParts>`, (dayParts) => ({
     repeat: { every: scaled(2, DAY) },
@@ -269,36 +257,28 @@ const CLAUSES = [
     'only|but_only? on|from!? <weekdays> only?',
     (weekdays) => isTimetable(weekdays) && { repeat: { weekdays } },
   ),
-  clause('repeat', 'on!? <weekday> / <weekday>', (...weekdays) => ({ repeat: { weekdays } }), {
-    strength: PLAIN,
-  }),
+  clause('repeat', 'on!? <weekday> / <weekday>', (...weekdays) => ({ repeat: { weekdays } })).as(PLAIN),
   clause(
     'repeat',
     'on!? <nthDays>',
     (nthDays) => namesWeekdays(nthDays) && nthDays.some(({ nth }) => nth !== -1) && { repeat: { nthDays } },
   ),
-  clause('repeat', 'on!? the? <nthRun>', (nthDays) => ({ repeat: { nthDays } }), {
-    strength: PLAIN,
-    needsRepeat: true,
-    where: (site) => !beforeContentWord(site) || wordsIn(site)[0] === 'on',
-  }),
-  clause('repeat', 'only? during|in the work|working? week', () => ({ repeat: { weekdays: WORKING_DAYS } }), {
-    needsRepeat: true,
-    strength: ANCHORED,
-  }),
+  clause('repeat', 'on!? the? <nthRun>', (nthDays) => ({ repeat: { nthDays } }))
+    .as(PLAIN)
+    .inSeries()
+    .where((site) => !beforeContentWord(site) || wordsIn(site)[0] === 'on'),
+  clause('repeat', 'only? during|in the work|working? week', () => ({ repeat: { weekdays: WORKING_DAYS } }))
+    .inSeries()
+    .as(ANCHORED),
   clause(
     'repeat',
     'but? only|just! in|during|from|for? <months>',
     (months) => months.length > 1 && { repeat: { months } },
   ),
   clause('repeat', 'in|during|from? <months> only!', (months) => months.length > 1 && { repeat: { months } }),
-  clause('repeat', `${REPEATING}|on_repeat|regularly`, () => ({ repeat: {} }), { strength: WEAK }),
-  clause('repeat', 'on_the_hour|at_the_top_of_the_hour', () => ({ repeat: { pastHour: 0 } }), {
-    needsRepeat: true,
-  }),
-  clause('repeat', 'on_the_half_hour|at_half_past', () => ({ repeat: { pastHour: 30 } }), {
-    needsRepeat: true,
-  }),
+  clause('repeat', `${REPEATING}|on_repeat|regularly`, () => ({ repeat: {} })).as(WEAK),
+  clause('repeat', 'on_the_hour|at_the_top_of_the_hour', () => ({ repeat: { pastHour: 0 } })).inSeries(),
+  clause('repeat', 'on_the_half_hour|at_half_past', () => ({ repeat: { pastHour: 30 } })).inSeries(),
   clause(
     'repeat',
     'bimonthly|bi_monthly|bi_-_monthly',

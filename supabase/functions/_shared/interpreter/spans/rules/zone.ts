@@ -58,26 +58,22 @@ const whichZone = (chips: string[]): Said => ({
 
 export const ZONE_RULES = [
   ...ZONES.flatMap(([zones, abbreviations, weakNames]) => [
-    phrase('zone', abbreviations, () => zones.split(' '), { strength: PLAIN }),
-    ...(weakNames ? [phrase('zone', weakNames, () => zones.split(' '), { strength: WEAK })] : []),
+    phrase('zone', abbreviations, () => zones.split(' ')).as(PLAIN),
+    ...(weakNames ? [phrase('zone', weakNames, () => zones.split(' ')).as(WEAK)] : []),
   ]),
   ...Object.entries(NATIONAL).map(([name, zone]) =>
-    clause('zone', `${name} time`, () => ({ zones: [zone] }), { strength: WEAK }),
+    clause('zone', `${name} time`, () => ({ zones: [zone] })).as(WEAK),
   ),
-  phrase('zone', 'utc|gmt + <number>', fixedOffset, { strength: PLAIN }),
-  phrase('zone', 'utc|gmt - <number>', (hours) => fixedOffset(-hours), { strength: PLAIN }),
+  phrase('zone', 'utc|gmt + <number>', fixedOffset).as(PLAIN),
+  phrase('zone', 'utc|gmt - <number>', (hours) => fixedOffset(-hours)).as(PLAIN),
   phrase('zone', 'utc|gmt + 5:30|05:30|5.5', () => ['Asia/Kolkata']),
-  phrase('zone', 'utc|gmt + <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(hour), {
-    strength: PLAIN,
-  }),
-  phrase('zone', 'utc|gmt - <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(-hour), {
-    strength: PLAIN,
-  }),
+  phrase('zone', 'utc|gmt + <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(hour)).as(PLAIN),
+  phrase('zone', 'utc|gmt - <clock>', ({ hour, minute }) => minute === 0 && fixedOffset(-hour)).as(PLAIN),
 
   clause('zone', 'in? <zone>', (zones) => ({ zones })),
   clause('zone', 'in? <zone> standard|daylight|summer? time|time_zone|timezone', (zones) => ({ zones })),
-  clause('zone', 'in? my|our|local|my_local time', () => ({}), { strength: WEAK }),
+  clause('zone', 'in? my|our|local|my_local time', () => ({})).as(WEAK),
   ...SEVERAL_ZONES.map(([names, chips]) =>
-    clause('zone', `in? ${names} time`, () => whichZone(chips), { strength: WEAK }),
+    clause('zone', `in? ${names} time`, () => whichZone(chips)).as(WEAK),
   ),
 ];

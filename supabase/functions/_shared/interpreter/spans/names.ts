@@ -1,0 +1,62 @@
+// Names that hold a word of time. They belong to the title whatever else the message says.
+import { onlyDay, type Candidate } from './candidate.ts';
+import { isDayOfMonth } from './days.ts';
+import { hasSense } from './lexicon.ts';
+import {
+  beforeContentWord,
+  countsSomething,
+  firstWord,
+  lastWord,
+  wordAfter,
+  wordBefore,
+  wordSet,
+  wordsIn,
+} from './site.ts';
+
+const NAMES = wordSet(`
+  black_friday good_friday cyber_monday easter_sunday easter_monday palm_sunday ash_wednesday shrove_tuesday
+  pancake_tuesday maundy_thursday mothering_sunday ruby_tuesday ruby_tuesdays tgi_fridays tgi_friday
+  freaky_friday usa_today today_show wednesday_addams daily_mail daily_show sun_cream sun_screen sun_block
+  sun_lotion sun_hat sun_salutation sun_salutations sun_room sun_lounger sun_glasses sun_tan sat_nav sat_prep
+  sat_exam sat_test sat_tutoring sat_tutor sat_down five_guys 5_guys four_seasons one_point 7_eleven`);
+
+/** Names that also say which day it is. */
+const CUSTOMS = wordSet(`
+  sunday_roast sunday_school sunday_service sunday_mass friday_prayers friday_prayer taco_tuesday taco_tuesdays`);
+
+const STREETS = wordSet('street st road rd avenue ave lane ln drive boulevard blvd way terrace crescent');
+const MEASURES = wordSet('degrees ° % percent mph');
+
+function isIn(names: ReadonlySet<string>, candidate: Candidate): boolean {
+  const pairs = [
+    [wordBefore(candidate), firstWord(candidate)],
+    [lastWord(candidate), wordAfter(candidate)],
+    wordsIn(candidate).slice(-2),
+  ];
+  return pairs.some((pair) => names.has(pair.join('_')));
+}
+
+export function endsInBareNumber(candidate: Candidate): boolean {
+  const last = lastWord(candidate);
+  return candidate.kind === 'time' && (Number.isInteger(Number(last)) || hasSense(last, 'spelled'));
+}
+
+/** "At 10 Downing Street", but not "at 10 on Park Lane". */
+function isAddress(candidate: Candidate): boolean {
+  if (!beforeContentWord(candidate)) return false;
+  const second = wordAfter(candidate, 2);
+  return (
+    STREETS.has(second) ||
+    (STREETS.has(wordAfter(candidate, 3)) && !['on', 'at', 'in', 'the'].includes(second))
+  );
+}
+
+export function isName(candidate: Candidate): boolean {
+  if (isIn(NAMES, candidate)) return true;
+  if (endsInBareNumber(candidate)) return isAddress(candidate) || MEASURES.has(wordAfter(candidate));
+  const day = onlyDay(candidate);
+  return !!day && isDayOfMonth(day) && countsSomething(candidate);
+}
+
+export const isCustom = (candidate: Candidate): boolean =>
+  candidate.to - candidate.from === 1 && isIn(CUSTOMS, candidate);
