@@ -139,7 +139,7 @@ test('acceptance check 10: Direct is shorter than Warm, with the same facts and 
   await account.client.rpc('save_profile', { p_changes: { personaId: 'direct' } }).throwOnError();
   const direct = await say(account, "what's next?", { now });
 
-  expect(direct.text).toBe('“Choir” is next on Thu 14 Jan at 7:00 PM.');
+  expect(direct.text).toBe('Next up is “Choir” on Thu 14 Jan at 7:00 PM.');
   expect(warm.text).toContain(direct.text);
   expect(warm.text.length).toBeGreaterThan(direct.text.length);
 });

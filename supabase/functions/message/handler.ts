@@ -44,13 +44,15 @@ export function createMessageHandler({ env, clock }: HandlerSettings): Handler {
       now,
       typedAt: Math.min(Date.parse(sentAt), now),
     };
+    // A mask can be longer than what it hides.
+    const stored = { clientId, text: text.slice(0, LIMITS.messageLength) };
     const commit = ({ changes, ...reply }: PlannedTurn) =>
       commitChanges(service, {
         ...changes,
         userId: caller.id,
         now: clock(),
         profile: { ...changes.profile, timeZone },
-        turn: { ...reply, clientId, text },
+        turn: { ...reply, ...stored },
       });
 
     try {
@@ -61,7 +63,7 @@ export function createMessageHandler({ env, clock }: HandlerSettings): Handler {
     } catch (error) {
       // The database has the last word on limits, friendships and Undo.
       if (!hasCode(error, 'model_failed')) return commit(planRefusal(error, context));
-      await commitChanges(service, { userId: caller.id, now: clock(), failedTurn: { clientId, text } });
+      await commitChanges(service, { userId: caller.id, now: clock(), failedTurn: stored });
       throw error;
     }
   }
@@ -69,8 +71,7 @@ export function createMessageHandler({ env, clock }: HandlerSettings): Handler {
   return endpoint(async (request): Promise<TurnReply> => {
     const caller = await identify(request);
     const typed = await readBody(request, messageRequest);
-    // A mask can be longer than what it hides.
-    const message = { ...typed, text: maskSecrets(typed.text).slice(0, LIMITS.messageLength) };
+    const message = { ...typed, text: maskSecrets(typed.text) };
 
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
       try {

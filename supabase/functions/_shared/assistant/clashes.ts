@@ -8,7 +8,7 @@ import type { ModelContext } from '../schemas/model.ts';
 import { joinWords } from '../time/format.ts';
 import { addDays, dateOf } from '../time/local.ts';
 import { dateStyleOf, toInstant, toLocal } from '../time/zone.ts';
-import { lengthOf, underWay, type Found } from './answers/busy.ts';
+import { firstUnderWay, foundAt, runsFor, type Found } from './answers/busy.ts';
 import { entryInWords } from './wording.ts';
 
 const MOST_MENTIONED = 2;
@@ -17,14 +17,12 @@ const roundsFor = (eventCount: number) => (eventCount > 100 ? 1 : 8);
 
 /** The other event's first occurrence that overlaps one of ours. Each leaps to where the other stands. */
 function firstOverlap(ours: Cursor<Item>, other: Item, from: number, rounds: number): Found | undefined {
-  const theirs = new Cursor(other, from - lengthOf(other) + 1);
+  const theirs = new Cursor(other, from - runsFor(other));
   for (let round = 1; theirs.start < Infinity; round++) {
-    const start = ours.seek(Math.max(from, theirs.start - lengthOf(ours.series) + 1));
-    if (start < theirs.start + lengthOf(other)) {
-      return { item: other, start: theirs.start, originalStart: theirs.originalStart };
-    }
+    const start = ours.seek(Math.max(from, theirs.start - runsFor(ours.series)));
+    if (start <= theirs.start + runsFor(other)) return foundAt(theirs);
     if (start === Infinity || round === rounds) break;
-    theirs.seek(start - lengthOf(other) + 1);
+    theirs.seek(start - runsFor(other));
   }
   return undefined;
 }
@@ -59,19 +57,15 @@ function nearDuplicate(
     const theirs = keywordsOf(title);
     return countShared(ours, theirs) >= Math.max(1, Math.min(ours.size, theirs.size));
   };
-  const twin = others.find(
-    (other) => other.kind === item.kind && isAlike(other) && underWay(other, sameDay, 1).length > 0,
-  );
-  return twin && underWay(twin, sameDay, 1)[0];
+  const alike = others.filter((other) => other.kind === item.kind && isAlike(other));
+  return firstUnderWay(alike, sameDay);
 }
 
 /** Sentences about a plan's occurrences from `from` on. */
 export function clashNotes(plan: Item[], from: number, context: ModelContext): string[] {
   const [first] = earliestAcross(plan, from, Infinity, 1);
   if (!first) return [];
-  const others = context.items.filter(
-    ({ planId, status }) => status === 'active' && planId !== first.item.planId,
-  );
+  const others = context.items.filter(({ planId }) => planId !== first.item.planId);
   const inWords = (found: Found) =>
     entryInWords(toEntry(found.item, found, context.user), dateStyleOf(context.user, context.now));
 

@@ -7,7 +7,7 @@ import { capitalised } from '../time/format.ts';
  * In a wording, % stands for the facts. For "done" they follow "I have": "added Yoga, every Monday."
  * "done_with_more" adds no sign-off, because the facts end in a warning or a question.
  */
-type Occasion = 'done' | 'done_with_more' | 'answer' | 'ask' | 'refuse' | SmallTalk;
+type Occasion = 'done' | 'done_with_more' | 'answer' | 'remark' | 'ask' | 'refuse' | SmallTalk;
 
 const EXAMPLES =
   'Try “guitar lesson every Tuesday 5pm”, “remind me to pay rent on the 1st every month at 9”, ' +
@@ -18,13 +18,14 @@ const SKILLS =
 const WORDINGS: Record<PersonaId, Record<Occasion, string[]>> = {
   warm: {
     done: [
-      "Lovely, I've % Anything else on your mind?",
+      "There you go, I've % Anything else on your mind?",
       "All sorted, I've % Just say if you need anything else.",
       "Of course! I've % Happy to help.",
     ],
     done_with_more: ["Of course! I've %", "All right, I've %"],
-    answer: ['I had a look for you. %', 'Happy to check! %', 'Of course, here you go. %'],
-    ask: ['Happy to help! %', 'Just so I get it right: %', 'One quick thing. %'],
+    answer: ['I had a look for you. %', 'Happy to check! %', "Here's what I found. %"],
+    remark: ['A quick note: %', 'Just so you know: %'],
+    ask: ['Happy to help! %', 'Just so I get it right. %', 'One quick thing. %'],
     refuse: ['Sorry about this. %', "I'm sorry, that one won't work. %"],
     greeting: [
       'Hello! Good to hear from you. What shall we plan?',
@@ -45,6 +46,7 @@ const WORDINGS: Record<PersonaId, Record<Occasion, string[]>> = {
     done: ['%', 'OK, %'],
     done_with_more: ['%'],
     answer: ['%'],
+    remark: ['%'],
     ask: ['%'],
     refuse: ['%'],
     greeting: ['Ready.', 'Go ahead.'],
@@ -60,6 +62,7 @@ const WORDINGS: Record<PersonaId, Record<Occasion, string[]>> = {
     done: ["Ta-da! I've % ✨", "Boom, I've % What's our next trick?", "Easy peasy! I've % ☂️"],
     done_with_more: ["Ta-da! I've %", "Boom, I've %"],
     answer: ['I peeked under the brolly. %', 'Drum roll, please! 🥁 %', 'The crystal ball has spoken. %'],
+    remark: ['Newsflash! %', 'Psst! %'],
     ask: ['Pop quiz! %', 'Ooh, one missing puzzle piece. 🧩 %', 'Help a brolly out! %'],
     refuse: ['Oops, a puddle! %', 'Well, that blew me inside out. %'],
     greeting: ['Well, hello there! ☂️ What are we plotting?', 'Ahoy! Got a plan for me to catch?'],
@@ -79,6 +82,7 @@ const WORDINGS: Record<PersonaId, Record<Occasion, string[]>> = {
     ],
     done_with_more: ['Certainly. I have %', 'As requested, I have %'],
     answer: ['Certainly. %', 'I have consulted my records. %', 'Allow me to confirm. %'],
+    remark: ['For your information: %', 'Please note: %'],
     ask: ['One detail, if I may. %', 'Allow me to check before I proceed. %'],
     refuse: ['I regret that I cannot do that. %', 'My apologies. %'],
     greeting: ['Good day. How may I assist you?', 'Welcome. What may I arrange for you?'],

@@ -1,4 +1,5 @@
 // Works out the changes that take back an action card, or why it is too late.
+import { isOpen } from '../planning/guests.ts';
 import type { ItemChange } from '../planning/outcome.ts';
 import type { Changes } from '../repositories/commit.ts';
 import type { LastAction } from '../repositories/undo.ts';
@@ -6,7 +7,7 @@ import type { Fact } from '../schemas/account.ts';
 import { BrollyError } from '../schemas/errors.ts';
 import type { Item } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
-import { quoted } from './wording.ts';
+import { firstFew, quoted } from './wording.ts';
 
 export type Reversal = Required<Pick<Changes, 'items' | 'facts' | 'undoes'>>;
 
@@ -17,7 +18,7 @@ const changedSince = (name: string) =>
 function newGuestOf(present: Item, card: ItemChange[]) {
   const earlier = card
     .flatMap(({ before }) => (before?.planId === present.planId ? before.invites : []))
-    .filter(({ state }) => state === 'pending' || state === 'accepted');
+    .filter(isOpen);
   return present.invites.find(
     ({ state, toId }) => state === 'accepted' && !earlier.some((invite) => invite.toId === toId),
   );
@@ -50,4 +51,15 @@ export function reverse(action: LastAction, facts: Fact[], now: number): Reversa
     facts: { add: removed, remove: added.map(({ id }) => id) },
     undoes: action.messageId,
   };
+}
+
+/** "“Poker” is removed and “Yoga” is back as it was". */
+export function reversalInWords({ items, facts }: Reversal): string {
+  const plans = new Map<string, string>();
+  for (const { planId, title, status } of items.map(({ after }) => after)) {
+    if (status === 'active') plans.set(planId, `${quoted(title)} is back as it was`);
+    else if (!plans.has(planId)) plans.set(planId, `${quoted(title)} is removed`);
+  }
+  const memory = facts.add.length + facts.remove.length > 0 ? ['Memory is back as it was'] : [];
+  return firstFew([...plans.values(), ...memory]);
 }

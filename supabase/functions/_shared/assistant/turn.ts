@@ -14,9 +14,9 @@ import type { Forecaster } from '../weather/forecaster.ts';
 import { answerQuery, type Answer } from './answers/answer.ts';
 import { inVoice } from './personas.ts';
 import { reportPlan, type PlanReport } from './plan-report.ts';
-import { reverse } from './reversal.ts';
+import { reversalInWords, reverse } from './reversal.ts';
 import { runCalls, type Effects } from './run-calls.ts';
-import { firstFew, quoted } from './wording.ts';
+import { quoted } from './wording.ts';
 
 const MOST_CARD_ROWS = LIMITS.itemsPerMessage;
 const MOST_DEEDS_TOLD = 3;
@@ -48,7 +48,7 @@ function deedsInWords({ effects, plans }: Report): string {
   const untold = deeds.length + effects.plans.length - plans.length - MOST_DEEDS_TOLD;
   const told = deeds.slice(0, MOST_DEEDS_TOLD);
   if (untold > 0) told.push(`made ${countOf(untold, 'more change')}`);
-  return told.length > 1 ? `${told.slice(0, -1).join('; ')}; and ${told.at(-1)}` : told.join('');
+  return told.length > 2 ? `${told.slice(0, -1).join('; ')}; and ${told.at(-1)}` : told.join(', and ');
 }
 
 /** The persona speaks once, around what comes first. A question always comes last. */
@@ -66,6 +66,7 @@ function replyText(report: Report, answer: ModelAnswer, context: ModelContext): 
 
   if (deeds) return inVoice(context, rest ? 'done_with_more' : 'done', `${deeds}. ${rest}`.trim());
   if (report.answers.length > 0) return inVoice(context, 'answer', rest);
+  if (report.effects.remarks.length > 0) return inVoice(context, 'remark', rest);
   if (statements.length > 0) return rest;
   return question ? inVoice(context, 'ask', rest) : inVoice(context, answer.smallTalk ?? 'off_topic');
 }
@@ -153,13 +154,9 @@ export async function planTurn(
 export function planUndo(action: LastAction | null, context: ModelContext): PlannedTurn {
   if (!action) throw new BrollyError('refused', 'There is nothing to undo.');
   const changes = reverse(action, context.facts, context.now);
-  const names = new Set([
-    ...changes.items.map(({ after }) => quoted(after.title)),
-    ...(factRows(action.record.facts).length > 0 ? ['Memory'] : []),
-  ]);
   const items = changes.items.slice(0, MOST_CARD_ROWS).map(({ after }) => ({ itemId: after.id }));
   return {
-    reply: inVoice(context, 'done', `reversed the last change to ${firstFew([...names])}.`),
+    reply: inVoice(context, 'done', `reversed that: ${reversalInWords(changes)}.`),
     attachments: null,
     question: null,
     focus: items.length > 0 ? { cause: 'changed', items } : context.focus,

@@ -1,6 +1,6 @@
 // How replies name times and occurrences.
 import type { Entry } from '../schemas/item.ts';
-import { formatDayTime, formatTime, joinWords, zoneName, type DateStyle } from '../time/format.ts';
+import { formatDay, formatDayTime, formatTime, joinWords, zoneName, type DateStyle } from '../time/format.ts';
 import { dateOf, timeOf } from '../time/local.ts';
 
 export const quoted = (text: string): string => `“${text}”`;
@@ -11,9 +11,9 @@ export const firstFew = (phrases: string[], count = 3): string =>
     phrases.length > count ? [...phrases.slice(0, count), `${phrases.length - count} more`] : phrases,
   );
 
-/** "Sat 16 Jan at 2:00 PM (9:00 AM New York time)". */
-export function startInWords({ local, elsewhere }: Entry, style: DateStyle): string {
-  const here = formatDayTime(local, style);
+/** "2:00 PM (9:00 AM New York time)". */
+export function timeInWords({ local, elsewhere }: Entry, style: DateStyle): string {
+  const here = formatTime(timeOf(local), style.clock24);
   if (!elsewhere) return here;
   const there =
     dateOf(elsewhere.local) === dateOf(local)
@@ -21,6 +21,9 @@ export function startInWords({ local, elsewhere }: Entry, style: DateStyle): str
       : formatDayTime(elsewhere.local, style);
   return `${here} (${there} ${zoneName(elsewhere.timeZone)} time)`;
 }
+
+export const startInWords = (entry: Entry, style: DateStyle): string =>
+  `${formatDay(entry.local, style.today)} at ${timeInWords(entry, style)}`;
 
 /** "“Yoga” on Sat 16 Jan at 2:00 PM". */
 export const entryInWords = (entry: Entry, style: DateStyle): string =>

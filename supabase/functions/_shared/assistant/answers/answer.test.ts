@@ -55,7 +55,7 @@ test.each([
     { category: 'lesson', to: '2027-02-01T00:00', focus: 'count' },
     'You have 3 lessons from now to Sun 31 Jan',
   ],
-  [{ limit: 1, about: 'optician' }, 'You have no plans for “optician” coming up.'],
+  [{ limit: 1, about: 'optician' }, 'You have no plans matching “optician” coming up.'],
   [{ ...THURSDAY, category: 'lesson' }, 'You have no lessons on Thu 14 Jan.'],
   [
     { from: '2027-01-14T16:00', to: '2027-01-14T16:01', focus: 'availability' },

@@ -1,19 +1,16 @@
 // Answers list_upcoming from the stored items.
 import { toEntry } from '../../planning/entry.ts';
-import type { Entry, InviteState, Item } from '../../schemas/item.ts';
-import { LIMITS } from '../../schemas/limits.ts';
+import type { Entry } from '../../schemas/item.ts';
 import type { ModelContext } from '../../schemas/model.ts';
-import { countOf, formatMinutes, joinWords } from '../../time/format.ts';
-import { MINUTE } from '../../time/local.ts';
+import { countOf, joinWords, type DateStyle } from '../../time/format.ts';
+import { dateOf } from '../../time/local.ts';
 import { dateStyleOf } from '../../time/zone.ts';
-import { runCheck } from '../../weather/check.ts';
-import { impatient, type Forecaster } from '../../weather/forecaster.ts';
-import { withinForecast } from '../../weather/outlook.ts';
-import { placeKnownTo } from '../../weather/place.ts';
-import { entryInWords, firstFew, quoted, startInWords } from '../wording.ts';
+import type { Forecaster } from '../../weather/forecaster.ts';
+import { entryInWords, firstFew, quoted, startInWords, timeInWords } from '../wording.ts';
 import type { Found } from './busy.ts';
+import { detailInWords } from './details.ts';
 import { offerFreeSlots } from './free-slots.ts';
-import { periodInWords, type Query } from './period.ts';
+import { onlyDayOf, periodInWords, type Query } from './period.ts';
 import { search } from './search.ts';
 
 export interface Answer {
@@ -23,80 +20,47 @@ export interface Answer {
 }
 
 /** The rest are only rows under the reply. */
-const MOST_DESCRIBED = 3;
+const MOST_NAMED = 3;
 
-const GUEST_STATES: Record<InviteState, string> = {
-  pending: "hasn't answered",
-  accepted: 'is going',
-  declined: 'has declined',
-  cancelled: 'is no longer invited',
-};
-
-function guestsInWords(item: Item, { user, friends }: ModelContext): string {
-  const host = friends.find(({ id }) => id === item.ownerId);
-  const people = item.invites
-    .filter(({ toId }) => toId !== user.id)
-    .map(({ displayName, state }) => `${displayName} ${GUEST_STATES[state]}`);
-  if (host) people.unshift(`${host.displayName} is the host`);
-  return people.length > 0 ? `${joinWords(people)}.` : 'Nobody else is invited.';
-}
-
-async function forecastInWords(
-  { item, start }: Found,
-  { user, now }: ModelContext,
-  forecaster: Forecaster | null,
-): Promise<string> {
-  const place = placeKnownTo(user, item);
-  if (!forecaster) return "No forecast service is set up, so I can't tell you the weather.";
-  if (!place) return "I need the item's city, or your location in Settings, to get a forecast.";
-  if (!withinForecast(start, now)) return `A forecast reaches only ${LIMITS.forecastDays} days ahead.`;
-
-  const check = { rule: 'any_summary', threshold: null } as const;
-  const verdict = await runCheck({
-    check,
-    item,
-    start,
-    place,
-    reader: user,
-    forecaster: impatient(forecaster),
-  });
-  return `${place.name}: ${verdict.text}.`;
-}
-
-/** What the question wanted to know about an occurrence, besides its time. */
-function detailInWords({ item, start }: Found, { focus }: Query, context: ModelContext): string {
-  switch (focus) {
-    case 'where':
-      return (item.locationText ?? item.city)
-        ? `Place: ${item.locationText ?? item.city}.`
-        : 'No place is saved for it.';
-    case 'who':
-      return guestsInWords(item, context);
-    case 'length':
-      return item.durationMin ? `It lasts ${formatMinutes(item.durationMin)}.` : 'No length is saved for it.';
-    case 'countdown':
-      return start > context.now
-        ? `That is in ${formatMinutes(Math.ceil((start - context.now) / MINUTE))}.`
-        : '';
-    default:
-      return '';
-  }
-}
-
-/** "lessons", or "plans for “dentist”". */
-function soughtInWords({ about, itemIds, kind, category }: Query, count?: number): string {
+/** "lessons", or "2 plans matching “dentist”". */
+function soughtInWords({ about, kind, category }: Query, count?: number): string {
   const noun = category && category !== 'other' ? category : (kind ?? 'plan');
   const things = count === undefined ? `${noun}s` : countOf(count, noun);
-  return about && (itemIds || !category) ? `${things} for ${quoted(about)}` : things;
+  return about ? `${things} matching ${quoted(about)}` : things;
 }
 
-function availabilityInWords(results: Entry[], period: string, context: ModelContext): string {
-  const style = dateStyleOf(context.user, context.now);
-  const events = results.filter(({ kind }) => kind === 'event');
-  if (events.length > 0)
-    return `You're busy with ${firstFew(events.map((entry) => entryInWords(entry, style)))}.`;
+function availabilityInWords(results: Entry[], period: string, style: DateStyle): string {
+  const events = results.filter(({ kind }) => kind === 'event').map((entry) => entryInWords(entry, style));
+  if (events.length > 0) return `You're busy with ${firstFew(events)}.`;
   const reminders = results.length > 0 ? `, apart from ${countOf(results.length, 'reminder')}` : '';
   return `You're free ${period || 'from now on'}${reminders}.`;
+}
+
+function listInWords(results: Entry[], more: boolean, query: Query, context: ModelContext): string {
+  const style = dateStyleOf(context.user, context.now);
+  const period = periodInWords(query, context);
+  if (results.length === 0) return `You have no ${soughtInWords(query)} ${period || 'coming up'}.`;
+
+  const day = onlyDayOf(query, context);
+  const inWords = (entry: Entry) =>
+    dateOf(entry.local) === day
+      ? `${quoted(entry.title)} at ${timeInWords(entry, style)}`
+      : entryInWords(entry, style);
+  const names = results.slice(0, MOST_NAMED).map(inWords);
+  const listed = results.length > MOST_NAMED ? `, starting with ${names[0]}` : `: ${joinWords(names)}`;
+
+  const things = soughtInWords(query, results.length);
+  if (results.length === query.limit) return `Here are your next ${things} ${period}`.trim() + `${listed}.`;
+  const verb = results.every(({ start }) => Date.parse(start) < context.now) ? 'had' : 'have';
+  return `You ${verb} ${more ? 'more than ' : ''}${things} ${period || 'coming up'}${listed}.`;
+}
+
+function occurrenceInWords(entry: Entry, query: Query, context: ModelContext): string {
+  const style = dateStyleOf(context.user, context.now);
+  const isNext = query.limit === 1 && !periodInWords(query, context);
+  if (isNext && !query.about && !query.itemIds) return `Next up is ${entryInWords(entry, style)}.`;
+  const tense = Date.parse(entry.start) < context.now ? 'was' : 'is';
+  return `${quoted(entry.title)} ${isNext && entry.repeats ? 'is next' : tense} on ${startInWords(entry, style)}.`;
 }
 
 export async function answerQuery(
@@ -106,32 +70,21 @@ export async function answerQuery(
 ): Promise<Answer> {
   if (query.freeSlotMin) return offerFreeSlots(query, query.freeSlotMin, context);
 
-  const style = dateStyleOf(context.user, context.now);
+  const { focus = 'when' } = query;
   const { found, more } = search(query, context);
   const entryOf = (occurrence: Found) => toEntry(occurrence.item, occurrence, context.user);
   const results = found.map(entryOf);
-  const period = periodInWords(query, context);
-  const [first] = results;
 
-  if (query.focus === 'availability') return { text: availabilityInWords(results, period, context), results };
-  if (!first) return { text: `You have no ${soughtInWords(query)} ${period || 'coming up'}.`, results };
-
-  const wantsDetail = query.focus && query.focus !== 'when' && query.focus !== 'count';
-  if (!wantsDetail && query.limit !== 1) {
-    const things = `${more ? 'more than ' : ''}${soughtInWords(query, results.length)}`;
-    const opening = results.length === query.limit ? `Here are the next ${things}` : `You have ${things}`;
-    const lead = results.length === 1 ? ':' : ', starting with';
-    return { text: `${opening} ${period || 'coming up'}${lead} ${entryInWords(first, style)}.`, results };
+  if (focus === 'availability') {
+    const style = dateStyleOf(context.user, context.now);
+    return { text: availabilityInWords(results, periodInWords(query, context), style), results };
   }
-
-  const lines = found.slice(0, MOST_DESCRIBED).map(async (occurrence) => {
-    const { item, start } = occurrence;
-    const verb = start < context.now ? 'was' : item.rrule && !period ? 'is next' : 'is';
-    const detail =
-      query.focus === 'weather'
-        ? await forecastInWords(occurrence, context, forecaster)
-        : detailInWords(occurrence, query, context);
-    return `${quoted(item.title)} ${verb} on ${startInWords(entryOf(occurrence), style)}. ${detail}`.trim();
+  if (results.length === 0 || focus === 'count' || (focus === 'when' && query.limit !== 1)) {
+    return { text: listInWords(results, more, query, context), results };
+  }
+  const lines = found.slice(0, MOST_NAMED).map(async (occurrence) => {
+    const detail = await detailInWords(occurrence, focus, context, forecaster);
+    return `${occurrenceInWords(entryOf(occurrence), query, context)} ${detail}`.trim();
   });
   return { text: (await Promise.all(lines)).join('\n'), results };
 }

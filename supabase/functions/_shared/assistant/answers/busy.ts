@@ -1,27 +1,41 @@
 // When events take up the user's time. A reminder takes none.
-import { occurrencesBetween, type Occurrence } from '../../recurrence/expand.ts';
+import { Cursor } from '../../recurrence/cursor.ts';
+import type { ItemOccurrence } from '../../recurrence/merge.ts';
 import type { Item } from '../../schemas/item.ts';
 import { MINUTE } from '../../time/local.ts';
 import type { Stretch } from './period.ts';
 
-export type Found = Occurrence & { item: Item };
+export type Found = ItemOccurrence<Item>;
 
-/** An event with no length counts as an hour. */
-export const lengthOf = ({ kind, durationMin }: Pick<Item, 'kind' | 'durationMin'>): number =>
-  kind === 'event' ? (durationMin ?? 60) * MINUTE : 0;
+export const foundAt = ({ series, start, originalStart }: Cursor<Item>): Found => ({
+  item: series,
+  start,
+  originalStart,
+});
 
-/** The item's occurrences that start in the stretch, or began earlier and still run. */
-export const underWay = (item: Item, { from, to }: Stretch, limit?: number): Found[] =>
-  occurrencesBetween(item, from - Math.max(lengthOf(item) - 1, 0), to, limit).map((occurrence) => ({
-    ...occurrence,
-    item,
-  }));
+/** From an occurrence's start to its last millisecond. An event with no length counts as an hour. */
+export const runsFor = ({ kind, durationMin }: Item): number =>
+  kind === 'event' ? (durationMin ?? 60) * MINUTE - 1 : 0;
 
-/** One event that is under way in the stretch. It stops at the first, so a full calendar answers soonest. */
-export function firstClash(items: Item[], stretch: Stretch): Found | undefined {
+/** One occurrence that is under way in the stretch. It stops at the first, so a full calendar answers soonest. */
+export function firstUnderWay(items: Iterable<Item>, { from, to }: Stretch): Found | undefined {
   for (const item of items) {
-    const [clash] = item.kind === 'event' ? underWay(item, stretch, 1) : [];
-    if (clash) return clash;
+    const cursor = new Cursor(item, from - runsFor(item));
+    if (cursor.start < to) return foundAt(cursor);
   }
   return undefined;
+}
+
+/** Each stretch in turn, with the first occurrence in it of every item that has one. */
+export function* walk(items: Item[], stretches: Stretch[], lookBack: (item: Item) => number) {
+  const cursors = items.map((item) => new Cursor(item, (stretches[0]?.from ?? 0) - lookBack(item)));
+  for (const stretch of stretches) {
+    const firsts: Found[] = [];
+    for (const cursor of cursors) {
+      const opens = stretch.from - lookBack(cursor.series);
+      if (cursor.start < opens) cursor.seek(opens);
+      if (cursor.start < stretch.to) firsts.push(foundAt(cursor));
+    }
+    yield { ...stretch, firsts: firsts.sort((one, other) => one.start - other.start) };
+  }
 }

@@ -2,11 +2,11 @@
 import { startsWithin, timeScorer } from '../../memory/preferences.ts';
 import type { Item } from '../../schemas/item.ts';
 import type { ModelContext } from '../../schemas/model.ts';
-import type { LocalDateTime } from '../../schemas/time.ts';
+import type { LocalDate, LocalDateTime } from '../../schemas/time.ts';
 import { capitalised, formatDayTime, formatMinutes, joinWords } from '../../time/format.ts';
 import { addDays, dateOf, HOUR, MINUTE, timeAtMinute, weekdayOf } from '../../time/local.ts';
 import { dateStyleOf, toInstant, toLocal } from '../../time/zone.ts';
-import { firstClash } from './busy.ts';
+import { firstUnderWay, runsFor, walk } from './busy.ts';
 import { periodInWords, stretchesOf, type Query, type Stretch } from './period.ts';
 
 const OFFERS = 3;
@@ -25,47 +25,64 @@ interface Slot extends Stretch {
 /** Every start that fits the period, whether free or not, best first. */
 function rankedSlots(query: Query, length: number, context: ModelContext): Slot[] {
   const { user, now, facts } = context;
-  const stretches = stretchesOf(query, context).filter(({ to }) => to > now);
-  const [first] = stretches;
-  if (!first) return [];
+  const stretches = stretchesOf(query, context);
+  const fits = (slot: Slot) =>
+    slot.from > now && stretches.some(({ from, to }) => from <= slot.from && slot.to <= to);
+  const score = timeScorer({ facts: facts.map(({ text }) => text), subject: query.about ?? '' });
+
+  const firstDay = dateOf(toLocal(stretches[0]?.from ?? now, user.timeZone));
+  const end = stretches.at(-1)?.to ?? now;
+  const dayCount = query.to || query.days ? MOST_DAYS : DAYS_WITHOUT_END;
+  const days = Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index)).filter(
+    (day) => toInstant(day, user.timeZone) < end,
+  );
+  const slotAt = (day: LocalDate, daysAway: number, minute: number): Slot => {
+    const local = `${day}T${timeAtMinute(minute)}`;
+    const from = toInstant(local, user.timeZone);
+    return {
+      local,
+      from,
+      to: from + length,
+      score: score(minute, weekdayOf(day)) - daysAway * COST_OF_A_DAY,
+    };
+  };
+  const slotsAt = (minutes: number[]) =>
+    days.flatMap((day, daysAway) => minutes.map((minute) => slotAt(day, daysAway, minute))).filter(fits);
 
   // Nights are offered only to someone who asks about nothing else.
-  const startsFor = (minutes: number[]): Slot[] => {
-    const score = timeScorer({ facts: facts.map(({ text }) => text), subject: query.about ?? '' });
-    const firstDay = dateOf(toLocal(first.from, user.timeZone));
-    const dayCount = query.to || query.days ? MOST_DAYS : DAYS_WITHOUT_END;
-    return Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index))
-      .flatMap((day, index) =>
-        minutes.map((minute) => {
-          const local = `${day}T${timeAtMinute(minute)}`;
-          const from = toInstant(local, user.timeZone);
-          return {
-            local,
-            from,
-            to: from + length,
-            score: score(minute, weekdayOf(day)) - index * COST_OF_A_DAY,
-          };
-        }),
-      )
-      .filter(
-        (slot) => slot.from > now && stretches.some(({ from, to }) => from <= slot.from && slot.to <= to),
-      );
-  };
-  const waking = startsFor(startsWithin(STEP_MIN));
-  const slots = waking.length > 0 ? waking : startsFor(startsWithin(STEP_MIN, ALL_DAY));
+  const waking = slotsAt(startsWithin(STEP_MIN));
+  const slots = waking.length > 0 ? waking : slotsAt(startsWithin(STEP_MIN, ALL_DAY));
   return slots.sort((one, other) => other.score - one.score);
 }
 
+/** The events that could block a slot on each of the slots' days, so that no slot is tried against the rest. */
+function eventsByDay(slots: Slot[], length: number, { items, user }: ModelContext): Map<LocalDate, Item[]> {
+  const days = [...new Set(slots.map(({ local }) => dateOf(local)))].sort();
+  const stretches = days.map((day) => ({
+    from: toInstant(day, user.timeZone),
+    to: toInstant(addDays(day, 1), user.timeZone) + length,
+  }));
+  const events = items.filter(({ kind }) => kind === 'event');
+  const byDay = new Map<LocalDate, Item[]>();
+  for (const { from, firsts } of walk(events, stretches, runsFor)) {
+    const present = firsts.map(({ item }) => item);
+    byDay.set(dateOf(toLocal(from, user.timeZone)), present);
+  }
+  return byDay;
+}
+
 function freeSlots(query: Query, length: number, context: ModelContext): Slot[] {
-  const events = context.items.filter(({ kind, status }) => kind === 'event' && status === 'active');
-  // What blocked one slot tends to block the next, so those events are tried first.
+  const slots = rankedSlots(query, length, context);
+  const events = eventsByDay(slots, length, context);
+  // A series that blocked one slot tends to block the same time on other days, so it is tried first.
   const blockers = new Set<Item>();
   const chosen: Slot[] = [];
-  for (const slot of rankedSlots(query, length, context)) {
+  for (const slot of slots) {
     if (chosen.some(({ from }) => Math.abs(from - slot.from) < Math.max(length, HOUR))) continue;
-    const clash = firstClash([...blockers], slot) ?? firstClash(events, slot);
-    if (clash) blockers.add(clash.item);
-    else if (chosen.push(slot) === OFFERS) break;
+    const clash = firstUnderWay(blockers, slot) ?? firstUnderWay(events.get(dateOf(slot.local)) ?? [], slot);
+    if (clash?.item.rrule) blockers.add(clash.item);
+    if (!clash) chosen.push(slot);
+    if (chosen.length === OFFERS) break;
   }
   return chosen;
 }

@@ -43,9 +43,21 @@ export function stretchesOf(query: Query, clock: Clock): Stretch[] {
   return ahead.length > 0 ? ahead.map(({ from, to }) => ({ from: Math.max(from, clock.now), to })) : asked;
 }
 
+/** The day that the question is about, if it is about just one. */
+export function onlyDayOf(
+  { from, to, days }: Query,
+  { user: { timeZone }, now }: Clock,
+): LocalDate | undefined {
+  const start = from ? toInstant(from, timeZone) : now;
+  const asked = days ?? (to ? daysOf({ from: start, to: toInstant(to, timeZone) }, timeZone) : []);
+  return asked.length === 1 ? asked[0] : undefined;
+}
+
 function timesInWords(from: LocalDateTime, to: LocalDateTime, { clock24 }: DateStyle): string {
   const [opens, closes] = [from, to].map((local) => formatTime(timeOf(local), clock24));
-  return wallOf(to) - wallOf(from) === MINUTE ? `at ${opens}` : `from ${opens} to ${closes}`;
+  if (wallOf(to) - wallOf(from) === MINUTE) return `at ${opens}`;
+  if (['23:59', '00:00'].includes(timeOf(to))) return `from ${opens}`;
+  return timeOf(from) === '00:00' ? `before ${closes}` : `from ${opens} to ${closes}`;
 }
 
 function rangeInWords(
@@ -63,8 +75,8 @@ function rangeInWords(
     return `from ${start ?? 'now'} to ${end}`;
   }
   const day = lastDay === style.today ? 'today' : `on ${formatDay(lastDay, style.today)}`;
-  if (from && !isMidnight(from)) return `${day} ${timesInWords(from, to, style)}`;
-  return isMidnight(to) ? day : `${day} before ${formatTime(timeOf(to), style.clock24)}`;
+  const opens = from ?? `${lastDay}T00:00`;
+  return isMidnight(opens) && isMidnight(to) ? day : `${day} ${timesInWords(opens, to, style)}`;
 }
 
 /** "on Thu 14 Jan from 12:00 PM to 5:00 PM", so that a misread question shows. Empty when none was named. */

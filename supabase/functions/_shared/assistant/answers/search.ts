@@ -1,12 +1,11 @@
 // Finds the occurrences that a question asks for.
 import { countShared, keywordsOf } from '../../memory/keywords.ts';
-import { occurrencesBetween } from '../../recurrence/expand.ts';
 import { earliestAcross } from '../../recurrence/merge.ts';
 import { BrollyError } from '../../schemas/errors.ts';
 import type { Item } from '../../schemas/item.ts';
 import { LIMITS } from '../../schemas/limits.ts';
 import type { ModelContext } from '../../schemas/model.ts';
-import { underWay, type Found } from './busy.ts';
+import { runsFor, walk, type Found } from './busy.ts';
 import { stretchesOf, type Query, type Stretch } from './period.ts';
 
 /** How many are listed when the question names neither a number nor an end. */
@@ -27,56 +26,53 @@ function namedItems(items: Item[], { itemIds, about }: Query): Item[] {
   });
 }
 
-function earliestWithin(items: Item[], stretches: Stretch[], limit: number): Found[] {
-  const [from, to] = [stretches[0]?.from ?? 0, stretches.at(-1)?.to ?? 0];
-  const inPeriod =
-    stretches.length > 2 ? items.filter((item) => occurrencesBetween(item, from, to, 1).length > 0) : items;
+/** With a look back, an event that began before a stretch and still runs is found too, once. */
+function earliestWithin(
+  items: Item[],
+  stretches: Stretch[],
+  limit: number,
+  lookBack: (item: Item) => number,
+): Found[] {
   const found: Found[] = [];
-  for (const stretch of stretches) {
-    if (found.length === limit) break;
-    found.push(...earliestAcross(inPeriod, stretch.from, stretch.to, limit - found.length));
+  let previousEnd = -Infinity;
+  for (const { from, to, firsts } of walk(items, stretches, lookBack)) {
+    const present = firsts.map(({ item }) => item);
+    found.push(...firsts.filter(({ start }) => previousEnd <= start && start < from));
+    found.push(...earliestAcross(present, from, to, limit));
+    if (found.length >= limit) break;
+    previousEnd = to;
   }
   return found;
 }
 
-const byStart = (first: Found, second: Found) => first.start - second.start;
-
 /** An overview names each item once, so that a daily reminder does not crowd out the rest. */
 function eachOnce(items: Item[], stretches: Stretch[], limit: number): Found[] {
-  const found: Found[] = [];
-  const unseen = new Set(items);
-  for (const { from, to } of stretches) {
-    if (found.length >= limit) break;
-    for (const item of unseen) {
-      const [next] = occurrencesBetween(item, from, to, 1);
-      if (next && unseen.delete(item)) found.push({ ...next, item });
-    }
+  const found = new Map<Item, Found>();
+  for (const { firsts } of walk(items, stretches, () => 0)) {
+    for (const first of firsts) if (!found.has(first.item)) found.set(first.item, first);
+    if (found.size >= limit) break;
   }
-  return found.sort(byStart);
+  return [...found.values()];
 }
 
-/** Events that began before a stretch, and not in the one before it, and still run when it opens. */
-const stillRunning = (items: Item[], stretches: Stretch[]): Found[] =>
-  stretches.slice(0, 31).flatMap(({ from }, index) =>
-    items
-      .filter(({ kind }) => kind === 'event')
-      .flatMap((item) => underWay(item, { from, to: from }, 1))
-      .filter(({ start }) => start >= (stretches[index - 1]?.to ?? -Infinity)),
-  );
+const isOpenEnded = ({ to, days, limit, focus }: Query): boolean =>
+  !to && !days && !limit && focus !== 'count' && focus !== 'availability';
+
+function find(items: Item[], query: Query, stretches: Stretch[], limit: number): Found[] {
+  if (isOpenEnded(query) && !query.itemIds && !query.about) return eachOnce(items, stretches, limit);
+  if (query.focus === 'availability') return earliestWithin(items, stretches, limit, runsFor);
+  const [only] = stretches.length === 1 ? stretches : [];
+  return only
+    ? earliestAcross(items, only.from, only.to, limit)
+    : earliestWithin(items, stretches, limit, () => 0);
+}
 
 /** `more` says that the list was cut short by a limit that the user did not ask for. */
 export function search(query: Query, context: ModelContext): { found: Found[]; more: boolean } {
   const items = namedItems(context.items, query).filter(
-    ({ status, kind, category }) =>
-      status === 'active' && kind === (query.kind ?? kind) && category === (query.category ?? category),
+    ({ kind, category }) => kind === (query.kind ?? kind) && category === (query.category ?? category),
   );
-  const stretches = stretchesOf(query, context);
-  const open = !query.to && !query.days && !query.limit && query.focus !== 'count';
-  const limit = query.limit ?? (open ? OPEN_LIST_LENGTH : LIMITS.occurrencesAhead);
-  const sought = query.limit ?? limit + 1;
-
-  const find = open && !query.itemIds && !query.about ? eachOnce : earliestWithin;
-  const running = query.focus === 'availability' ? stillRunning(items, stretches) : [];
-  const found = [...running, ...find(items, stretches, sought)].sort(byStart);
+  const limit = query.limit ?? (isOpenEnded(query) ? OPEN_LIST_LENGTH : LIMITS.occurrencesAhead);
+  const found = find(items, query, stretchesOf(query, context), query.limit ?? limit + 1);
   return { found: found.slice(0, limit), more: !query.limit && found.length > limit };
 }
