@@ -26,7 +26,7 @@ export interface Done {
   guest?: Person;
 }
 
-export interface Unchanged {
+interface Unchanged {
   kind: 'unchanged';
   /** A whole sentence. */
   reason: string;

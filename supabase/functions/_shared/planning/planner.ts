@@ -8,6 +8,7 @@ import type { City } from '../schemas/schedule.ts';
 import { NEW_ITEM, type EditCall, type ToolCall } from '../schemas/tools.ts';
 import { addCondition, removeCondition } from './conditions.ts';
 import { createItem } from './create.ts';
+import { runsIntoLaterPart, withoutTwins } from './doubles.ts';
 import { inviteFriend } from './guests.ts';
 import type { Update } from './new-times.ts';
 import type { ItemChange, Outcome } from './outcome.ts';
@@ -90,11 +91,13 @@ export class Planner {
   }
 
   private update(item: Item, update: Update): Step {
-    if (update.restore) {
-      const plan = this.items.filter(({ planId }) => planId === item.planId);
-      return restoreOne(item, update, plan, this.situation);
+    const plan = this.items.filter(({ planId }) => planId === item.planId);
+    if (update.restore) return restoreOne(item, update, plan, this.situation);
+    if (item.rrule && update.scope === 'one') return updateOne(item, update, this.situation);
+    if (runsIntoLaterPart(item, update, plan)) {
+      return unchanged(`The earlier schedule of ${named(item)} keeps its end, since a later one follows it.`);
     }
-    return (item.rrule && update.scope === 'one' ? updateOne : updateItem)(item, update, this.situation);
+    return withoutTwins(updateItem(item, update, this.situation), plan);
   }
 
   /** A caller cannot know the ids that its earlier calls made, so an id also stands for what was split off. */

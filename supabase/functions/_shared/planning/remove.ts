@@ -17,11 +17,13 @@ type Removal = ToolArguments<'delete_item'>;
 
 const MOST_LISTED = 3;
 
-function cancel(item: Item): Step {
+export function cancelled(item: Item): Item {
   const close = (invite: Invite): Invite =>
     invite.state === 'pending' ? { ...invite, state: 'cancelled' } : invite;
-  return done('deleted', [{ ...item, status: 'cancelled', invites: item.invites.map(close) }]);
+  return { ...item, status: 'cancelled', invites: item.invites.map(close) };
 }
+
+const cancel = (item: Item): Step => done('deleted', [cancelled(item)]);
 
 /** An item with no occurrence left, past or future, is deleted. */
 function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {

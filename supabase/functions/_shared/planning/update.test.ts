@@ -129,6 +129,25 @@ describe('a whole series', () => {
   });
 });
 
+describe('the same call for each item of a plan', () => {
+  test('a new end does not lengthen the earlier part of a split', () => {
+    const { update, starts, planner } = planWith();
+    update({ scope: 'following', occurrence: '2027-01-18', schedules: [MONDAYS] });
+    for (const { id } of planner.items) update({ itemId: id, occurrence: '2027-01-12', until: '2027-01-31' });
+    expect(starts(9)).toBe('01-12T17:00 01-18T17:00 01-25T17:00');
+  });
+
+  test('a new pattern is kept once', () => {
+    const { create, remove, update, starts } = planWith();
+    remove({});
+    const { itemIds } = create({
+      schedules: [TUESDAYS, { start: '2027-01-14T18:30', rrule: 'FREQ=WEEKLY' }],
+    });
+    for (const itemId of itemIds) update({ itemId, scope: 'following', schedules: [MONDAYS] });
+    expect(starts()).toBe('01-18T17:00 01-25T17:00 02-01T17:00');
+  });
+});
+
 describe('one occurrence', () => {
   test('moves, moves again from its new day, and goes back', () => {
     const { update, starts, planner } = planWith();

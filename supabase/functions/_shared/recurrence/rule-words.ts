@@ -1,6 +1,6 @@
 // A rule in the words that a person would use for it.
 import { formatTime, joinWords, MONTHS, ordinal, WEEKDAYS } from '../time/format.ts';
-import { DAY, HOUR, localOf, MINUTE, timeOf } from '../time/local.ts';
+import { HOUR, localOf, MINUTE, timeOf } from '../time/local.ts';
 import { allowedTimes, dailyTimes, withDaysOf } from './pattern.ts';
 import { isSubDaily, type Rule, type RuleDay } from './rule.ts';
 import { unclamped } from './short-months.ts';
@@ -75,9 +75,10 @@ function monthFilter({ byMonth }: Rule): string {
   return others.length <= 3 ? `, except in ${joinWords(others)}` : `, in ${monthNames(byMonth)}`;
 }
 
-function plainWeekdays({ freq, interval, byDay = [] }: Rule, unit: string): string {
+function plainWeekdays({ freq, interval, byDay = [], weekStart = 0 }: Rule, unit: string): string {
   const isAnyDay = byDay.length % 7 === 0;
-  const names = joinWords(dayNames(byDay));
+  const placeInWeek = (day: RuleDay) => (day.weekday - weekStart + 7) % 7;
+  const names = joinWords(dayNames(byDay.toSorted((a, b) => placeInWeek(a) - placeInWeek(b))));
   if (interval === 1) {
     if (isAnyDay) return 'every day';
     return areWorkingDays(byDay) ? 'every weekday' : `every ${names}`;

@@ -13,7 +13,7 @@ import { clampToMonthEnd } from './short-months.ts';
 import { CALENDAR_END, intendedWall, startFinder, startsBetween } from './starts.ts';
 
 /** Each skipped occurrence is a row, and is loaded with its item. */
-export const MOST_SKIPS = 1000;
+const MOST_SKIPS = 1000;
 
 function refuse(reason: string): never {
   throw new BrollyError('refused', reason);
