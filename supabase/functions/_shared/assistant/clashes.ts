@@ -9,9 +9,11 @@ import { joinWords } from '../time/format.ts';
 import { addDays, dateOf } from '../time/local.ts';
 import { dateStyleOf, toInstant, toLocal } from '../time/zone.ts';
 import { firstUnderWay, foundAt, runsFor, type Found } from './answers/busy.ts';
-import { entryInWords } from './wording.ts';
+import { entryInWords, quoted } from './wording.ts';
 
 const MOST_MENTIONED = 2;
+/** These titles say nothing, so only the same time makes two of them alike. */
+const UNTITLED = ['Reminder', 'Alarm', 'Event'];
 /** Each round passes at least one occurrence of both events. A full calendar gets fewer, to stay quick. */
 const roundsFor = (eventCount: number) => (eventCount > 100 ? 1 : 8);
 
@@ -58,7 +60,7 @@ function nearDuplicate(
     return countShared(ours, theirs) >= Math.max(1, Math.min(ours.size, theirs.size));
   };
   const alike = others.filter((other) => other.kind === item.kind && isAlike(other));
-  return firstUnderWay(alike, sameDay);
+  return firstUnderWay(alike, UNTITLED.includes(item.title) ? { from: start, to: start + 1 } : sameDay);
 }
 
 /** Sentences about a plan's occurrences from `from` on. */
@@ -71,8 +73,8 @@ export function clashNotes(plan: Item[], from: number, context: ModelContext): s
 
   const duplicate = nearDuplicate(first, others, context);
   const overlapping = overlaps(plan, others, from).filter(({ item }) => item !== duplicate?.item);
-  return [
-    ...(duplicate ? [`You already have ${inWords(duplicate)}.`] : []),
-    ...(overlapping.length > 0 ? [`It overlaps ${joinWords(overlapping.map(inWords))}.`] : []),
-  ];
+  const notes = duplicate ? [`You already have ${inWords(duplicate)}.`] : [];
+  const names = joinWords([...new Set(overlapping.map(inWords))]);
+  if (names) notes.push(`${quoted(first.item.title)} overlaps ${names}.`);
+  return notes;
 }

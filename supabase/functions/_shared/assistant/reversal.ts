@@ -5,7 +5,7 @@ import type { Changes } from '../repositories/commit.ts';
 import type { LastAction } from '../repositories/undo.ts';
 import type { Fact } from '../schemas/account.ts';
 import { BrollyError } from '../schemas/errors.ts';
-import type { Item } from '../schemas/item.ts';
+import type { Invite, Item } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
 import { firstFew, quoted } from './wording.ts';
 
@@ -15,19 +15,22 @@ const changedSince = (name: string) =>
   new BrollyError('refused', `${quoted(name)} has changed since, so that can't be undone.`);
 
 /** Someone whom the card invited, and who has said yes. Guests of the plan from before do not count. */
-function newGuestOf(present: Item, card: ItemChange[]) {
-  const earlier = card
-    .flatMap(({ before }) => (before?.planId === present.planId ? before.invites : []))
-    .filter(isOpen);
-  return present.invites.find(
-    ({ state, toId }) => state === 'accepted' && !earlier.some((invite) => invite.toId === toId),
-  );
+function newGuestOf({ planId, invites }: Item, card: ItemChange[]): Invite | undefined {
+  const wasGuest = (guestId: string) =>
+    card.some(
+      ({ before }) =>
+        before?.planId === planId && before.invites.filter(isOpen).some(({ toId }) => toId === guestId),
+    );
+  return invites.find(({ state, toId }) => state === 'accepted' && !wasGuest(toId));
 }
 
-function reverseItem({ before, after }: ItemChange, action: LastAction): ItemChange {
-  const present = action.items.find(({ id }) => id === after.id);
+function reverseItem(
+  { before, after }: ItemChange,
+  present: Item | undefined,
+  card: ItemChange[],
+): ItemChange {
   if (present?.version !== after.version) throw changedSince(after.title);
-  const guest = newGuestOf(present, action.record.items);
+  const guest = newGuestOf(present, card);
   if (guest) {
     throw new BrollyError('refused', `${guest.displayName} has already accepted, so that can't be undone.`);
   }
@@ -46,8 +49,10 @@ export function reverse(action: LastAction, facts: Fact[], now: number): Reversa
   const edited = added.find(({ id }) => !facts.some((fact) => fact.id === id));
   if (edited) throw changedSince(edited.text);
 
+  const card = action.record.items;
+  const present = new Map(action.items.map((item) => [item.id, item]));
   return {
-    items: action.record.items.map((change) => reverseItem(change, action)),
+    items: card.map((change) => reverseItem(change, present.get(change.after.id), card)),
     facts: { add: removed, remove: added.map(({ id }) => id) },
     undoes: action.messageId,
   };

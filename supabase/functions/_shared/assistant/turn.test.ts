@@ -90,12 +90,12 @@ describe('a confirmation', () => {
 
 describe('what else is in the calendar', () => {
   test.each([
-    ['Tea', { start: '2027-06-01T17:30' }, 'It overlaps “Cello” on Tue 1 Jun at 5:00 PM.'],
-    ['Tea', { start: '2027-01-19T15:00', durationMin: 121 }, 'It overlaps “Cello” on Tue 19 Jan at 5:00 PM.'],
+    ['Tea', { start: '2027-06-01T17:30' }, 'overlaps “Cello” on Tue 1 Jun at 5:00 PM.'],
+    ['Tea', { start: '2027-01-19T15:00', durationMin: 121 }, 'overlaps “Cello” on Tue 19 Jan at 5:00 PM.'],
     [
       'Walk',
       { start: '2027-01-13T17:00', rrule: 'FREQ=DAILY' },
-      'It overlaps “Cello” on Tue 19 Jan at 5:00 PM.',
+      'overlaps “Cello” on Tue 19 Jan at 5:00 PM.',
     ],
     ['Cello lesson', { start: '2027-01-19T11:00' }, 'You already have “Cello” on Tue 19 Jan at 5:00 PM.'],
   ])('is mentioned and does not block: %s %j', async (title, schedule, note) => {
@@ -143,6 +143,20 @@ test('two checks that lack a city save the item and wait for one answer', async 
   expect(turn.reply).toMatch(/Pottery.*Which city are you in\?$/);
   expect(turn.attachments.asks).toBe(true);
   expect(turn.question.waiting.calls.map(({ args }) => args.rule)).toEqual(['rain', 'snow']);
+});
+
+test("a free slot's chip books it, even when its subject reads like a command", async () => {
+  const chat = withCello();
+  const { attachments, question } = await chat.call(
+    list({ freeSlotMin: 30, about: 'cancel the cello hire' }),
+  );
+  expect(attachments).toEqual({ chips: question.chips });
+  expect((await chat.say(attachments.chips[1])).changes.items).toMatchObject([
+    {
+      before: null,
+      after: { title: 'Cancel the cello hire', startAt: '2027-01-12T18:00:00.000Z', durationMin: 30 },
+    },
+  ]);
 });
 
 describe('the personas', () => {

@@ -141,10 +141,12 @@ export async function planTurn(
     Promise.all(effects.queries.map((query) => answerQuery(query, afterwards, forecaster))),
   ]);
   const report = { effects, plans, answers };
+  // Slots on offer need no answer, but "the first one" has to find them.
+  const offer = answers.find(({ chips }) => chips?.length);
   return {
     reply: replyText(report, answer, context),
     attachments: attachmentsOf(report, context.now),
-    question: effects.questions[0] ?? null,
+    question: effects.questions[0] ?? (offer?.chips ? { text: offer.text, chips: offer.chips } : null),
     focus: focusAfter(report) ?? context.focus,
     changes: changesOf(effects),
   };

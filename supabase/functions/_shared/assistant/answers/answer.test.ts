@@ -61,6 +61,9 @@ test.each([
     { from: '2027-01-14T16:00', to: '2027-01-14T16:01', focus: 'availability' },
     'free on Thu 14 Jan at 4:00 PM.',
   ],
+  [{ focus: 'availability' }, "You're free right now."],
+  [{ days: ['2027-01-11'], kind: 'event' }, 'You had no events on Mon 11 Jan.'],
+  [{ days: ['2026-11-03'] }, 'Calendar'],
   [{ to: '2029-01-01T00:00' }, 'more than 366 plans'],
 ])('%j says “%s”', async (query, words) => {
   expect((await ask(query)).text).toContain(words);
@@ -90,7 +93,7 @@ describe('free slots', () => {
   test('follow a remembered preference and avoid events', async () => {
     const query = { ...THURSDAY, freeSlotMin: 60, about: 'swim' };
     const offer = await ask(query, { facts: ['I prefer afternoons'] });
-    expect(offer.chips[0]).toBe('Swim on Thu 14 Jan at 1:00 PM for 1 hour');
+    expect(offer.chips[0]).toBe('Add “Swim” on Thu 14 Jan at 1:00 PM for 1 hour');
     expect(timesOf(offer)).toEqual(['1:00 PM', '4:00 PM', '10:00 AM']);
     expect(timesOf(await ask(query, { facts: ['I prefer mornings'] }))).toEqual([
       '10:00 AM',

@@ -3,14 +3,14 @@ import { toEntry } from '../../planning/entry.ts';
 import type { Entry } from '../../schemas/item.ts';
 import type { ModelContext } from '../../schemas/model.ts';
 import { countOf, joinWords, type DateStyle } from '../../time/format.ts';
-import { dateOf } from '../../time/local.ts';
+import { dateOf, DAY } from '../../time/local.ts';
 import { dateStyleOf } from '../../time/zone.ts';
 import type { Forecaster } from '../../weather/forecaster.ts';
 import { entryInWords, firstFew, quoted, startInWords, timeInWords } from '../wording.ts';
 import type { Found } from './busy.ts';
 import { detailInWords } from './details.ts';
 import { offerFreeSlots } from './free-slots.ts';
-import { onlyDayOf, periodInWords, type Query } from './period.ts';
+import { onlyDayOf, periodInWords, stretchesOf, type Query } from './period.ts';
 import { search } from './search.ts';
 
 export interface Answer {
@@ -21,6 +21,8 @@ export interface Answer {
 
 /** The rest are only rows under the reply. */
 const MOST_NAMED = 3;
+/** A turn loads no item that ended before this, so an answer about older days would have gaps. */
+const LOOK_BACK = 31 * DAY;
 
 /** "lessons", or "2 plans matching “dentist”". */
 function soughtInWords({ about, kind, category }: Query, count?: number): string {
@@ -33,13 +35,14 @@ function availabilityInWords(results: Entry[], period: string, style: DateStyle)
   const events = results.filter(({ kind }) => kind === 'event').map((entry) => entryInWords(entry, style));
   if (events.length > 0) return `You're busy with ${firstFew(events)}.`;
   const reminders = results.length > 0 ? `, apart from ${countOf(results.length, 'reminder')}` : '';
-  return `You're free ${period || 'from now on'}${reminders}.`;
+  return `You're free ${period || 'right now'}${reminders}.`;
 }
 
 function listInWords(results: Entry[], more: boolean, query: Query, context: ModelContext): string {
   const style = dateStyleOf(context.user, context.now);
   const period = periodInWords(query, context);
-  if (results.length === 0) return `You have no ${soughtInWords(query)} ${period || 'coming up'}.`;
+  const verb = stretchesOf(query, context).every(({ to }) => to <= context.now) ? 'had' : 'have';
+  if (results.length === 0) return `You ${verb} no ${soughtInWords(query)} ${period || 'coming up'}.`;
 
   const day = onlyDayOf(query, context);
   const inWords = (entry: Entry) =>
@@ -51,7 +54,6 @@ function listInWords(results: Entry[], more: boolean, query: Query, context: Mod
 
   const things = soughtInWords(query, results.length);
   if (results.length === query.limit) return `Here are your next ${things} ${period}`.trim() + `${listed}.`;
-  const verb = results.every(({ start }) => Date.parse(start) < context.now) ? 'had' : 'have';
   return `You ${verb} ${more ? 'more than ' : ''}${things} ${period || 'coming up'}${listed}.`;
 }
 
@@ -69,6 +71,9 @@ export async function answerQuery(
   forecaster: Forecaster | null,
 ): Promise<Answer> {
   if (query.freeSlotMin) return offerFreeSlots(query, query.freeSlotMin, context);
+  if (stretchesOf(query, context).some(({ from }) => from < context.now - LOOK_BACK)) {
+    return { text: 'I can look back only a month. Calendar has the days before that.' };
+  }
 
   const { focus = 'when' } = query;
   const { found, more } = search(query, context);

@@ -6,6 +6,7 @@ import type { LocalDate, LocalDateTime } from '../../schemas/time.ts';
 import { capitalised, formatDayTime, formatMinutes, joinWords } from '../../time/format.ts';
 import { addDays, dateOf, HOUR, MINUTE, timeAtMinute, weekdayOf } from '../../time/local.ts';
 import { dateStyleOf, toInstant, toLocal } from '../../time/zone.ts';
+import { quoted } from '../wording.ts';
 import { firstUnderWay, runsFor, walk } from './busy.ts';
 import { periodInWords, stretchesOf, type Query, type Stretch } from './period.ts';
 
@@ -100,8 +101,10 @@ export function offerFreeSlots(
     const period = periodInWords(query, context) || `in the next ${DAYS_WITHOUT_END} days`;
     return { text: `You don't have ${length} free ${period}. Try other days or a shorter time.`, chips: [] };
   }
+  // Unquoted, a subject such as "cancel the gym" would read as a command.
+  const subject = query.about ? `Add ${quoted(capitalised(query.about))}` : 'Event';
   return {
     text: `You have ${length} free on ${joinWords(times, 'or')}. Pick one to book it.`,
-    chips: times.map((time) => `${capitalised(query.about ?? 'Event')} on ${time} for ${length}`),
+    chips: times.map((time) => `${subject} on ${time} for ${length}`),
   };
 }

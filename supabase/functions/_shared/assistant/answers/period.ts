@@ -38,6 +38,9 @@ function askedStretches({ from, to, days, hours }: Query, { user: { timeZone }, 
 
 /** In order. A period that is under way counts from now; one that is over is kept whole. */
 export function stretchesOf(query: Query, clock: Clock): Stretch[] {
+  if (query.focus === 'availability' && !(query.from || query.to || query.days || query.hours)) {
+    return [{ from: clock.now, to: clock.now + MINUTE }];
+  }
   const asked = askedStretches(query, clock).filter(({ from, to }) => from < to);
   const ahead = asked.filter(({ to }) => to > clock.now);
   return ahead.length > 0 ? ahead.map(({ from, to }) => ({ from: Math.max(from, clock.now), to })) : asked;
