@@ -55,8 +55,8 @@ export function isBeside(candidate: Candidate, fits: (other: Candidate) => boole
   return [justBefore(candidate), justAfter(candidate)].some((other) => other && fits(other));
 }
 
-/** Where the task of "remind me … to …" begins, or Infinity. */
-export function taskStart(candidates: readonly Candidate[]): number {
+/** Where the command and the task of "remind me … to …" begin, or Infinity. */
+export function reminderParts(candidates: readonly Candidate[]) {
   const tokens = candidates[0]?.sentence.tokens ?? [];
   const command = tokens.findIndex(({ normal }) => REMINDING.has(normal));
   const marker = tokens.findIndex(
@@ -65,5 +65,8 @@ export function taskStart(candidates: readonly Candidate[]): number {
       ['to', 'that', 'about'].includes(normal) &&
       !candidates.some(({ from, to, role }) => role === 'schedule' && from <= index && index < to),
   );
-  return command < 0 || marker < 0 ? Infinity : marker;
+  return {
+    command: command < 0 ? Infinity : command,
+    taskStart: command < 0 || marker < 0 ? Infinity : marker,
+  };
 }

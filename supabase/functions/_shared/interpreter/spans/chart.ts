@@ -2,7 +2,7 @@
 // first, so all phrases to the right of a word are known by the time a rule starts at that word.
 import { sensesOf, type Sense } from './lexicon.ts';
 import { ANCHORED, FIRST_PART, PLAIN, WEAK, type Part, type Rule } from './rule.ts';
-import type { Sentence, Site } from './site.ts';
+import { isContentWord, type Sentence, type Site } from './site.ts';
 import type { SpanKind } from './span.ts';
 import type { Said } from './values.ts';
 
@@ -77,10 +77,12 @@ class Chart {
     const word = this.sentence.words[from];
     if (!word) return;
     const to = from + 1;
-    if (this.sentence.tokens[from]?.kind === 'digits') {
-      this.add({ type: 'digits', value: word, strength: WEAK, to });
-    }
-    for (const { type, value, strength } of sensesOf(word)) this.add({ type, value, strength, to });
+    const token = this.sentence.tokens[from];
+    const senses = sensesOf(word);
+    if (token?.kind === 'digits') this.add({ type: 'digits', value: word, strength: WEAK, to });
+    if (senses.length === 0 && isContentWord(token))
+      this.add({ type: 'word', value: word, strength: WEAK, to });
+    for (const { type, value, strength } of senses) this.add({ type, value, strength, to });
     for (const { rule, part } of this.grammar.byWord.get(word) ?? [])
       this.matchWords(rule, part, from, [], false);
 

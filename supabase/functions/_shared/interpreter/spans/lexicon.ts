@@ -54,7 +54,7 @@ for (const part of ['morning', 'lunchtime', 'afternoon', 'evening', 'night'] as 
   define('pluralDayPart', `${part}s`, part);
 }
 define('dayPart', 'forenoon', 'morning');
-define('dayPart', 'eve|teatime|dinnertime', 'evening');
+define('dayPart', 'teatime|dinnertime', 'evening');
 define('dayPart', 'bedtime|nighttime', 'night');
 
 define('unit', 'seconds|sec', { count: 1 / 60, unit: 'minute' });

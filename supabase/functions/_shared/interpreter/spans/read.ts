@@ -1,18 +1,19 @@
 import { textOf, type Token } from '../text/tokenise.ts';
-import { isSchedule, linkBetween, taskStart, type Candidate } from './candidate.ts';
+import { isSchedule, linkBetween, reminderParts, type Candidate } from './candidate.ts';
 import { findClauses, grammarOf, type Clause } from './chart.ts';
 import { dateOn } from './days.ts';
 import { isName } from './names.ts';
 import { findPlaceZones } from './place-zones.ts';
 import { WEAK } from './rule.ts';
+import { BOUND_RULES } from './rules/bound.ts';
 import { CALENDAR_DATE_RULES } from './rules/calendar-date.ts';
 import { CLOCK_RULES } from './rules/clock.ts';
 import { DATE_RULES } from './rules/date.ts';
 import { DAY_PART_RULES } from './rules/day-part.ts';
 import { DAY_SET_RULES } from './rules/day-set.ts';
+import { EXCLUSION_RULES } from './rules/exclusion.ts';
 import { HOLIDAY_RULES } from './rules/holiday.ts';
 import { LENGTH_RULES } from './rules/length.ts';
-import { LIMIT_RULES } from './rules/limit.ts';
 import { isBetween, NUMBER_RULES } from './rules/number.ts';
 import { PERIOD_RULES } from './rules/period.ts';
 import { REPETITION_RULES } from './rules/repetition.ts';
@@ -33,7 +34,8 @@ const GRAMMAR = grammarOf([
   ...HOLIDAY_RULES,
   ...LENGTH_RULES,
   ...PERIOD_RULES,
-  ...LIMIT_RULES,
+  ...BOUND_RULES,
+  ...EXCLUSION_RULES,
   ...DAY_PART_RULES,
   ...DAY_SET_RULES,
   ...ZONE_RULES,
@@ -105,7 +107,7 @@ export function readSpans(tokens: readonly Token[], { taken, expect }: Options =
   );
   const candidates = candidatesOf(selected.map((clause) => withNumber(clause, numbers, expect)));
 
-  const around = { taskStart: taskStart(candidates), expect };
+  const around = { ...reminderParts(candidates), expect };
   supportWeakSpans(candidates, { ...around, schedule: candidates.filter(isSchedule) });
   leaveToTitle({ ...around, schedule: candidates.filter(isSchedule) });
   return candidates.map(spanOf);

@@ -9,6 +9,8 @@ import type { Clock, DayPart, Days, Exclusion, Length, NthDay, Repeat, Said, Tim
 
 /** The types of phrase, each with its value. */
 export interface Phrases {
+  /** Any word that carries meaning: the "class" of "no class in August". */
+  word: string;
   digits: string;
   number: number;
   spelled: number;

@@ -16,7 +16,8 @@ function worth({ sentence, from, to, strength, rank }: Clause): number {
 }
 
 /** "Tuesday at 6 until June" repeats without saying so. */
-export const impliesRepeat = ({ repeat, end, lasting }: Said): boolean => !!(repeat ?? end ?? lasting);
+export const impliesRepeat = ({ repeat, end, lasting }: Said): boolean =>
+  !!(repeat ?? lasting) || (!!end && !end.deadline);
 
 /** Drops clauses such as "10 sessions" unless a repetition stands elsewhere in the message. */
 function meaningful(clauses: readonly Clause[]): Clause[] {

@@ -27,7 +27,7 @@ export type SpanKind =
   | 'bound'
   /** except Sundays, not on 27 December */
   | 'exclusion'
-  /** 10 minutes before, a day in advance */
+  /** 10 minutes before, a day in advance. "An hour after" has a negative amount. */
   | 'lead'
   /** 2 hours earlier, back half an hour, by a week */
   | 'shift'

@@ -27,6 +27,8 @@ import type { Slot } from './values.ts';
 export interface Surroundings {
   /** The spans that count so far. */
   schedule: Candidate[];
+  /** Where "remind" and its task stand, or Infinity. */
+  command: number;
   taskStart: number;
   expect?: Slot;
 }
@@ -35,6 +37,7 @@ const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you has had was just get s
 const COUNTED_FOR = wordSet(
   'table dinner lunch brunch breakfast reservation booking tickets room seats cook food party enough',
 );
+const RESERVES = wordSet('block out off aside book reserve schedule');
 const COURSES = wordSet('course class program programme challenge block bootcamp workshop series');
 const LONGEST_DESCRIBING_MIN = 12 * 60;
 
@@ -73,13 +76,20 @@ function supportsTime(candidate: Candidate, { schedule, expect }: Surroundings):
     );
   }
   if (words[0] === 'for') return !COUNTED_FOR.has(wordBefore(candidate));
-  if (expect === 'time' || expect === 'meridiem' || followsDay(candidate)) return true;
+  if (
+    expect === 'time' ||
+    expect === 'meridiem' ||
+    followsDay(candidate) ||
+    wordBefore(candidate) === 'alarm'
+  )
+    return true;
 
   const after = justAfter(candidate);
   if (after && namesDay(after))
     return looksLikeTime(candidate) || candidate.from === 0 || !!after.said.dayParts;
   if (isBeside(candidate, ({ kind }) => ['zone', 'bound', 'exclusion'].includes(kind))) return true;
-  return words.length > 1 && !words.includes('and') && (words.length === 2 || schedule.some(namesDay));
+  if (words[0] === 'on' || words.includes('and')) return false;
+  return words.length > 1 && (words.length === 2 || schedule.some(namesDay));
 }
 
 /** "Brunch sat 11", but not "we sat outside" or "SAT practice". */
@@ -126,7 +136,8 @@ function supportsDayPart(candidate: Candidate, { schedule, expect }: Surrounding
 function supportsLength(candidate: Candidate, { schedule, taskStart, expect }: Surroundings): boolean {
   const { lengthMin } = candidate.said;
   if (schedule.some(({ said }) => (lengthMin ? said.lengthMin : said.lasting))) return false;
-  if (expect === 'length') return true;
+  if (expect === 'length' || (lengthMin && RESERVES.has(wordBefore(candidate)) && candidate.from < taskStart))
+    return true;
   if (!beforeContentWord(candidate)) {
     return !!justBefore(candidate) && (lengthMin !== undefined || schedule.some(({ said }) => said.repeat));
   }

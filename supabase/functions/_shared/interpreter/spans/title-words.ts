@@ -36,6 +36,8 @@ interface Rest {
   task?: string;
   /** For a span in the task, those that stand before the task. */
   upFront: Candidate[];
+  /** For a span that comes before "remind me", those that come after it. */
+  requested: Candidate[];
   repeats: boolean;
 }
 
@@ -63,9 +65,19 @@ function settlesDay({ kind, said: { repeat } }: Candidate): boolean {
 const isOneTime = ({ others, repeats }: Rest) =>
   !repeats && others.some(namesTime) && others.some(settlesDay);
 
+/** Nothing but schedule lies between them, with a comma or an "and" in it: "for 7 on weekdays and 9 at weekends". */
+function startsListWith(candidate: Candidate, rival: Candidate): boolean {
+  let isList = false;
+  for (let span = candidate; span !== rival; span = span.next) {
+    if (!isSchedule(span.next) || !linkBetween(span, span.next)) return false;
+    isList ||= span.next.from > span.to;
+  }
+  return isList && candidate.next !== rival;
+}
+
 /** Of two spans that both describe, the first is the schedule. */
 const outranks = (candidate: Candidate) => (rival: Candidate) =>
-  !describes(rival) || rival.from < candidate.from;
+  rival.from < candidate.from || (!describes(rival) && !startsListWith(candidate, rival));
 
 /** "Remind me to prepare tomorrow's lunch at 8" */
 const ownsPartOfTask: TitleRule = (candidate, { task }) =>
@@ -104,11 +116,24 @@ const isLoosePeriod: TitleRule = (candidate) =>
   wordsIn(candidate).at(-2) === 'the' &&
   !justBefore(candidate);
 
+/** "The deadline is Friday, remind me Thursday at 3" */
+const isBackgroundDay: TitleRule = (candidate, { requested }) =>
+  requested.some(settlesDay) &&
+  !isBeside(candidate, ({ said }) => !!said.repeat) &&
+  (candidate.from > 0 || !requested.some(({ said }) => said.repeat));
+
+/** "Call Mum at 5 about Sunday" */
+const isTopic: TitleRule = (candidate, { others }) =>
+  wordBefore(candidate) === 'about' &&
+  others.some((other) => namesTime(other) && other.from < candidate.from);
+
 function rulesForDay(candidate: Candidate, { repeats }: Rest): TitleRule[] {
   if (isPossessive(candidate)) return [ownsPartOfTask, isDescribingDay];
-  if (continuesSchedule(candidate) && !beforeContentWord(candidate)) return [];
+  if (continuesSchedule(candidate) && !beforeContentWord(candidate)) return repeats ? [] : [isBackgroundDay];
   const boundsSeries = repeats && candidate.kind !== 'date';
-  return boundsSeries ? [isLoosePeriod] : [isDescribingDay, isReportedDay, namesTheOccasion, isPerson];
+  return boundsSeries
+    ? [isLoosePeriod]
+    : [isDescribingDay, isReportedDay, isBackgroundDay, isTopic, namesTheOccasion, isPerson];
 }
 
 /** "Remind me tomorrow to book the 9:15 train" */
@@ -116,13 +141,12 @@ const describesPartOfTask: TitleRule = (candidate, { task }) =>
   task === 'to' && isOwned(candidate) && isAdjective(candidate);
 
 /** "Remind me tomorrow to book a table for Friday at 7" */
-const followsDayOfTitle: TitleRule = ({ previous, from }, { task, others }) =>
-  !!task &&
-  previous?.role === 'title' &&
-  previous.kind === 'date' &&
-  previous.to === from &&
-  !isName(previous) &&
-  others.length > 0;
+const followsDayOfTitle: TitleRule = (candidate, { task, others, requested }) => {
+  const { previous } = candidate;
+  const isItsTime = previous?.role === 'title' && previous.kind === 'date' && previous.to === candidate.from;
+  const hasOwnSchedule = (task ? others : requested).length > 0;
+  return isItsTime && hasOwnSchedule && !isName(previous) && !isBeside(candidate, namesDay);
+};
 
 /** "At 2 shops tomorrow at 5pm" */
 const isCount: TitleRule = (candidate, { others }) =>
@@ -138,6 +162,9 @@ const isSecondTime: TitleRule = (candidate, { others, upFront }) => {
     upFront.some(namesTime) || (describes(candidate) && others.filter(namesTime).some(outranks(candidate)))
   );
 };
+
+/** "Meeting at 3pm, remind me at 2:30" */
+const isBackgroundTime: TitleRule = (_, { requested }) => requested.some(namesTime);
 
 /** "Read John 3:16 at 9" */
 const isReference: TitleRule = (candidate, { others }) =>
@@ -184,16 +211,17 @@ function rulesFor(candidate: Candidate, rest: Rest): TitleRule[] {
   if (kind === 'shift') return [movesNothing];
   if (said.days ?? said.start ?? said.end) return rulesForDay(candidate, rest);
   if (namesTime(candidate) || said.before || said.after)
-    return [describesPartOfTask, followsDayOfTitle, isCount, isSecondTime, isReference];
+    return [describesPartOfTask, followsDayOfTitle, isCount, isSecondTime, isBackgroundTime, isReference];
   return (said.lasting ?? said.count) ? [measuresTask] : [];
 }
 
-export function leaveToTitle({ schedule, taskStart }: Surroundings): void {
+export function leaveToTitle({ schedule, command, taskStart }: Surroundings): void {
   for (const candidate of schedule) {
     const others = schedule.filter((other) => other !== candidate && isSchedule(other));
     const task = candidate.from > taskStart ? candidate.sentence.tokens[taskStart]?.normal : undefined;
     const upFront = task ? others.filter(({ to }) => to <= taskStart) : [];
-    const rest = { others, task, upFront, repeats: others.some(({ said }) => said.repeat) };
+    const requested = candidate.to <= command ? others.filter(({ from }) => from > command) : [];
+    const rest = { others, task, upFront, requested, repeats: others.some(({ said }) => said.repeat) };
 
     if (isCustom(candidate)) candidate.role = others.some(settlesDay) ? 'title' : 'both';
     else if (rulesFor(candidate, rest).some((isTitle) => isTitle(candidate, rest))) candidate.role = 'title';

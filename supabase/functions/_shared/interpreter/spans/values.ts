@@ -49,10 +49,10 @@ export type Days =
   | { type: 'nth'; day: NthDay; within: Days }
   | { type: 'current'; unit: 'week' | 'weekend' | 'month' | 'quarter' | 'year'; plus: number }
   | { type: 'around'; unit: 'week' | 'weekend'; date: Days }
-  | { type: 'month'; month: number; year?: number }
+  | { type: 'month'; month: number; year?: number; last?: boolean }
   | { type: 'year'; year: number }
   | { type: 'range'; from: Days; to: Days }
-  | { type: 'coming'; length: Length }
+  | { type: 'coming'; length: Length; from?: Days }
   /** Two descriptions of the same day. When they disagree, a `corrected` first one gives way. */
   | { type: 'both'; first: Days; second: Days; corrected?: boolean };
 
@@ -64,6 +64,8 @@ export interface Repeat {
   /** "On the hour" is 0. */
   pastHour?: number;
   weekdays?: number[];
+  /** "Including Saturdays", which adds to the days and never narrows them. */
+  alsoOn?: number[];
   nthDays?: NthDay[];
   months?: number[];
   /** "Saturdays from April to September each year". */
@@ -114,8 +116,8 @@ export interface Details {
   /** The zones that a name can mean, the likeliest first. */
   zones?: string[];
   start?: Days;
-  /** "Until June" stops `short` of the period. Null is "forever". */
-  end?: { days: Days; short?: boolean } | null;
+  /** "Until June" stops `short` of the period. "Before Friday" is a `deadline`. Null is "forever". */
+  end?: { days: Days; short?: boolean; deadline?: boolean } | null;
   count?: number;
   except?: Exclusion[];
   /** Set when the words alone leave two readings. */

@@ -21,7 +21,8 @@ const SHORT = wordSet(`march april june july daily yearly hourly week weeks mont
 const REAL_WORDS = wordSet(`
   sundae sundaes sundry sunray sunrays sturdy frida augusta auguste augusto toady toddy moaning mourning
   mooring eventing minuet ever emery evert weakly weakens weakened weeded weekender weeknd annual annuals
-  quarters quartet quartets midflight expect starring staring thorough trough`);
+  quarters quartet quartets midflight expect starring staring thorough trough actually lasts workdays
+  lats eery foresight forthright deceiver nonmember minuses minuets quartered mcknight mooning`);
 
 const SLIPS = new Map([
   ['dayly', 'daily'],
@@ -41,7 +42,7 @@ function mended(word: string): string {
   const distinctive = nearestWord(word, DISTINCTIVE);
   if (distinctive && distinctive[0] === word[0]) return distinctive;
   const short = nearestWord(word, SHORT);
-  return short && sameLetters(word, short) ? short : word;
+  return short && short[0] === word[0] && sameLetters(word, short) ? short : word;
 }
 
 function wordAt(tokens: readonly Token[], index: number, { normal }: Token): string {

@@ -35,7 +35,7 @@ const SPELLINGS: Record<string, string> = {
   year: 'yr',
   years: 'yrs',
   "o'clock": 'oclock',
-  every: 'evry evey evy ev',
+  every: 'evry evey',
   next: 'nxt',
   until: 'til till untill untl',
   through: 'thru',

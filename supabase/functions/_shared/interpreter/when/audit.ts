@@ -1,4 +1,5 @@
 // Finds words that bear on the schedule and were not understood. Saving without them would be a guess.
+import { hasSense } from '../spans/lexicon.ts';
 import { impliesRepeat } from '../spans/select.ts';
 import { wordSet } from '../spans/site.ts';
 import type { Span, Stretch } from '../spans/span.ts';
@@ -34,6 +35,11 @@ const FILLS = wordSet('the this next my school bank public half uni university c
 const VAGUE = wordSet(
   'few_minutes few_hours few_days few_weeks few_months several_days several_weeks several_months night_before day_after week_after next_day following_day following_week',
 );
+const DENIES_NEXT = wordSet(
+  "no not never don't doesn't won't can't isn't nothing holiday vacation cancelled canceled",
+);
+const DENIES_LAST = wordSet('off closed cancelled canceled holiday free rest skipped');
+const PERIODS = wordSet('days week weeks weekend weekends fortnight month months years');
 const CLOCK_ENDINGS = wordSet("am pm o'clock");
 const SLIP_TARGETS = ['every', 'next', 'until', 'except', 'other'];
 const SLIPS_FOR_STARTING = wordSet('staring stating starring');
@@ -54,6 +60,8 @@ interface Place {
   kindAt: (distance: number) => Token['kind'] | undefined;
   spanBefore?: Span;
   spanAfter?: Span;
+  /** Whether a span that narrows the days of a series stands a few words away, in the same clause. */
+  daysNearby: { before: boolean; after: boolean };
   repeats: boolean;
   hasDay: boolean;
 }
@@ -63,8 +71,11 @@ const isIn = (words: ReadonlySet<string>, { at }: Place, distance = 0) =>
 
 function isLimiter(place: Place): boolean {
   const { word, repeats, spanBefore } = place;
+  // "Count the till"
+  if (place.at(-1) === 'the' && word === 'until') return false;
   if (isIn(LIMITS_ANY, place)) return repeats || !!spanBefore || word === 'unless';
-  if (!repeats) return !!spanBefore && word === 'until';
+  if (!repeats)
+    return !!spanBefore && (word === 'until' || (word === 'or' && hasSense(place.at(1), 'spelled')));
   return (
     isIn(LIMITS_SERIES, place) ||
     (!!spanBefore &&
@@ -140,7 +151,35 @@ const isUnknownZone = ({ word, at, spanBefore }: Place) =>
   at(1) === 'time' &&
   (['his', 'her', 'their', 'your', 'server'].includes(word) || word.endsWith("'s"));
 
+/** "Every day at 9, I don't work Sundays" and "…, August is off" must not be read as "on Sundays" and "in August". */
+function deniesNearbyDay({ word, repeats, daysNearby }: Place): boolean {
+  return (
+    repeats && ((DENIES_NEXT.has(word) && daysNearby.after) || (DENIES_LAST.has(word) && daysNearby.before))
+  );
+}
+
+/** "The first week of each month", "3 weeks out of 4". */
+function countsPeriods({ word, at, kindAt, repeats }: Place): boolean {
+  const distance = kindAt(0) === 'digits' && ['st', 'nd', 'rd', 'th'].includes(at(1)) ? 2 : 1;
+  const counts =
+    kindAt(0) === 'digits' || word === 'last' || hasSense(word, 'ordinal') || hasSense(word, 'spelled');
+  const describes =
+    kindAt(distance + 1) === 'word' &&
+    !['', 'of', 'out', 'in', 'only', 'on', 'off', 'then', 'and'].includes(at(distance + 1));
+  return repeats && counts && PERIODS.has(at(distance)) && !describes;
+}
+
+/** The 6 of "at 5pm and 6" or the "Sun" of "Friday at 5 and Sun", where no rule took them into the list. */
+function endsList({ word, at, kindAt, spanBefore }: Place): boolean {
+  if (!spanBefore || spanBefore.kind === 'lead' || !['and', 'or', '+', '/'].includes(word)) return false;
+  const isItem = (kindAt(1) === 'digits' && at(1) !== '') || hasSense(at(1), 'weekday');
+  return isItem && (kindAt(2) !== 'word' || ['', 'to', 'st', 'nd', 'rd', 'th'].includes(at(2)));
+}
+
 const CHECKS = [
+  deniesNearbyDay,
+  countsPeriods,
+  endsList,
   isUnknownZone,
   isLimiter,
   namesUnknownDays,
@@ -167,6 +206,21 @@ export function findUnread(
   const repeats = schedule.some(({ said }) => impliesRepeat(said));
   const hasDay = schedule.some(({ said }) => said.days ?? said.fromNowMin);
 
+  const dayKinds = schedule.filter(({ said }) => said.days ?? said.repeat);
+  const narrows = (span?: Span) => !!span && dayKinds.indexOf(span) > 0;
+  const spanNear = (index: number, step: number) => {
+    const distance = [1, 2, 3, 4].find(
+      (away) =>
+        !words[index + away * step] ||
+        STOPS.has(words[index + away * step] ?? '') ||
+        words[index + away * step] === 'to',
+    );
+    return (
+      (distance && (step > 0 ? startingAt.get(index + distance) : endingAt.get(index - distance + 1))) ||
+      undefined
+    );
+  };
+
   const unread: Stretch[] = [];
   for (const [from, word] of words.entries()) {
     if (word === '' || from < (unread.at(-1)?.to ?? 0)) continue;
@@ -177,6 +231,7 @@ export function findUnread(
       spanBefore:
         endingAt.get(from) ?? (tokens[from - 1]?.kind === 'mark' ? endingAt.get(from - 1) : undefined),
       spanAfter: startingAt.get(from + 1),
+      daysNearby: { before: narrows(spanNear(from, -1)), after: narrows(spanNear(from, 1)) },
       repeats,
       hasDay,
     };

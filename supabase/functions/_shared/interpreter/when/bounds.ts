@@ -1,14 +1,14 @@
 // Where a series starts and ends, and which dates it skips.
+import { MONTHS } from '../../time/format.ts';
 import { DAY, midnightOf, MINUTE } from '../../time/local.ts';
 import type { Days, Details } from '../spans/values.ts';
-import { resolved } from './ask.ts';
-import { isOneDay, type Calendar, type Run } from './calendar.ts';
+import { ask } from './ask.ts';
+import { isOneDay, partsOf, type Calendar, type Run } from './calendar.ts';
 import { findDays, findRun } from './days.ts';
 import { minuteOf, readHour } from './hours.ts';
 import type { Pattern } from './pattern.ts';
 import type { When } from './types.ts';
 
-/** "Starting 5 January", said on the 7th, is two days ago and not next year. */
 const RECENT = 60 * DAY;
 
 /** Wall times. `from` may be past: it then only sets which weeks "every other" keeps. */
@@ -23,11 +23,20 @@ export interface Bounds {
 
 export const endOfDay = (day: number): number => day + DAY - MINUTE;
 
+/** "Starting 5 January", said on the 7th, may be two days ago or next year. */
 export function startRun(start: Days, calendar: Calendar): Run {
   const date = start.type === 'both' ? start.second : start;
-  if (date.type !== 'date' || !date.month) return findRun(start, calendar, 'start');
-  const recent = resolved(() => findRun(start, calendar, 'start', calendar.today - RECENT));
-  return recent.value ?? findRun(start, calendar, 'start');
+  if (date.type === 'date' && date.month && !date.year) {
+    const { year } = partsOf(calendar.today);
+    const since = calendar.today - Date.UTC(year, date.month - 1, date.day);
+    const named = `${date.day} ${MONTHS[date.month - 1]}`;
+    if (since > 0 && since <= RECENT)
+      ask('start', `${named} has passed. Count from then, or start next year?`, [
+        `${named} ${year}`,
+        `${named} ${year + 1}`,
+      ]);
+  }
+  return findRun(start, calendar, 'start');
 }
 
 /** "Until" and "through" a date include it. "Until June" ends with May, and "through June" with June. */

@@ -1,9 +1,10 @@
 // Gathers spans into one When, whatever their order, and pairs days with their times.
+import { periodAround } from '../spans/days.ts';
 import type { Span } from '../spans/span.ts';
 import type { Ask, DayPart, Days, Details, Repeat, Said, Slot, TimeOfDay, Timing } from '../spans/values.ts';
 import { defined, isSame } from './lists.ts';
 import { pairUp, withOtherTimes } from './pairs.ts';
-import { asWeekdays } from './pattern.ts';
+import { asNthDays, asWeekdays } from './pattern.ts';
 import type { When } from './types.ts';
 
 const SLOTS: Partial<Record<keyof Details, Slot>> = {
@@ -71,18 +72,29 @@ function bothDayParts(first: DayPart[], second: DayPart[], link: Span['link']): 
   return second.includes('later') ? first : second;
 }
 
-/** In "weekly on Tuesday in March" the weekday is part of the repetition, not a day in March. */
-function withWeekdaysRepeating(spans: Span[]): Span[] {
-  const repeats = spans.some(({ said }) => said.repeat && !said.repeat.stepMin);
-  if (!repeats || !spans.some(({ kind }) => kind === 'period')) return spans;
+/** In "weekly on Tuesday in March" and "monthly on the 5th this year", the day repeats within the period. */
+function withDaysRepeating(spans: Span[]): Span[] {
+  const repeat = spans.find(({ said }) => said.repeat && !said.repeat.stepMin)?.said.repeat;
+  if (!repeat) return spans;
+  const hasPeriod = spans.some(({ kind }) => kind === 'period');
   return spans.map((span) => {
-    const weekdays = span.said.days && asWeekdays(span.said.days);
-    return weekdays ? { ...span, said: { ...span.said, days: undefined, repeat: { weekdays } } } : span;
+    const { days = [] } = span.said;
+    const period = days[0] && periodAround(days[0]);
+    // "Every other week, Tuesday next week" names a start.
+    const isInLongPeriod =
+      period?.type === 'current' && period.unit === (repeat.every?.unit === 'month' ? 'year' : 'month');
+    if (days.length === 0 || !(hasPeriod || isInLongPeriod)) return span;
+    const open = isInLongPeriod ? days.map((day) => (day.type === 'both' ? day.first : day)) : days;
+    const own = defined(
+      repeat.every?.unit === 'month' ? { nthDays: asNthDays(open) } : { weekdays: asWeekdays(open) },
+    );
+    if (Object.keys(own).length === 0) return span;
+    return { ...span, said: { ...span.said, days: isInLongPeriod ? [period] : undefined, repeat: own } };
   });
 }
 
 function timingOf(group: Span[], doubts: Ask[]): Timing {
-  const spans = withWeekdaysRepeating(group);
+  const spans = withDaysRepeating(group);
 
   /** One value from all the spans that give one. `join` returns null for two that contradict each other. */
   function gathered<Value>(

@@ -19,7 +19,9 @@ const EVENING_OUT = wordSet(
 const EVENING_OUT_HOURS: Hours = [18, 22];
 
 /** With these, the cue is what the task is about and not when it happens: "book dinner", "make the bed". */
-const ERRANDS = wordSet('buy reserve tickets the_bed my_bed flower_bed new_bed bed_delivery');
+const ERRANDS = wordSet(
+  'buy reserve tickets book_dinner book_a book_the the_bed my_bed flower_bed new_bed bed_delivery',
+);
 
 export function cuesIn(subject: string): Hours[] {
   const words = tokenise(subject).map(({ normal }) => normal);

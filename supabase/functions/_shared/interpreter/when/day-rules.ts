@@ -191,7 +191,10 @@ function unfilteredRules(pattern: Pattern, { firstDay, earliestDay, except }: Fr
 
   const isWeekly = unit === 'week' && !rota;
   const named = pattern.weekdays ?? (isWeekly ? first && [first.weekday] : ALL_WEEKDAYS);
-  const weekdays = without(named ?? ask('days', 'Which day of the week?', WEEKDAYS), leftOut);
+  const weekdays = without(
+    [...(named ?? ask('days', 'Which day of the week?', WEEKDAYS)), ...(pattern.alsoOn ?? [])],
+    leftOut,
+  );
   if (leftOutNth.length > 0) {
     if (interval > 1 || rota) cannotLeaveOut();
     const namesWeekdays = leftOutNth.every(({ of }) => typeof of === 'number');

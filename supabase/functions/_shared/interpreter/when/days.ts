@@ -192,14 +192,17 @@ function runOf(days: Days, view: View): Run {
       return (days.unit === 'week' ? weekOf : weekendOf)(runOf(days.date, view).from);
     case 'month': {
       const { year, month } = partsOf(view.from);
-      return monthsFrom(days.year ?? year + Number(days.month < month), days.month);
+      const coming = year + Number(days.month < month);
+      return monthsFrom(days.year ?? (days.last ? coming - 1 : coming), days.month);
     }
     case 'year':
       return monthsFrom(days.year, 1, 12);
     case 'range':
       return rangeOfDays(days, view);
-    case 'coming':
-      return { from: today, to: midnightOf(plus(view.calendar.typedAt, days.length)) };
+    case 'coming': {
+      const from = days.from ? runOf(days.from, view).from : view.calendar.typedAt;
+      return { from: midnightOf(from), to: midnightOf(inCalendar(plus(from, days.length), view.slot)) };
+    }
     case 'both':
       return sameDay(days, view);
   }

@@ -69,6 +69,8 @@ export function nearestReading(clock: Clock, near: number): number | undefined {
   const morning = morningOf(clock);
   const lean = Math.abs(morning - near) - Math.abs(morning + NOON - near);
   if (lean === 0) return undefined;
+  // Nobody moves a 9:30 appointment "to 4" and means the night.
+  if (morning < 6 * 60 && near - morning > 3 * 60) return morning + NOON;
   return lean < 0 ? morning : morning + NOON;
 }
 

@@ -103,6 +103,11 @@ function changedRepeat(said: Repeat, present: Repeat, { except = [] }: When, nam
   return { ...present, ...said };
 }
 
+/** "Except the 29th" or "starting next month", with nothing else that changes. */
+function onlyLimits({ timings, start, except, end, ...others }: When): boolean {
+  return !!(start ?? except) && [others, ...timings].every((part) => Object.keys(defined(part)).length === 0);
+}
+
 function newPattern(change: Change): Move {
   const { when, wall, calendar } = change;
   const present = presentTiming(change);
@@ -126,7 +131,7 @@ function newPattern(change: Change): Move {
   const anchor =
     countsFromPresent && !(isDaily && change.series.rrule) ? dateOn(day, month, year) : undefined;
   const schedules = schedulesOf({ ...change, when: { ...when, start: when.start ?? anchor, timings } });
-  return { schedules, onwards: onwardsOf(when, calendar) };
+  return { schedules, onwards: onlyLimits(when) ? undefined : onwardsOf(when, calendar) };
 }
 
 function onwardsOf({ start }: When, calendar: Calendar): Move['onwards'] {
@@ -183,7 +188,11 @@ function newMoment(timing: Timing, change: Change): Move {
     );
   }
   const saysTime = timing.times ?? timing.dayParts ?? when.after ?? when.before;
-  const [start, otherStart] = saysTime ? startsOf(timing, change) : [];
+  // "PM" alone keeps the hour.
+  const saysHalf = timing.dayParts?.every((part) => part === 'am' || part === 'pm');
+  const times =
+    timing.times ?? (saysHalf ? [{ start: { ...clockAt(near), notation: 'bare' as const } }] : undefined);
+  const [start, otherStart] = saysTime ? startsOf({ ...timing, times }, change) : [];
   if (otherStart) ask('time', 'Which one time should it be?');
 
   const minute = start?.minute ?? near;
@@ -208,23 +217,12 @@ function newEnd({ when: { end, lasting }, calendar, series, wall }: Change): Mov
   return { until: dateOfDay(inCalendar(plus(wall, lasting), 'end') - DAY) };
 }
 
-function changesPattern({ when: { timings, except, count }, series }: Change): boolean {
-  if (
-    timings.some(
-      ({ repeat }) => repeat && (repeatsByDay(repeat) || repeat.stepMin || repeat.months || !series.rrule),
-    )
-  )
-    return true;
-  if (!series.rrule) return false;
-  const [{ days = [], times = [] } = {}] = timings;
-  const onlyLeavesOut = days.length + times.length === 0 && except?.some((exclusion) => !exclusion.days);
-  return (
-    timings.length > 1 ||
-    times.length > 1 ||
-    (asWeekdays(days)?.length ?? 0) > 1 ||
-    (count ?? 0) > 1 ||
-    !!onlyLeavesOut
-  );
+function changesPattern({ when, series }: Change): boolean {
+  const [{ days = [], times = [], repeat } = {}, ...others] = when.timings;
+  if (!series.rrule) return !!repeat;
+  if (repeat && (repeatsByDay(repeat) || repeat.stepMin || repeat.months)) return true;
+  const namesSeveral = others.length > 0 || times.length > 1 || (asWeekdays(days)?.length ?? 0) > 1;
+  return namesSeveral || (when.count ?? 0) > 1 || onlyLimits(when);
 }
 
 function moveOf(change: Change, setting: Setting): Move {

@@ -41,6 +41,8 @@ function nthDaysOf(days: Days): NthDay[] | undefined {
   return isOfTheMonth ? [days.day] : undefined;
 }
 
+export const asNthDays = (list: Days[]): NthDay[] | undefined => allAs(list, nthDaysOf);
+
 function yearDaysOf(days: Days): Pattern['yearDays'] {
   if (days.type !== 'date' || !days.month || days.year || days.day > longestMonth(days.month))
     return undefined;
@@ -74,7 +76,7 @@ function asPartOfRule(repeat: Repeat, list: Days[]): Pattern | undefined {
   const countsDays = !!rota || (unit === 'day' && weekdays?.length === 1);
   if (weekdays && !countsDays) return { ...repeat, weekdays: [...(repeat.weekdays ?? []), ...weekdays] };
 
-  const nthDays = allAs(list, nthDaysOf);
+  const nthDays = asNthDays(list);
   const takesNthDays = unit ? unit === 'month' || unit === 'year' : !repeat.weekdays && !rota;
   if (nthDays && takesNthDays) return { ...repeat, nthDays: [...(repeat.nthDays ?? []), ...nthDays] };
 

@@ -3,7 +3,7 @@ import { LIMITS } from '../../schemas/limits.ts';
 import type { Schedule } from '../../schemas/tools.ts';
 import { DAY, midnightOf, MINUTE } from '../../time/local.ts';
 import { instantToWall } from '../../time/zone.ts';
-import { dateOn } from '../spans/days.ts';
+import { dateOn, range, TODAY } from '../spans/days.ts';
 import type { Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';
@@ -37,7 +37,7 @@ function impliedRepeat(
   if (throughout) return DAILY;
   const hasHours = times?.some((time) => time.end);
   if (days?.[0]?.type === 'range') return hasHours ? DAILY : times && askIfDaily();
-  if (!lasting && count === undefined && (!end || endClock)) return undefined;
+  if (!lasting && count === undefined && (!end || end.deadline || endClock)) return undefined;
   if (!days) return count === undefined ? DAILY : {};
   const isShort = lasting
     ? lasting.unit === 'day' || (lasting.unit === 'week' && lasting.count === 1)
@@ -48,6 +48,7 @@ function impliedRepeat(
 
 /** For a plan that happens once, "starting Monday" and "Monday to Wednesday" name its day. */
 function withFirstDay(timing: Timing, { start, end, count }: When): Timing {
+  if (end?.deadline && !timing.days) return { ...timing, days: [range(start ?? TODAY, end.days)] };
   const [days = start ?? (count === 1 ? undefined : end?.days)] = timing.days ?? [];
   if (days?.type === 'range') return { ...timing, days: [days.from] };
   return timing.days || !days ? timing : { ...timing, days: [days] };
@@ -55,9 +56,12 @@ function withFirstDay(timing: Timing, { start, end, count }: When): Timing {
 
 /** "Every day, starting in 10 minutes" and "this time tomorrow". */
 function startingFromNow(minutes: number, setting: Setting, request: Request): Request {
-  const wall = instantToWall(instantIn(minutes, setting), request.calendar.timeZone);
+  const wall = instantToWall(
+    minutes > 0 ? instantIn(minutes, setting) : setting.typedAt,
+    request.calendar.timeZone,
+  );
   const { day, month, year } = partsOf(midnightOf(wall));
-  const times = [{ start: clockAt((wall % DAY) / MINUTE) }];
+  const times = [{ start: clockAt(Math.floor((wall % DAY) / MINUTE)) }];
   const timings = request.when.timings.map((timing) =>
     timing.repeat && (timing.repeat.stepMin || minutes === 0) ? timing : { times, ...timing },
   );

@@ -43,7 +43,7 @@ const punctuated = (digits: string) =>
 const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site)) && !hasSense(wordAfter(site), 'unit');
 
 /** In "8 May 9-11" the month already has its day. In "at 8 May 9" it has not. */
-function monthLacksDay(site: Site): boolean {
+export function monthLacksDay(site: Site): boolean {
   if (!isBetween(Number(wordBefore(site)), 1, 31) || isLabelled({ ...site, from: site.from - 1 }))
     return true;
   return BEFORE_HOURS.has(wordBefore(site, 2)) || hasSense(wordBefore(site, 2), 'month');

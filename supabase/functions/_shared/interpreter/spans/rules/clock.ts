@@ -6,11 +6,12 @@ import {
   endsGlued,
   isLabelled,
   not,
+  standsAlone,
   wordBefore,
   wordsIn,
   type Site,
 } from '../site.ts';
-import type { Clock, DayPart, TimeOfDay } from '../values.ts';
+import type { Clock, DayPart, Said, TimeOfDay } from '../values.ts';
 import { isBetween } from './number.ts';
 
 const ROUGHLY = 'about|around|round|approximately|roughly|like|say|maybe|exactly|precisely|sharp|~';
@@ -136,8 +137,8 @@ const SPOKEN = [
 ];
 
 const HALVES_OF_DAY = [
-  phrase('clock', '<clock> in_the? am', (clock) => withMeridiem(clock, 'am')).as(PLAIN),
-  phrase('clock', '<clock> in_the? pm', (clock) => withMeridiem(clock, 'pm')).as(PLAIN),
+  phrase('clock', '<clock> in_the|:|.? am', (clock) => withMeridiem(clock, 'am')).as(PLAIN),
+  phrase('clock', '<clock> in_the|:|.? pm', (clock) => withMeridiem(clock, 'pm')).as(PLAIN),
   // A label cannot claim the number of "tennis court 5pm".
   ...(['am', 'pm'] as const).map((meridiem) =>
     phrase('clock', `<digits> ${meridiem}`, (digits) => {
@@ -185,7 +186,15 @@ function namesMinutesTo(site: Site): boolean {
   return ['five', 'ten', 'twenty'].includes(minutes) || (minutes === '20' && afterAt(site));
 }
 
+/** "At 10 to 4" is ten minutes to four, or the hours from ten to four. */
+function minutesToOrRange(minutes: number, hour: number): Said | false {
+  if ((minutes !== 5 && minutes !== 10) || hour > 12) return false;
+  const chips = [`At ${hour - 1 || 12}:${60 - minutes}`, `From ${minutes} to ${hour}`];
+  return { doubt: { slot: 'time', question: 'Which do you mean?', chips } };
+}
+
 const CLAUSES = [
+  clause('time', 'at! <digits> to <hour>', (digits, hour) => minutesToOrRange(Number(digits), hour)),
   clause('time', '<times> onwards?', (times) => ({ times })),
   clause('time', `${STARTING}? at|by|around|from|~! ${ROUGHLY}? <times> onwards?`, (times) => ({ times })),
   clause('time', 'starting|beginning|starts|no_later_than! <times>', (times) => ({ times })),
@@ -197,6 +206,13 @@ const CLAUSES = [
   clause('time', 'sometime|anytime? before! <clock>', (clock) => ({ before: clock })),
   clause('time', 'at? the? same time|day_and_time|time_and_day|slot', () => ({ sameTime: true })),
   clause('time', 'at|around? this time <date>', (date) => ({ days: [date], fromNowMin: 0 })),
+  clause('time', 'to|until! the? end_of_the_day|end_of_day|eod', () => ({
+    doubt: {
+      slot: 'length',
+      question: 'Until what time?',
+      chips: ['Until 5pm', 'Until 6pm', 'Until midnight'],
+    },
+  })).where(standsAlone),
   clause('time', 'until late|whenever', () => ({})),
   clause('length', 'for|lasting? all_day|all_-_day|the_whole_day|all_day_long', () => ({})),
 ];

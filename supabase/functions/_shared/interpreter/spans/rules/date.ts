@@ -29,6 +29,11 @@ const later = ({ count, unit }: Length, from: Days = TODAY) => unit !== 'minute'
 const earlier = ({ count, unit }: Length, from: Days = TODAY) => later({ count: -count, unit }, from);
 const weeksAfter = (length: Length, date: Days) =>
   length.unit === 'week' && isNearDay(date) && later(length, date);
+const weekdayFrom = (weekday: number, from: Days): Days => ({
+  type: 'nth',
+  day: { nth: 1, of: weekday },
+  within: { type: 'coming', length: { count: 6, unit: 'day' }, from },
+});
 const partOf = (date: Days, part: DayPart): Said => ({ days: [date], dayParts: [part] });
 
 /** The length is that of "for 2 weeks from Monday", "twice a week on Monday" or "every 3 days from today". */
@@ -110,6 +115,12 @@ const WEEKDAYS = [
   ),
   phrase('date', 'last|this_past! <weekday>', (weekday) => weekdayOn(weekday, 'last')),
   phrase('date', 'the? <weekday> after_next!', (weekday) => offset(weekdayOn(weekday, 'next'), 7)),
+  phrase('date', 'the|first|the_first <weekday> after|following! <date>', (weekday, date) =>
+    weekdayFrom(weekday, offset(date, 1)),
+  ),
+  phrase('date', 'the|last|the_last <weekday> before! <date>', (weekday, date) =>
+    weekdayFrom(weekday, offset(date, -7)),
+  ),
   phrase('date', 'next_to_next|next_next! <weekday>', (weekday) =>
     both(weekdayOn(weekday), current('week', 2)),
   ),
@@ -136,6 +147,11 @@ const TWICE_DESCRIBED = [
 
 const LISTS = [
   phrase('dateRun', '<date>', listOf),
+  phrase(
+    'dateRun',
+    'the? <nthRun> of|in <period>',
+    (days, within) => within.type === 'month' && days.map((day) => ({ type: 'nth', day, within })),
+  ).as(PLAIN),
   phrase('dates', '<dateRun>', same),
   phrase('dates', `<dateRun> ${AND} on? <dates>`, sharingContext),
   phrase(
@@ -158,6 +174,7 @@ const CLAUSES = [
   clause('date', 'for|by? later|later_on|early|late? this! <dayPart>', (part) => partOf(TODAY, part)),
   clause('date', 'for|by? later|later_on|late? tonight', () => partOf(TODAY, 'night')),
   clause('date', 'early <date>', (date) => isNearDay(date) && partOf(date, 'morning')).where(opensClause),
+  clause('date', 'for? next morning', () => partOf(TOMORROW, 'morning')).where(not(after('the', 'my'))),
   clause('date', 'last night', () => partOf(YESTERDAY, 'night')),
   clause('date', 'for? the? rest|remainder of today|the_day|my_day', () => partOf(TODAY, 'later')),
   clause('date', 'on? the? same day|date', () => ({})),

@@ -1,8 +1,15 @@
+import { hasSense } from '../lexicon.ts';
 import { AND, clause, joined, listOf, phrase, same, WEAK } from '../rule.ts';
-import { after, not } from '../site.ts';
+import { after, not, wordBefore } from '../site.ts';
+
+const followsDay = after('this', 'today', 'tomorrow', 'every', 'the');
 
 export const DAY_PART_RULES = [
   phrase('dayPart', 'early|late|mid -? <dayPart>', same),
+  // Elsewhere it is a name.
+  phrase('dayPart', 'eve', () => 'evening')
+    .as(WEAK)
+    .where((site) => followsDay(site) || hasSense(wordBefore(site), 'weekday')),
   phrase('dayPart', 'lunch time', () => 'lunchtime').as(WEAK),
   phrase('dayPart', 'dinner|tea time', () => 'evening').as(WEAK),
   phrase('dayParts', '<dayPart>', listOf),

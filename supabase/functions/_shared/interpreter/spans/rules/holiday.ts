@@ -5,6 +5,7 @@ import { phrase, PLAIN, WEAK } from '../rule.ts';
 /** Names that are also used for a season or a theme are weak: "Christmas shopping". */
 const HOLIDAYS: [month: number, day: number, names: string, strength: number][] = [
   [1, 1, 'new_year_day|new_years_day', PLAIN],
+  [1, 1, 'new_year|new_years', WEAK],
   [1, 26, 'australia_day|republic_day', PLAIN],
   [2, 14, "valentine's_day|valentines_day|valentine_day", PLAIN],
   [2, 14, "valentine's|valentines", WEAK],

@@ -1,6 +1,6 @@
 import { countOf, formatMinutes } from '../../../time/format.ts';
 import { clause, phrase, WEAK } from '../rule.ts';
-import { endsGlued, saidEarlier, standsAlone, wordBefore, wordSet, type Site } from '../site.ts';
+import { after, endsGlued, saidEarlier, standsAlone, wordSet, type Site } from '../site.ts';
 import type { Length, Said } from '../values.ts';
 
 const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
@@ -10,7 +10,7 @@ const LASTING =
 export const MOVING = wordSet(
   'move moved shift bump push pushed bring pull make reschedule postpone delay change',
 );
-const TIMERS = wordSet('reminder alarm timer alert');
+const afterTimer = after('reminder', 'alarm', 'timer', 'alert');
 const TOWARDS_EARLIER = wordSet('bring brought pull pulled prepone preponed earlier sooner advance up');
 const TOWARDS_LATER = wordSet('push pushed postpone postponed delay delayed');
 const FORWARD = wordSet('forward forwards ahead');
@@ -80,12 +80,17 @@ const LENGTHS = [
 ];
 
 const CLAUSES = [
-  clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow).where((site) => TIMERS.has(wordBefore(site))),
+  clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow).where(afterTimer),
   clause('fromNow', `in|after|within! ${ROUGHLY}? <length> time|'_time|or_so|from_now?`, fromNow),
   clause('fromNow', `for? ${ROUGHLY}? <length> from_now!`, fromNow),
   clause('fromNow', 'right_now|straight_away|right_away|starting_now|starting_from_now|beginning_now', () =>
     fromNow(minutes(0)),
   ),
+  clause(
+    'fromNow',
+    'in! <number>',
+    (count) => count % 5 === 0 && count > 0 && count <= 90 && fromNow(minutes(count)),
+  ).where((site) => after('me')(site) && standsAlone(site)),
   clause('fromNow', 'now', () => fromNow(minutes(0))).as(WEAK),
 
   clause('length', '<length>', lasts).as(WEAK),
@@ -101,7 +106,11 @@ const CLAUSES = [
     lead,
   ),
   clause('lead', "with? <length> '? notice|warning|heads_up|heads_-_up!", lead),
+  clause('lead', 'for <length> before|prior|prior_to|ahead_of!', lead).where(afterTimer),
   clause('lead', 'the <unit> before!', lead),
+  clause('lead', `${ROUGHLY}? <length> after|afterwards!`, (length) => ({
+    amount: -minutesIn(length),
+  })).where(not(after('for', 'every'))),
 
   clause('shift', 'by? <length> later|back!', later),
   clause('shift', 'by? <length> earlier|sooner!', earlier),

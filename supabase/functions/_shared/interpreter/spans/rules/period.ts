@@ -1,6 +1,7 @@
 import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
 import { after, not, standsAlone, wordSet, wordsIn } from '../site.ts';
 import type { Days } from '../values.ts';
+import { monthLacksDay } from './calendar-date.ts';
 import { both, current, dateOn, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
 
 const UNITS = ['week', 'weekend', 'month', 'quarter', 'year'] as const;
@@ -49,6 +50,7 @@ const PERIODS = [
     '<month> of? <period>',
     (month, year) => year.type === 'current' && year.unit === 'year' && both(monthOf(month), year),
   ),
+  phrase('period', 'last! <month>', (month) => ({ type: 'month', month, last: true })),
   phrase('period', '<year>', (year) => ({ type: 'year', year })),
   phrase('period', 'the? week_of|week_commencing|week_beginning|w/c! <date>', (date) => ({
     type: 'around',
@@ -80,7 +82,9 @@ const RANGES = [
     `<month> <dayNumber> ${TO} <dayNumber> <year>?`,
     (month, first, last, year) =>
       first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
-  ).as(PLAIN),
+  )
+    .as(PLAIN)
+    .where(monthLacksDay),
   phrase(
     'period',
     `<dayNumber> ${TO} <dayNumber> of? <month> <year>?`,

@@ -1,6 +1,6 @@
 import { ordinal } from '../../../time/format.ts';
 import { ANCHORED, clause, phrase, PLAIN, same, WEAK } from '../rule.ts';
-import { beforeContentWord, not, wordBefore, wordsIn, type Site } from '../site.ts';
+import { beforeContentWord, not, wordAfter, wordBefore, wordsIn, type Site } from '../site.ts';
 import type { Ask, Length, NthDay, Repeat, Said } from '../values.ts';
 import { dateOn, THIS_MONTH } from '../days.ts';
 import { WORKING_DAYS } from './day-set.ts';
@@ -247,6 +247,12 @@ const CLAUSES = [
     dayParts: [part],
   })),
   clause('repeat', 'in_the!? <pluralDayPart>', (part) => ({ repeat: { every: DAY }, dayParts: [part] })),
+  clause('repeat', 'including|incl|inc|even! .? on|at? <weekdays>', (alsoOn) => ({
+    repeat: { alsoOn },
+  })).inSeries(),
+  clause('repeat', 'on? <weekdays> too|included|as_well|also!', (alsoOn) => ({ repeat: { alsoOn } }))
+    .inSeries()
+    .where((site) => !['at', 'from'].includes(wordAfter(site))),
   clause('repeat', 'nightly|everynight', () => ({ repeat: { every: DAY }, dayParts: ['night'] })),
   clause('repeat', 'on|every|each!? weeknight|weeknights|week_nights', () => ({
     repeat: { weekdays: WORKING_DAYS },

@@ -1,5 +1,5 @@
-// Where a series starts and ends, and what it leaves out.
-import { AND, clause, listOf, phrase, PLAIN, WEAK } from '../rule.ts';
+// Where a series, or a plan of several days, starts and ends.
+import { clause, PLAIN, WEAK } from '../rule.ts';
 import { after, beforeContentWord, isPossessive, not, standsAlone, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
 import { offset, TODAY } from '../days.ts';
@@ -14,10 +14,6 @@ const THROUGH =
 const ONE = 'one|session|class|lesson|day|time|date|meeting|shift|dose|payment|occurrence';
 const SESSIONS =
   'times|occurrences|sessions|classes|lessons|visits|appointments|meetings|doses|payments|treatments|reminders|repeats|installments|instalments';
-const EXCEPT =
-  "except|except_for|excepting|excluding|exclude|apart_from|aside_from|other_than|not|but_not|just_not|though_not|and_not|not_including|never|but_never|save_for|barring|with_the_exception_of|instead_of|rather_than|unless_it's|unless_its|unless_it_is";
-const SKIPPING =
-  'but|bar|besides|minus|without|no|skip|skipping|but_skip|and_skip|leave_out|leaving_out|omit|off|nothing|none|no_class|no_lesson|no_session|no_classes|no_lessons|with_a_break|break|pause|paused';
 
 const startsOn = (start: Days): Said | false => start.type !== 'range' && { start };
 const through = (days: Days): Said => ({ end: { days } });
@@ -42,6 +38,8 @@ const endsSeries = not(after('to', 'the', 'bus'));
 const followsStart = ({ sentence, from }: Site) =>
   sentence.words.slice(Math.max(0, from - 8), from).some((word) => word === 'from' || word === 'starting');
 
+const opensClause = after(',', '.', ';', '(', '-', 'and', 'am', 'pm');
+
 const BOUNDS = [
   clause('bound', `${STARTING}! on|from|in|with|at|as_of|:? <days> onwards|onward?`, startsOn),
   clause(
@@ -53,7 +51,7 @@ const BOUNDS = [
   clause('bound', `${STARTING}|from! from? this <dayPart>`, (part) => ({ start: TODAY, dayParts: [part] })),
   clause(
     'bound',
-    'from|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?',
+    'from|since|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?',
     startsOn,
   ).where(not(isPossessive)),
   clause('bound', '<days> onwards|onward!', startsOn),
@@ -68,6 +66,12 @@ const BOUNDS = [
     `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`,
     startsOn,
   ).inSeries(),
+  clause('bound', 'with? the? first! <word> is|being|will_be|:? on? <date>', (_, date) => startsOn(date))
+    .inSeries()
+    .where(opensClause),
+  clause('bound', 'with? the? last|final! <word> is|being|will_be|:? on? <date>', (_, date) => through(date))
+    .inSeries()
+    .where(opensClause),
   clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) })).where(
     not(isPossessive),
   ),
@@ -83,7 +87,9 @@ const BOUNDS = [
   clause('bound', 'to <days>', through)
     .inSeries()
     .where((site) => !beforeContentWord(site) && followsStart(site)),
-  clause('bound', 'before! <days>', (days) => ({ end: { days: offset(days, -1) } })).where(not(isPossessive)),
+  clause('bound', 'before! <days>', (days) => ({ end: { days: offset(days, -1), deadline: true } })).where(
+    not(isPossessive),
+  ),
   clause(
     'bound',
     'forever|indefinitely|ongoing|until_further_notice|until_i_say_stop|until_i_cancel',
@@ -156,59 +162,4 @@ function followsTime({ sentence, from }: Site): boolean {
     );
 }
 
-const EXCLUSIONS = [
-  phrase('excluded', 'on|at|every? a? <weekdays>', (weekdays) => ({ weekdays })),
-  phrase('excluded', 'in|during|over|for|from? the_month_of|all_of? <months>', (months) => ({ months })),
-  phrase('excluded', 'on? <nthDays> of|in the|each|every|a? month', (nthDays) => ({ nthDays })),
-  phrase('excluded', 'on? the? <nthRun>', (nthDays) => ({ nthDays })),
-  phrase('excluded', 'on? <date>', (date) => !isSet(date) && { days: [date] }),
-  phrase('excluded', 'on? <dates>', (days) => !days.some(isSet) && { days }),
-  phrase(
-    'excluded',
-    'in|on|during|over|for|from? <period>',
-    (period) => !isSet(period) && { days: [period] },
-  ).where((site) => !wordsIn(site).join(' ').endsWith('the weekend')),
-  phrase('excluded', 'at? <time>', (time) => ({ times: [time] })).where(standsAlone),
-  phrase('exclusions', '<excluded>', listOf),
-  phrase('exclusions', `<excluded> ${AND}|or|nor|,_or|and_not|,|/ <exclusions>`, (first, rest) => {
-    // In "except Sundays, 5pm" the time is the plan's own.
-    const mixesTimes = rest.some(({ times }) => !times !== !first.times);
-    return !mixesTimes && [first, ...rest];
-  }),
-  clause('repeat', 'but|except! at? <time> on|at <weekdays>', (time, weekdays) => ({
-    repeat: { weekdays },
-    times: [time],
-  })).inSeries(),
-  // One list of dates outranks a list of lists, because its days share a month: "the 3rd and 10th of May".
-  clause('exclusion', `${EXCEPT}! <excluded>`, (excluded) => ({ except: [excluded] })),
-  clause('exclusion', `${EXCEPT}! <exclusions>`, (except) => ({ except })),
-  clause('exclusion', `${SKIPPING}! <excluded>`, (excluded) => !excluded.times && { except: [excluded] })
-    .inSeries()
-    .where(leavesOut),
-  clause('exclusion', `${SKIPPING}! <exclusions>`, (except) => !except[0]?.times && { except })
-    .inSeries()
-    .where(leavesOut),
-  clause(
-    'exclusion',
-    'with? <excluded> off|excluded|excepted!',
-    (excluded) => !excluded.times && { except: [excluded] },
-  ).inSeries(),
-];
-
-/** "August" and "Monday to Wednesday" are left out every time they come round. */
-function isSet(days: Days): boolean {
-  if (days.type === 'range') return isSet(days.from) && isSet(days.to);
-  if (days.type === 'nth') return days.within.type === 'current' && days.within.plus === 0;
-  return (days.type === 'weekday' && !days.which) || (days.type === 'month' && !days.year);
-}
-
-/** Not the "off" of "drop off Monday", nor the "break" of "coffee break on Fridays". */
-function leavesOut({ sentence, from }: Site): boolean {
-  if (!['off', 'break', 'bar', 'pause'].includes(sentence.words[from] ?? '')) return true;
-  const before = sentence.tokens[from - 1];
-  return (
-    before?.kind !== 'word' || ['day', 'daily', 'am', 'pm', 'but', 'weekday', 'night'].includes(before.normal)
-  );
-}
-
-export const LIMIT_RULES = [...BOUNDS, ...LATER_DAY, ...EXCLUSIONS];
+export const BOUND_RULES = [...BOUNDS, ...LATER_DAY];
