@@ -1,6 +1,6 @@
 import { countOf, formatMinutes } from '../../../time/format.ts';
 import { clause, phrase, WEAK } from '../rule.ts';
-import { after, endsGlued, saidEarlier, standsAlone, wordSet, type Site } from '../site.ts';
+import { after, endsGlued, not, saidEarlier, standsAlone, wordSet, type Site } from '../site.ts';
 import type { Length, Said } from '../values.ts';
 
 const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
