@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Delivery } from '../../api/alerts';
@@ -17,7 +17,7 @@ const NEWS_SHOWN_MS = 6000;
 function needsBanner({ actionJson, createdAt }: Message, delivery?: Delivery): boolean {
   const notice = actionJson?.notice;
   if (!notice || notice.quiet || notice.about === 'new_chat' || delivery === 'push') return false;
-  const isLocalAlert = delivery === 'local' && notice.about === 'alert';
+  const isLocalAlert = delivery === 'local' && notice.about === 'alert' && Platform.OS !== 'web';
   return !(isLocalAlert && wasShownLocally(notice.itemId, Date.parse(createdAt)));
 }
 
@@ -101,7 +101,7 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     paddingRight: space.xs,
     borderRadius: radius.lg,
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.accent,
     backgroundColor: colors.raised,
     boxShadow: `0 8px 24px -4px ${colors.scrim}`,
   },

@@ -1,4 +1,4 @@
-// A browser gets no pushes, and shows scheduled notifications only while a Brolly tab is open.
+// A browser gets no pushes. It shows notifications from a tab in the background; in front, the banner does.
 import { BrollyError, DAY } from '../shared';
 import type { LocalNotification, Notifier, Permission } from './types';
 
@@ -20,6 +20,7 @@ async function cancel(id: string): Promise<void> {
 function show({ id, title, body, data }: LocalNotification): void {
   timers.delete(id);
   listeners?.onArrival();
+  if (!document.hidden) return;
   new Notification(title, { body, tag: id }).onclick = () => {
     window.focus();
     listeners?.onTap(data);

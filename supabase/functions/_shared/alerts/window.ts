@@ -14,7 +14,7 @@ const SPARE = 3;
 /** Holds a whole window of the densest series. Catching up on a long outage takes several windows. */
 const MOST_OCCURRENCES = 500;
 
-export type AlertedItem = Series &
+type AlertedItem = Series &
   Pick<Item, 'id' | 'version' | 'kind' | 'status'> & { conditions: { offsetMin: number }[] };
 
 /** A row of private.alert_windows, with the version of the item that it was made from. */

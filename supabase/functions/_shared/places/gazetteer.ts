@@ -64,6 +64,3 @@ function readArea(row: string): Area {
     codes: [countryCode, regionCode, ...abbreviations].filter(Boolean).map((code) => code.toLowerCase()),
   };
 }
-
-export { foldName };
-export const gazetteer = () => ({ areas: allAreas() });

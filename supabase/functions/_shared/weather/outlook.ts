@@ -43,7 +43,7 @@ export async function conditionOutlook(
 async function describeOutlook(request: OutlookRequest, start: number): Promise<string> {
   const { item, condition, viewer, now } = request;
   const forecaster = impatient(request.forecaster);
-  if (!forecaster) return `No forecast service is set up, so the alert will say "${COULD_NOT_CHECK}"`;
+  if (!forecaster) return `No forecast service is set up, so the alert will say “${COULD_NOT_CHECK}”`;
 
   const place = placeKnownTo(viewer, item);
   if (!place && item.ownerId === viewer.id) return 'Set your location in Settings so that this check can run';
