@@ -18,7 +18,8 @@ export function interpret(text: string, context: ModelContext): ModelAnswer {
   return answered ?? run(readMessage(toWords(text), scene), scene);
 }
 
-const UNDO = phrase(`{no} ((undo|revert|reverse|unsend) {it|that|this|all|the|my|last|previous|one|change|action|thing|move
+const UNDO =
+  phrase(`{no} ((undo|revert|reverse|unsend) {it|that|this|all|the|my|last|previous|one|change|action|thing|move
   |edit|deletion|delete|invite|what (you|i) [just] did|undo}|take (it|that) back|i take (it|that) back|ctrl [+|-] z)`);
 const PAUSE = phrase(',|.|!|;|-|because');
 

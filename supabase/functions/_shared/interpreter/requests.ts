@@ -32,6 +32,16 @@ export interface Unread {
   title?: string;
 }
 
+/** "30 minutes before" a saved item, or else before the time that the request gives. */
+export interface Lead {
+  /** After it is negative. */
+  minutes: number;
+  anchor?: Reference;
+  anchorTitle?: string;
+  /** "The night before at 8": the lead gives only the day, and the request's own time the hour. */
+  eve?: boolean;
+}
+
 export interface CreateRequest {
   type: 'create';
   /** How it was put: "add lunch", "I have lunch", or just "lunch". */
@@ -44,8 +54,7 @@ export interface CreateRequest {
   title: string;
   location?: string;
   when: When;
-  /** "30 minutes before" a saved item, or else before `when`. After it is negative. */
-  lead?: { minutes: number; anchor?: Reference; anchorTitle?: string };
+  lead?: Lead;
   unread?: Unread;
 }
 
@@ -56,6 +65,8 @@ export interface ChangeRequest {
   bare?: boolean;
   /** It came with "actually" or "sorry". */
   corrects?: boolean;
+  /** "Also on Mondays": beside the present days, and not in their place. */
+  adds?: boolean;
   when: When;
   /** "Make it 45 minutes before". */
   leadMin?: number;
@@ -91,8 +102,10 @@ export interface SnoozeRequest {
 export interface QuestionRequest extends Pick<ToolArguments<'list_upcoming'>, 'focus' | 'freeSlotMin'> {
   type: 'question';
   ref: Reference;
-  /** "When is…" wants one occurrence, and "when was…" the latest. */
-  wants?: 'first' | 'latest';
+  /** One occurrence: "when is…", "when was…", "and after that?". */
+  wants?: 'first' | 'latest' | 'following';
+  /** The name is of days that only the user can date: "Easter", "next term". */
+  unknownDays?: boolean;
   /** "What's on…": words that name no item narrow nothing. */
   general?: boolean;
   /** The question's words, when Memory can answer it should no item fit: "when is my anniversary?". */
@@ -139,11 +152,18 @@ export interface TalkRequest {
   about: SmallTalk;
 }
 
-/** Words that may or may not be a plan. */
+/** Something to say, with nothing to do. */
+export interface RemarkRequest {
+  type: 'remark';
+  text: string;
+}
+
+/** Words that may be a new plan, or else chatter or a change. */
 export interface DoubtRequest {
   type: 'doubt';
   text: string;
   plan: CreateRequest;
+  change?: ChangeRequest;
 }
 
 export type Request =
@@ -157,6 +177,7 @@ export type Request =
   | InviteRequest
   | MemoryRequest
   | TalkRequest
+  | RemarkRequest
   | DoubtRequest;
 
 /** A request about saved items. */
@@ -167,3 +188,14 @@ export const IT: Reference = { name: '', points: true };
 /** True when only the conversation can tell which item is meant. */
 export const meansIt = (ref: Reference): boolean =>
   !ref.name && !ref.itemIds && !ref.next && (ref.points === true || !(ref.when ?? ref.sort ?? ref.many));
+
+export function referenceOf(request: Request): Reference | undefined {
+  if (request.type === 'create') return request.lead?.anchor;
+  return 'ref' in request ? request.ref : undefined;
+}
+
+export function withReference(request: Request, ref: Reference): Request {
+  if (request.type === 'create' && request.lead)
+    return { ...request, lead: { ...request.lead, anchor: ref } };
+  return 'ref' in request ? { ...request, ref } : request;
+}

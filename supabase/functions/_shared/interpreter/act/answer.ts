@@ -2,12 +2,14 @@
 import { lastOccurrenceBefore } from '../../recurrence/expand.ts';
 import type { Item } from '../../schemas/item.ts';
 import type { ToolArguments } from '../../schemas/tools.ts';
+import { MINUTE } from '../../time/local.ts';
 import { isoOf } from '../../time/zone.ts';
 import { termsOf } from '../find/terms.ts';
-import { candidatesFor, focusedItems } from '../find/targets.ts';
+import { candidatesFor, findTargets, focusedItems } from '../find/targets.ts';
 import type { QuestionRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { resolvePeriod } from '../when/index.ts';
+import { resolvePeriod, says } from '../when/index.ts';
+import { quoted } from '../words/words.ts';
 import { idsOf } from './choose.ts';
 import { remember } from './memory.ts';
 import { askAbout, type Outcome } from './outcome.ts';
@@ -15,7 +17,9 @@ import { askAbout, type Outcome } from './outcome.ts';
 type Query = ToolArguments<'list_upcoming'>;
 
 /** Sharing one of these does not make "lunch with Tom" the same as "Lunch with Jess". */
-const COMMON = new Set(termsOf('meeting lunch dinner breakfast brunch coffee drinks party birthday call wedding').all);
+const COMMON = new Set(
+  termsOf('meeting lunch dinner breakfast brunch coffee drinks party birthday call wedding').all,
+);
 
 function resembles(name: string, { title }: Item): boolean {
   const stored = termsOf(title).telling;
@@ -24,6 +28,7 @@ function resembles(name: string, { title }: Item): boolean {
 
 function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
   const { name, sort } = ref;
+  if (ref.itemIds) return { itemIds: ref.itemIds };
   if (name) {
     const match = candidatesFor(ref, scene);
     const items = match.sure ? match.items : match.items.filter((item) => resembles(name, item));
@@ -47,15 +52,42 @@ function latestOf({ itemIds }: Query, { items, now }: Scene): Query {
   return latest > -Infinity ? { from: isoOf(latest) } : {};
 }
 
-export function answer(request: QuestionRequest, scene: Scene): Outcome {
+/** Just after the last occurrence that was reported. */
+function afterFocus({ focus }: Scene): Query {
+  const last = focus?.items.at(-1)?.originalStart;
+  return last ? { from: isoOf(Date.parse(last) + MINUTE) } : {};
+}
+
+/** In "where is my 9am meeting?" the time picks the item, on whatever day it is. */
+function pickedByTime(request: QuestionRequest, scene: Scene): QuestionRequest {
+  const { ref } = request;
+  const onlyTime = ref.when && says(ref.when).time && !says(ref.when).day && !says(ref.when).repeat;
+  const search = onlyTime && (ref.name || ref.sort) && !ref.many ? findTargets(ref, scene).value : undefined;
+  if (!search?.sure || search.targets.length === 0 || search.selection.times.length === 0) return request;
+  const itemIds = search.targets.flatMap(({ items }) => idsOf(items));
+  return { ...request, wants: 'first', ref: { ...ref, itemIds, when: undefined } };
+}
+
+export function answer(asked: QuestionRequest, scene: Scene): Outcome {
+  const request = pickedByTime(asked, scene);
   const { ref, focus, freeSlotMin, wants, recall } = request;
+  if (request.unknownDays) {
+    return askAbout(
+      { question: `Which dates do you mean by ${quoted(ref.name)}?`, slot: 'date', chips: [] },
+      'days',
+    );
+  }
   const { value: period, ask } = ref.when ? resolvePeriod(ref.when, scene.setting) : { value: {} };
   if (ask) return askAbout(ask, 'days');
-  if (freeSlotMin) return { calls: [{ name: 'list_upcoming', args: { ...period, freeSlotMin, about: ref.name || undefined } }] };
+  if (freeSlotMin)
+    return {
+      calls: [{ name: 'list_upcoming', args: { ...period, freeSlotMin, about: ref.name || undefined } }],
+    };
 
   const filter = filterFor(request, scene);
-  if (recall && !filter.itemIds?.length) return remember({ type: 'memory', action: 'recall', text: recall }, scene);
-  const since = wants === 'latest' ? latestOf(filter, scene) : {};
+  if (recall && !filter.itemIds?.length)
+    return remember({ type: 'memory', action: 'recall', text: recall }, scene);
+  const since = wants === 'latest' ? latestOf(filter, scene) : wants === 'following' ? afterFocus(scene) : {};
   const limit = ref.next ?? (wants ? 1 : undefined);
   return { calls: [{ name: 'list_upcoming', args: { ...filter, ...period, ...since, limit, focus } }] };
 }

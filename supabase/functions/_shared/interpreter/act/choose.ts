@@ -7,8 +7,8 @@ import { toLocal } from '../../time/zone.ts';
 import { findTargets, type Found, type Search, type Target } from '../find/targets.ts';
 import { meansIt, type ItemRequest, type Reference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { shortened } from '../words/words.ts';
-import { askAbout, quoted, type Choice, type Outcome } from './outcome.ts';
+import { quoted, shortened } from '../words/words.ts';
+import { askAbout, type Choice, type Outcome } from './outcome.ts';
 
 const MOST_CHOICES = 6;
 const LONGEST_LABEL = 60;
@@ -45,13 +45,20 @@ export function soonestFirst(targets: Target[], now: number): Target[] {
 /** One-time items that only share a title are told apart by their dates. */
 export const separately = (target: Target): Target[] =>
   target.items.every(({ rrule }) => !rrule)
-    ? target.items.map((item) => ({ ...target, items: [item], occurrences: target.occurrences.filter((each) => each.item === item) }))
+    ? target.items.map((item) => ({
+        ...target,
+        items: [item],
+        occurrences: target.occurrences.filter((each) => each.item === item),
+      }))
     : [target];
 
 function askWhich(text: string, targets: Target[], ref: Reference, refer: Refer, scene: Scene): Outcome {
   const choices = soonestFirst(targets, scene.now)
     .slice(0, MOST_CHOICES)
-    .map((target): Choice => ({ label: labelOf(target, scene), request: refer({ ...ref, itemIds: idsOf(target.items) }) }));
+    .map((target): Choice => ({
+      label: labelOf(target, scene),
+      request: refer({ ...ref, itemIds: idsOf(target.items) }),
+    }));
   return { question: { text, awaits: 'item', choices } };
 }
 
@@ -63,7 +70,9 @@ function notFound(ref: Reference, refer: Refer, scene: Scene): Outcome {
     const which = others.length > 1 ? 'one of these' : 'this one';
     return askWhich(`I can't find ${sought} then. Do you mean ${which}?`, others, anyTime, refer, scene);
   }
-  return { remark: `I can't find ${sought} in your schedule${ref.when ? ' for then' : ''}, so nothing has changed.` };
+  return {
+    remark: `I can't find ${sought} in your schedule${ref.when ? ' for then' : ''}, so nothing has changed.`,
+  };
 }
 
 /** With `several`, a reference that means many plans at once is no reason to ask. */
@@ -74,10 +83,24 @@ export function choosePlan(ref: Reference, refer: Refer, scene: Scene, several =
   if (!target) return { outcome: notFound(ref, refer, scene) };
 
   const onePlan = new Set(target.items.map(({ planId }) => planId)).size === 1;
-  const options = search.together || ref.scope || (onePlan && meansIt(ref)) ? search.targets : search.targets.flatMap(separately);
+  const options =
+    search.together || ref.scope || (onePlan && meansIt(ref))
+      ? search.targets
+      : search.targets.flatMap(separately);
   if (!search.sure) {
-    const titles = joinWords([...new Set(options.slice(0, MOST_CHOICES).map(({ title }) => quoted(title)))], 'or');
-    return { outcome: askWhich(`I can't find ${quoted(ref.name)}. Do you mean ${titles}?`, options, ref, refer, scene) };
+    const titles = joinWords(
+      [...new Set(options.slice(0, MOST_CHOICES).map(({ title }) => quoted(title)))],
+      'or',
+    );
+    return {
+      outcome: askWhich(
+        `I can't find ${quoted(ref.name)}. Do you mean ${titles}?`,
+        options,
+        ref,
+        refer,
+        scene,
+      ),
+    };
   }
   if (options.length > 1 && !(several && search.together)) {
     return { outcome: askWhich('Which one do you mean?', options, ref, refer, scene) };
@@ -87,7 +110,12 @@ export function choosePlan(ref: Reference, refer: Refer, scene: Scene, several =
 
 export const repeats = ({ items }: Target): boolean => items.some(({ rrule }) => rrule !== null);
 
-export function askScope(request: ItemRequest, target: Target, verb: string, { now, user, style }: Scene): Outcome {
+export function askScope(
+  request: ItemRequest,
+  target: Target,
+  verb: string,
+  { now, user, style }: Scene,
+): Outcome {
   const next = nextOf(target, now);
   const day = next ? ` (${formatDay(toLocal(next.start, user.timeZone), style.today)})` : '';
   const choice = (label: string, scope: Reference['scope']): Choice => ({
@@ -98,7 +126,11 @@ export function askScope(request: ItemRequest, target: Target, verb: string, { n
     question: {
       text: `${quoted(target.title)} repeats. Should I ${verb} just the next one, every one from now on, or the whole series?`,
       awaits: 'scope',
-      choices: [choice(`Just this one${day}`, 'one'), choice('From now on', 'following'), choice('All of them', 'all')],
+      choices: [
+        choice(`Just this one${day}`, 'one'),
+        choice('From now on', 'following'),
+        choice('All of them', 'all'),
+      ],
     },
   };
 }

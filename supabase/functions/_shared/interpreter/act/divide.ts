@@ -23,14 +23,20 @@ export function divide(item: Item, selection: Selection, { now, user }: Scene): 
   if (!item.rrule || selection.weekdays.length + selection.times.length === 0) return 'whole';
   const sample = nextOccurrences({ ...item, exceptions: [] }, now, SAMPLE);
   const startsWhere = (fits: boolean) =>
-    sample.filter((each) => fitsSelection(each, selection, user.timeZone) === fits).map(({ start }) => toLocal(start, item.timeZone));
+    sample
+      .filter((each) => fitsSelection(each, selection, user.timeZone) === fits)
+      .map(({ start }) => toLocal(start, item.timeZone));
   const [picked, kept] = [startsWhere(true), startsWhere(false)];
   if (kept.length === 0) return 'whole';
   if (picked.length === 0) return 'inseparable';
 
   const rule = { ...parseRule(item.rrule), count: undefined, until: undefined };
   const split = (narrow: (starts: string[]) => Partial<Rule>): Division => {
-    const scheduleOf = (starts: string[]) => ({ start: starts[0] ?? '', rrule: formatRule({ ...rule, ...narrow(starts) }), until: item.until ?? undefined });
+    const scheduleOf = (starts: string[]) => ({
+      start: starts[0] ?? '',
+      rrule: formatRule({ ...rule, ...narrow(starts) }),
+      until: item.until ?? undefined,
+    });
     return { picked: scheduleOf(picked), kept: scheduleOf(kept) };
   };
   const byWeekday = rule.freq === 'WEEKLY' || rule.freq === 'DAILY' || isSubDaily(rule);
@@ -38,5 +44,7 @@ export function divide(item: Item, selection: Selection, { now, user }: Scene): 
   if (byWeekday && apart(weekdaysOf(picked), weekdaysOf(kept))) {
     return split((starts) => ({ byDay: weekdaysOf(starts).map((weekday) => ({ weekday })) }));
   }
-  return apart(hoursOf(picked), hoursOf(kept)) ? split((starts) => ({ byHour: hoursOf(starts) })) : 'inseparable';
+  return apart(hoursOf(picked), hoursOf(kept))
+    ? split((starts) => ({ byHour: hoursOf(starts) }))
+    : 'inseparable';
 }

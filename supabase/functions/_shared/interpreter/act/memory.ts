@@ -5,7 +5,7 @@ import { factsAbout } from '../find/facts.ts';
 import type { MemoryRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { shortened } from '../words/words.ts';
-import type { Outcome } from './outcome.ts';
+import { askConsent, type Outcome } from './outcome.ts';
 
 const MOST_CHOICES = 6;
 const LONGEST_LABEL = 80;
@@ -15,8 +15,11 @@ const call = (args: ToolArguments<'save_memory'>): Outcome => ({ calls: [{ name:
 export function remember(request: MemoryRequest, { facts }: Scene): Outcome {
   const { action, text } = request;
   if (action === 'save') {
-    if (text.length <= LIMITS.factLength) return call({ action, text: capitalised(text).replace(/\bi\b(?!\.)/g, 'I') });
-    return { remark: `A fact holds up to ${LIMITS.factLength} characters, so I haven't saved that. Can you shorten it?` };
+    if (text.length <= LIMITS.factLength)
+      return call({ action, text: capitalised(text).replace(/\bi\b(?!\.)/g, 'I') });
+    return {
+      remark: `A fact holds up to ${LIMITS.factLength} characters, so I haven't saved that. Can you shorten it?`,
+    };
   }
   if (request.factIds) return call({ action, factIds: request.factIds });
   if (action === 'recall' && !text) return call({ action });
@@ -26,13 +29,16 @@ export function remember(request: MemoryRequest, { facts }: Scene): Outcome {
   if (action === 'recall' || found.length <= 1) return call({ action, factIds });
 
   const all = { label: 'Forget them all', request: { ...request, factIds } };
-  if (!text) {
-    const choices = [all, { label: 'No, keep them', request: null }];
-    return { question: { text: `Should I forget ${countOf(found.length, 'fact')}?`, awaits: 'consent', choices } };
-  }
+  if (!text)
+    return askConsent(
+      `Should I forget ${countOf(found.length, 'fact')}?`,
+      all.label,
+      all.request,
+      'No, keep them',
+    );
   const each = found.slice(0, MOST_CHOICES).map((fact) => ({
     label: shortened(fact.text, LONGEST_LABEL),
     request: { ...request, factIds: [fact.id] },
   }));
-  return { question: { text: 'Which one should I forget?', awaits: 'item', choices: [...each, all] } };
+  return { question: { text: 'Which one should I forget?', awaits: 'choice', choices: [...each, all] } };
 }

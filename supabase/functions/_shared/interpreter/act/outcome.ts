@@ -1,8 +1,6 @@
 import type { ToolCall } from '../../schemas/tools.ts';
 import type { Request } from '../requests.ts';
-import type { Slot } from '../when/index.ts';
-import type { Ask } from '../when/index.ts';
-import { shortened } from '../words/words.ts';
+import type { Ask, Slot } from '../when/index.ts';
 
 /** A chip, and the request as it stands once that chip is chosen. Null drops the request. */
 export interface Choice {
@@ -13,7 +11,8 @@ export interface Choice {
 export interface Question {
   text: string;
   /** What a typed answer fills in. */
-  awaits: 'when' | 'days' | 'item' | 'scope' | 'consent' | 'wording' | 'threshold' | 'lead' | 'friends';
+  awaits:
+    'when' | 'days' | 'item' | 'scope' | 'consent' | 'choice' | 'wording' | 'threshold' | 'lead' | 'friends';
   /** For the time grammar's questions, whose chips are read back as text. */
   slot?: Slot;
   chips?: string[];
@@ -31,5 +30,10 @@ export const askAbout = ({ question, chips, slot }: Ask, awaits: 'when' | 'days'
   question: { text: question, chips, slot, awaits },
 });
 
-const LONGEST_QUOTE = 120;
-export const quoted = (text: string): string => `“${shortened(text, LONGEST_QUOTE)}”`;
+export function askConsent(text: string, yes: string, request: Request, no = 'No, thanks'): Outcome {
+  const choices = [
+    { label: yes, request },
+    { label: no, request: null },
+  ];
+  return { question: { text, awaits: 'consent', choices } };
+}

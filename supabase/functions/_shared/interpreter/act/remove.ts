@@ -1,18 +1,28 @@
-// Deleting, skipping, stopping and restoring.
+// Deleting, skipping and stopping.
 import { earliestAcross } from '../../recurrence/merge.ts';
 import type { Item } from '../../schemas/item.ts';
 import type { ToolArguments, ToolCall } from '../../schemas/tools.ts';
 import { countOf } from '../../time/format.ts';
-import { dateOf } from '../../time/local.ts';
-import { isoOf, toInstant, toLocal } from '../../time/zone.ts';
-import { candidatesFor, findTargets, groupPlans, type Target } from '../find/targets.ts';
-import type { RemoveRequest, RestoreRequest } from '../requests.ts';
+import { toInstant } from '../../time/zone.ts';
+import type { Target } from '../find/targets.ts';
+import type { RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import type { Selection } from '../when/index.ts';
-import { askScope, choosePlan, idsOf, labelOf, liveItems, referIn, repeats, separately, soonestFirst } from './choose.ts';
+import { quoted } from '../words/words.ts';
+import {
+  askScope,
+  choosePlan,
+  idsOf,
+  labelOf,
+  liveItems,
+  referIn,
+  repeats,
+  separately,
+  soonestFirst,
+} from './choose.ts';
 import { divide } from './divide.ts';
-import { askAbout, quoted, type Outcome } from './outcome.ts';
-import { askAboutUnread } from './unread.ts';
+import { askConsent, type Outcome } from './outcome.ts';
+import { justThis } from './updates.ts';
 
 const MOST_LISTED = 6;
 
@@ -27,10 +37,8 @@ function skips({ items, occurrences }: Target, selection: Selection, counted: bo
   const wholeDays = ranges.length === 1 && times.length + weekdays.length === 0 && !hours && !counted;
   return items.flatMap((item) => {
     const own = occurrences.filter((occurrence) => occurrence.item === item);
-    if (own.length === 0) return [];
-    if (!item.rrule) return [deletion(item, { scope: 'all' })];
     if (wholeDays && own.length > 1) return [deletion(item, { scope: 'range', range })];
-    return own.map(({ originalStart }) => deletion(item, { scope: 'one', occurrence: isoOf(originalStart) }));
+    return own.map((occurrence) => deletion(item, justThis(occurrence)));
   });
 }
 
@@ -51,75 +59,65 @@ function ending(item: Item, all: boolean, selection: Selection, scene: Scene): T
 function removalOf(target: Target, { ref }: RemoveRequest, selection: Selection, scene: Scene): Outcome {
   if (target.occurrences.length > 0) return { calls: skips(target, selection, ref.next !== undefined) };
   if (ref.scope === 'one') {
-    return { calls: skips({ ...target, occurrences: earliestAcross(target.items, scene.now, Infinity, 1) }, selection, true) };
+    return {
+      calls: skips(
+        { ...target, occurrences: earliestAcross(target.items, scene.now, Infinity, 1) },
+        selection,
+        true,
+      ),
+    };
   }
-  const calls = liveItems(target, scene.now).map((item) => ending(item, ref.scope !== 'following', selection, scene));
-  if (calls.includes(null)) return { remark: `I can't take only those out of ${quoted(target.title)}. Tell me its new days and times.` };
+  const calls = liveItems(target, scene.now).map((item) =>
+    ending(item, ref.scope !== 'following', selection, scene),
+  );
+  if (calls.includes(null))
+    return {
+      remark: `I can't take only those out of ${quoted(target.title)}. Tell me its new days and times.`,
+    };
   return { calls: calls.flatMap((each) => each ?? []) };
 }
 
-function askConsent(request: RemoveRequest, targets: Target[], scene: Scene): Outcome {
+function listAndAsk(request: RemoveRequest, targets: Target[], scene: Scene): Outcome {
   const describe = (target: Target) => {
     const { length } = target.occurrences;
     if (length === 0 && repeats(target)) return `${quoted(target.title)} (the whole series)`;
     return length > 1 ? `${quoted(target.title)} (${length} times)` : labelOf(target, scene);
   };
-  const listed = soonestFirst(targets, scene.now).slice(0, MOST_LISTED).map((target) => `• ${describe(target)}`);
+  const listed = soonestFirst(targets, scene.now)
+    .slice(0, MOST_LISTED)
+    .map((target) => `• ${describe(target)}`);
   const more = targets.length > MOST_LISTED ? [`• and ${targets.length - MOST_LISTED} more`] : [];
   // Only what was listed goes, even if more is added before the answer comes.
   const ref = { ...request.ref, itemIds: targets.flatMap(({ items }) => idsOf(items)) };
-  return {
-    question: {
-      text: [`That would remove ${countOf(targets.length, 'item')}:`, ...listed, ...more, 'Should I go ahead?'].join('\n'),
-      awaits: 'consent',
-      choices: [
-        { label: 'Yes, remove them', request: { ...request, ref, confirmed: true } },
-        { label: 'No, keep them', request: null },
-      ],
-    },
-  };
+  const lines = [
+    `That would remove ${countOf(targets.length, 'item')}:`,
+    ...listed,
+    ...more,
+    'Should I go ahead?',
+  ];
+  return askConsent(
+    lines.join('\n'),
+    'Yes, remove them',
+    { ...request, ref, confirmed: true },
+    'No, keep them',
+  );
 }
 
 export function remove(request: RemoveRequest, scene: Scene): Outcome {
   const { ref } = request;
-  const wholeDays = !ref.name && !ref.sort && ref.when !== undefined;
-  const chosen = choosePlan({ ...ref, many: ref.many || wholeDays || (ref.next ?? 0) > 1 || undefined }, referIn(request), scene, true);
+  // "Cancel tomorrow" and "the next three" mean all that they cover.
+  const coversMany = (!ref.name && !ref.sort && ref.when !== undefined) || (ref.next ?? 0) > 1;
+  const chosen = choosePlan(coversMany ? { ...ref, many: true } : ref, referIn(request), scene, true);
   if (chosen.outcome) return chosen.outcome;
-  const unread = askAboutUnread(request);
-  if (unread) return unread;
 
   const { target, search } = chosen;
   const { targets, selection } = search;
   const each = targets.length > 1 || !(ref.name || ref.points) ? targets.flatMap(separately) : targets;
-  if (each.length > 1 && !request.confirmed) return askConsent(request, each, scene);
+  if (each.length > 1 && !request.confirmed) return listAndAsk(request, each, scene);
   const settled = ref.scope ?? selection.onwards ?? request.confirmed ?? (ref.name && ref.many);
-  if (repeats(target) && target.occurrences.length === 0 && !settled) return askScope(request, target, 'cancel', scene);
+  if (repeats(target) && target.occurrences.length === 0 && !settled)
+    return askScope(request, target, 'cancel', scene);
 
   const outcomes = targets.map((one) => removalOf(one, request, selection, scene));
   return outcomes.find(({ remark }) => remark) ?? { calls: outcomes.flatMap(({ calls = [] }) => calls) };
-}
-
-export function restore(request: RestoreRequest, scene: Scene): Outcome {
-  const { ref } = request;
-  const { value: search, ask } = findTargets(ref, scene);
-  if (ask) return askAbout(ask, 'days');
-  const { ranges } = search.selection;
-  const isMeant = (at: string | null) => {
-    const day = dateOf(toLocal(Date.parse(at ?? '') || 0, scene.user.timeZone));
-    return ranges.length > 0 ? ranges.some(({ from, to }) => from <= day && day <= to) : Date.parse(at ?? '') >= scene.now;
-  };
-  const exceptionsOf = ({ exceptions }: Item) => exceptions.filter(({ originalStart, newStart }) => isMeant(originalStart) || isMeant(newStart));
-  const items = candidatesFor(ref, scene).items.filter((item) => exceptionsOf(item).length > 0);
-  if (items.length === 0) return { remark: "I can't find a skipped or moved date to put back, so nothing has changed." };
-  if (groupPlans(items).length > 1 && !ref.many) {
-    const { outcome } = choosePlan({ name: '', itemIds: idsOf(items) }, ({ itemIds }) => ({ ...request, ref: { ...ref, itemIds } }), scene);
-    if (outcome) return outcome;
-  }
-  const calls = items.flatMap((item) =>
-    exceptionsOf(item).map(({ originalStart }): ToolCall => ({
-      name: 'update_item',
-      args: { itemId: item.id, scope: 'one', occurrence: originalStart, restore: true },
-    })),
-  );
-  return { calls };
 }

@@ -1,75 +1,114 @@
-// A change to a whole series, or to the rest of it. A plan may be several items, and the change may be to a part of one.
+// A change to a whole series, or to the rest of it. A plan may be several items, and a change may be to part of one.
 import { nextOccurrences } from '../../recurrence/expand.ts';
 import { formatRule, parseRule } from '../../recurrence/rule.ts';
 import { toSeries } from '../../recurrence/series.ts';
 import type { Item, Series } from '../../schemas/item.ts';
-import type { Schedule, ToolArguments, ToolCall } from '../../schemas/tools.ts';
+import type { Schedule, ToolCall } from '../../schemas/tools.ts';
 import { dateOf, timeOf, weekdayOf } from '../../time/local.ts';
 import { toLocal } from '../../time/zone.ts';
-import type { Target } from '../find/targets.ts';
+import type { Found, Target } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { resolveMove, says, type Move, type Present, type Selection } from '../when/index.ts';
+import { says, type Ask, type Move, type Resolved, type Selection } from '../when/index.ts';
 import { divide } from './divide.ts';
-import { askAbout, quoted, type Outcome } from './outcome.ts';
+import { askAbout, type Outcome } from './outcome.ts';
+import { detailsFor, moveFrom } from './updates.ts';
 
-type Update = Omit<ToolArguments<'update_item'>, 'itemId' | 'scope'>;
+const ASK_PATTERN: Ask = {
+  question: 'On which days and at what time should it be?',
+  slot: 'days',
+  chips: [],
+};
 
-function presentOf(series: Series, now: number): Present {
-  const start = nextOccurrences(series, now, 1)[0]?.originalStart ?? Date.parse(series.startAt);
-  return { series, start: toLocal(start, series.timeZone) };
-}
+/** The same rhythm on another day or at another time: "sorry, I meant Wednesday". Null when it has several days. */
+function restarted(series: Series, present: number, { date, time }: Move): Schedule | null {
+  const local = toLocal(present, series.timeZone);
+  const start = `${date ?? dateOf(local)}T${time ?? timeOf(local)}`;
+  if (!series.rrule) return { start };
 
-/** The same rhythm from another day or time: "sorry, I meant Wednesday". Null when it falls on several days. */
-function restarted({ series, start }: Present, { date, time }: Move): Schedule | null {
-  const rule = { ...parseRule(series.rrule ?? '') };
-  if (time) [rule.byHour, rule.byMinute] = [undefined, undefined];
-  if (date && rule.freq !== 'DAILY') {
-    const weekday = weekdayOf(date);
-    const isOwnDay = rule.freq === 'WEEKLY' && rule.byDay?.some((day) => day.weekday === weekday);
-    const days = (rule.byDay?.length ?? 0) + (rule.byMonthDay?.length ?? 0);
-    if (days > 1 && !isOwnDay) return null;
-    if (!isOwnDay) rule.byDay &&= rule.byDay.map((day) => ({ ...day, weekday }));
+  const rule = { ...parseRule(series.rrule), ...(time && { byHour: undefined, byMinute: undefined }) };
+  const weekday = weekdayOf(start);
+  const isOwnDay = rule.freq === 'WEEKLY' && rule.byDay?.some((day) => day.weekday === weekday);
+  if (date && rule.freq !== 'DAILY' && !isOwnDay) {
+    if ((rule.byDay?.length ?? 0) + (rule.byMonthDay?.length ?? 0) > 1) return null;
+    rule.byDay &&= rule.byDay.map((day) => ({ ...day, weekday }));
     rule.byMonthDay &&= [Number(date.slice(8))];
     if (rule.freq === 'YEARLY') rule.byMonth &&= [Number(date.slice(5, 7))];
   }
-  return { start: `${date ?? dateOf(start)}T${time ?? timeOf(start)}`, rrule: formatRule(rule) };
+  return { start, rrule: formatRule(rule) };
 }
 
-export function seriesUpdates(
-  { title, items }: Target,
-  { ref, when }: ChangeRequest,
+/** "Also on Mondays" is one more item of the same name. */
+export function addToPlan({ item, start }: Found, request: ChangeRequest, scene: Scene): Outcome {
+  const { value: move, ask } = moveFrom(item, start, request, scene);
+  if (ask) return askAbout(ask);
+  const added = move.schedules ?? [restarted(item, start, move)].filter((schedule) => schedule !== null);
+  if (added.length === 0) return askAbout(ASK_PATTERN);
+
+  const { kind, category, title, timeZone, locationText, durationMin } = item;
+  const schedules = added.map((schedule) => ({
+    ...schedule,
+    durationMin: schedule.durationMin ?? move.durationMin ?? durationMin ?? undefined,
+  }));
+  return {
+    calls: [
+      {
+        name: 'create_item',
+        args: { kind, category, title, timeZone, schedules, location: locationText ?? undefined },
+      },
+    ],
+  };
+}
+
+/** A series cannot take a date, nor a part of one a time, so those become a pattern. `kept` is the other part. */
+function moveSeries(
+  item: Item,
+  request: ChangeRequest,
   selection: Selection,
-  detailsFor: (item: Item) => Update,
+  scene: Scene,
+): Resolved<Move & { kept?: Schedule }> {
+  const division = divide(item, selection, scene);
+  if (division === 'inseparable') return { ask: ASK_PATTERN };
+  const part = division === 'whole' ? null : division;
+  const series = part ? toSeries(part.picked, item.timeZone) : item;
+  const present = nextOccurrences(series, scene.now, 1)[0]?.originalStart ?? Date.parse(series.startAt);
+  const { value: move, ask } = moveFrom(series, present, request, scene);
+  if (ask) return { ask };
+
+  const { date, time, ...rest } = move;
+  if (rest.schedules || !item.rrule || !(date ?? part)) return { value: { ...rest, time, kept: part?.kept } };
+  const schedule = rest.shiftMin ? null : restarted(series, present, move);
+  return schedule ? { value: { ...rest, schedules: [schedule], kept: part?.kept } } : { ask: ASK_PATTERN };
+}
+
+export function changeSeries(
+  { items }: Target,
+  request: ChangeRequest,
+  selection: Selection,
   scene: Scene,
 ): Outcome {
-  const askPattern = askAbout({ question: `On which days and at what time should ${quoted(title)} be?`, slot: 'days', chips: [] });
+  const { ref, when } = request;
   const calls: ToolCall[] = [];
-  let replaced = false;
+  const made = new Set<string>();
 
-  // A new pattern goes on an item that repeats, and takes the place of the plan's other items.
-  for (const item of items.toSorted((first, second) => Number(!first.rrule) - Number(!second.rrule))) {
-    const division = divide(item, selection, scene);
-    if (division === 'inseparable') return askPattern;
-    const part = division === 'whole' ? null : division;
-    const present = presentOf(part ? toSeries(part.picked, item.timeZone) : item, scene.now);
-    const { value, ask } = says(when).anything ? resolveMove(when, present, scene.setting) : { value: {} as Move };
+  for (const item of items) {
+    const { value, ask } = moveSeries(item, request, selection, scene);
     if (ask) return askAbout(ask);
+    const { onwards = selection.onwards, kept, ...move } = value;
+    const newDays = move.schedules && (says(when).day || says(when).repeat) && ref.scope !== 'all';
+    const keepsPast = item.rrule && (onwards || ref.scope === 'following' || newDays);
+    const which = { itemId: item.id, scope: keepsPast ? 'following' : 'all', occurrence: onwards } as const;
 
-    const { onwards = selection.onwards, date, time, ...rest } = value;
-    let move: Move = { ...rest, time };
-    if (!rest.schedules && item.rrule && (date || part)) {
-      const schedule = rest.shiftMin ? null : restarted(present, value);
-      if (!schedule) return askPattern;
-      move = { ...rest, schedules: [schedule] };
-    }
-    const keepsPast = item.rrule && (onwards || ref.scope === 'following' || (move.schedules && ref.scope !== 'all'));
-    const which = keepsPast ? ({ itemId: item.id, scope: 'following', occurrence: onwards } as const) : ({ itemId: item.id, scope: 'all' } as const);
-
-    const schedules = [...(replaced ? [] : (move.schedules ?? [])), ...(part ? [part.kept] : [])];
-    if (replaced && schedules.length === 0) calls.push({ name: 'delete_item', args: which });
-    else calls.push({ name: 'update_item', args: { ...which, ...move, ...(move.schedules && { schedules }), ...detailsFor(item) } });
-    replaced ||= rest.schedules !== undefined && says(when).day;
+    // Items that come to the same new pattern merge into the first of them.
+    const fresh = move.schedules?.filter(({ start, rrule }) => !made.has(`${start} ${rrule}`));
+    fresh?.forEach(({ start, rrule }) => made.add(`${start} ${rrule}`));
+    const schedules = fresh && [...fresh, ...(kept ? [kept] : [])];
+    if (schedules?.length === 0) calls.push({ name: 'delete_item', args: which });
+    else
+      calls.push({
+        name: 'update_item',
+        args: { ...which, ...move, schedules, ...detailsFor(item, request) },
+      });
   }
   return { calls };
 }

@@ -7,10 +7,11 @@ import { toInstant, toLocal } from '../../time/zone.ts';
 import { candidatesFor } from '../find/targets.ts';
 import { meansIt, type WeatherRequest, type WeatherWish } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { DAY_MIN } from '../when/hours.ts';
 import { resolveSelection } from '../when/index.ts';
 import { choosePlan, idsOf, liveItems, nextOf, referIn } from './choose.ts';
 import type { NewItem } from './create.ts';
-import type { Outcome, Question } from './outcome.ts';
+import { askConsent, type Outcome } from './outcome.ts';
 
 type Check = Omit<ToolArguments<'add_condition'>, 'itemId'>;
 
@@ -19,45 +20,50 @@ interface Host {
   conditions: Condition[];
 }
 
-const MINUTES_IN_DAY = 1440;
 const THRESHOLD_CHIPS = {
   below_temp: { C: [0, 5, 10], F: [32, 40, 50] },
   above_temp: { C: [25, 30, 35], F: [80, 85, 90] },
 };
 
 export const lacksThreshold = ({ action, rule, threshold }: WeatherWish): boolean =>
-  rule.endsWith('_temp') && action !== 'remove' && !(threshold === undefined ? action === 'change' : thresholdC.safeParse(threshold).success);
+  rule.endsWith('_temp') &&
+  action !== 'remove' &&
+  !(threshold === undefined ? action === 'change' : thresholdC.safeParse(threshold).success);
 
-export const leadIsOff = ({ offsetMin = 1 }: WeatherWish): boolean => offsetMin < 1 || offsetMin > LIMITS.leadMin;
+export const leadIsOff = ({ offsetMin = 1 }: WeatherWish): boolean =>
+  offsetMin < 1 || offsetMin > LIMITS.leadMin;
 
-const askLead = (cause: string): Question => ({
-  text: `${cause} How long before should I check?`,
-  awaits: 'lead',
-  chips: ['24 hours before', '3 hours before', '1 hour before'],
+const askLead = (cause: string): Outcome => ({
+  question: {
+    text: `${cause} How long before should I check?`,
+    awaits: 'lead',
+    chips: ['24 hours before', '12 hours before', '3 hours before', '1 hour before'],
+  },
 });
 
-function offer(text: string, label: string, request: WeatherRequest): Question {
-  return { text, awaits: 'consent', choices: [{ label, request }, { label: 'No, thanks', request: null }] };
-}
-
-function openQuestion(request: WeatherRequest, { user }: Scene): Question | null {
+function openQuestion(request: WeatherRequest, { user }: Scene): Outcome | null {
   const { wishes } = request;
   if (request.decides) {
-    const text = 'I never cancel or move a plan because of a forecast. Should I warn you beforehand, so that you can decide?';
-    return offer(text, 'Yes, warn me', { ...request, decides: false });
+    const text =
+      'I never cancel or move a plan because of a forecast. Should I warn you beforehand, so that you can decide?';
+    return askConsent(text, 'Yes, warn me', { ...request, decides: false });
   }
   if (wishes.some(({ rule }) => rule === 'unknown')) {
-    const summary = wishes.map((wish): WeatherWish => (wish.rule === 'unknown' ? { ...wish, rule: 'any_summary' } : wish));
+    const summary = wishes.map((wish): WeatherWish =>
+      wish.rule === 'unknown' ? { ...wish, rule: 'any_summary' } : wish,
+    );
     const text = 'I can check for rain, snow, cold and heat. Should I send you the forecast instead?';
-    return offer(text, 'Yes, send the forecast', { ...request, wishes: summary });
+    return askConsent(text, 'Yes, send the forecast', { ...request, wishes: summary });
   }
   const vague = wishes.find(lacksThreshold)?.rule;
   if (vague === 'below_temp' || vague === 'above_temp') {
     const side = vague === 'below_temp' ? 'Below' : 'Above';
     const chips = THRESHOLD_CHIPS[vague][user.units].map((degrees) => `${side} ${degrees} °${user.units}`);
-    return { text: `${side} what temperature should I warn you?`, awaits: 'threshold', chips };
+    return { question: { text: `${side} what temperature should I warn you?`, awaits: 'threshold', chips } };
   }
-  return wishes.some(leadIsOff) ? askLead('A weather check can be from 1 minute to 24 hours before the start.') : null;
+  return wishes.some(leadIsOff)
+    ? askLead('A weather check can be from 1 minute to 24 hours before the start.')
+    : null;
 }
 
 /** A check that is not named by its rule is whatever the item has, and rain if it has none. */
@@ -81,7 +87,9 @@ function checksFor(wishes: WeatherWish[], present: Condition[]): Check[] {
       alwaysAlert: wish.alwaysAlert ?? (replaced?.rule === 'any_summary' ? undefined : replaced?.alwaysAlert),
     })),
   );
-  const gone = removed.filter((rule) => added.length === 0 || present.some((condition) => condition.rule === rule));
+  const gone = removed.filter(
+    (rule) => added.length === 0 || present.some((condition) => condition.rule === rule),
+  );
   return [...gone.map((rule) => ({ rule, remove: true })), ...added];
 }
 
@@ -89,19 +97,22 @@ function checksFor(wishes: WeatherWish[], present: Condition[]): Check[] {
 function leadFrom({ at }: WeatherRequest, start: number, scene: Scene): number | null {
   const times = at ? (resolveSelection(at, scene.setting).value?.times ?? []) : [];
   const startsAt = minuteOfDay(timeOf(toLocal(start, scene.user.timeZone)));
-  const leads = times.map((time) => (startsAt - minuteOfDay(time) + MINUTES_IN_DAY) % MINUTES_IN_DAY || MINUTES_IN_DAY);
+  const leads = times.map((time) => (startsAt - minuteOfDay(time) + DAY_MIN) % DAY_MIN || DAY_MIN);
   return leads.length > 0 ? Math.min(...leads) : null;
 }
 
 function checkHosts(request: WeatherRequest, hosts: Host[], start: number, scene: Scene): Outcome {
   const question = openQuestion(request, scene);
-  if (question) return { question };
+  if (question) return question;
   const offsetMin = leadFrom(request, start, scene);
-  if (request.at && !offsetMin) return { question: askLead('A weather check runs a set time before the start.') };
+  if (request.at && !offsetMin) return askLead('A weather check runs a set time before the start.');
 
   const wishes = request.wishes.map((wish) => (offsetMin ? { ...wish, offsetMin } : wish));
   const calls = hosts.flatMap(({ itemId, conditions }) =>
-    checksFor(wishes, conditions).map((check): ToolCall => ({ name: 'add_condition', args: { itemId, ...check, city: request.city } })),
+    checksFor(wishes, conditions).map((check): ToolCall => ({
+      name: 'add_condition',
+      args: { itemId, ...check, city: request.city },
+    })),
   );
   return { calls };
 }
@@ -113,11 +124,24 @@ export function checkWeather(request: WeatherRequest, scene: Scene, made?: NewIt
   }
   // A check can be changed or removed only where there is one.
   const adds = request.wishes.some(({ action }) => action === 'add');
-  const checked = adds ? [] : candidatesFor(request.ref, scene).items.filter(({ conditions }) => conditions.length > 0);
-  const ref = checked.length > 0 && !request.ref.name ? { ...request.ref, itemIds: idsOf(checked) } : request.ref;
-  const chosen = choosePlan(ref, referIn(request), scene, Boolean(request.ref.many ?? request.ref.name) || request.ref.itemIds !== undefined);
+  const checked = adds
+    ? []
+    : candidatesFor(request.ref, scene).items.filter(({ conditions }) => conditions.length > 0);
+  const ref =
+    checked.length > 0 && !request.ref.name ? { ...request.ref, itemIds: idsOf(checked) } : request.ref;
+  const chosen = choosePlan(
+    ref,
+    referIn(request),
+    scene,
+    Boolean(request.ref.many ?? request.ref.name) || request.ref.itemIds !== undefined,
+  );
   if (chosen.outcome) return chosen.outcome;
   const hosts = chosen.search.targets.flatMap((target) => liveItems(target, scene.now));
   const start = nextOf(chosen.target, scene.now)?.start ?? scene.now;
-  return checkHosts(request, hosts.map(({ id, conditions }) => ({ itemId: id, conditions })), start, scene);
+  return checkHosts(
+    request,
+    hosts.map(({ id, conditions }) => ({ itemId: id, conditions })),
+    start,
+    scene,
+  );
 }

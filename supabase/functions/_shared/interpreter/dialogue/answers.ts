@@ -1,4 +1,6 @@
-// Reads a message as the answer to the open question. Null means that it is a new topic.
+// Reads a typed answer to the open question. Null means that it is none.
+import type { Item } from '../../schemas/item.ts';
+import { idsOf } from '../act/choose.ts';
 import type { Question } from '../act/outcome.ts';
 import { lacksThreshold, leadIsOff } from '../act/weather.ts';
 import { findTargets } from '../find/targets.ts';
@@ -7,13 +9,15 @@ import { amend } from '../read/amend.ts';
 import { namesIn } from '../read/invite.ts';
 import { readMessage } from '../read/message.ts';
 import { readReference } from '../read/reference.ts';
-import { findSignals, temperatureAt } from '../read/signals.ts';
-import { meansIt, type CreateRequest, type Reference, type Request } from '../requests.ts';
+import { findSignals, temperatureAt } from '../read/weather/signals.ts';
+import { meansIt, referenceOf, withReference } from '../requests.ts';
+import type { CreateRequest, Reference, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { mergeWhen, says } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
-import { Timing } from '../words/timing.ts';
+import { NO_TIME, Timing } from '../words/timing.ts';
+import { isNewTopic } from './topic.ts';
 
 interface Reply {
   words: Words;
@@ -23,29 +27,23 @@ interface Reply {
 }
 type Reader = (reply: Reply) => Request[] | null;
 
-const REPEATING_VERB = phrase('[just|only] [cancel|delete|remove|skip|move|change|stop|do|for]');
+const SAME_VERB = phrase("just|only|cancel|delete|remove|skip|move|change|do|for|invite|it's|i mean");
 const ONCE = phrase('{just|only|the|this|that|it} (one|once|occurrence|time) [only|off]');
+const FOR_GOOD = phrase("stop [it]|end it|(i'm|i am) quitting|i quit|[the] rest");
 const LONGEST_SHORT_ANSWER = 8;
 
-const referenceOf = (request: Request): Reference | undefined =>
-  'ref' in request ? request.ref : request.type === 'create' ? request.lead?.anchor : undefined;
-
-function withReference(request: Request, ref: Reference): Request {
-  if ('ref' in request) return { ...request, ref };
-  return request.type === 'create' && request.lead ? { ...request, lead: { ...request.lead, anchor: ref } } : request;
-}
-
 /** "Remind me at 5" and "the dentist is at 3" carry on about the dentist. "Gym at 6" does not. */
-function carriesOn(plan: CreateRequest, { title }: CreateRequest): boolean {
+function carriesOn(plan: CreateRequest, { title, form }: CreateRequest): boolean {
   const known = termsOf(`${plan.title} ${plan.lead?.anchorTitle ?? ''}`).all;
-  return termsOf(title).telling.every((term) => known.includes(term));
+  const suppliesSubject = known.length === 0 && form !== 'command' && plan.kind === 'reminder';
+  return suppliesSubject || termsOf(title).telling.every((term) => known.includes(term));
 }
 
 const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene }) => {
   const [first, ...others] = readMessage(words, scene, slot ?? 'date');
   if (!first) return null;
-  const extra = (first.type === 'weather' || first.type === 'invite') && meansIt(first.ref);
-  if (extra && request.type === 'create') return [request, first, ...others];
+  const isExtra = (first.type === 'weather' || first.type === 'invite') && meansIt(first.ref);
+  if (isExtra && request.type === 'create') return [request, first, ...others];
 
   const details = first.type === 'change' && meansIt(first.ref) ? first : null;
   const settled = awaits === 'wording' ? { unread: undefined } : {};
@@ -53,7 +51,10 @@ const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene })
     const more = details ?? (first.type === 'create' && carriesOn(request, first) ? first : null);
     return more && [amend({ ...request, ...settled }, more, slot), ...others];
   }
-  if (request.type !== 'change' || !details) return null;
+  if (!details) return null;
+  if (request.type === 'snooze')
+    return [{ ...request, until: mergeWhen(request.until ?? NO_TIME, details.when, slot) }];
+  if (request.type !== 'change') return null;
   const when = mergeWhen(request.when, details.when, slot);
   const ref = { ...request.ref, scope: details.ref.scope ?? request.ref.scope };
   return [{ ...request, ...settled, ref, when, location: details.location ?? request.location }, ...others];
@@ -62,68 +63,95 @@ const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene })
 const readDays: Reader = ({ words, request, question: { slot }, scene }) => {
   const [first] = readMessage(words, scene, slot);
   const ref = referenceOf(request);
-  if (first?.type !== 'change' || !first.bare || !ref?.when) return null;
-  return [withReference(request, { ...ref, when: mergeWhen(ref.when, first.when, slot) })];
+  if (first?.type !== 'change' || !first.bare || !ref) return null;
+  if (request.type === 'question' && request.unknownDays) {
+    return [
+      { ...request, unknownDays: false, wants: undefined, ref: { ...ref, name: '', when: first.when } },
+    ];
+  }
+  return [withReference(request, { ...ref, when: mergeWhen(ref.when ?? NO_TIME, first.when, slot) })];
 };
 
-const readItem: Reader = ({ words, request, question: { choices = [], awaits }, scene }) => {
-  const { ref: said } = readReference(REPEATING_VERB.trimStart(trimCourtesy(words)), scene);
-  const offered = choices.flatMap((choice) => (choice.request && referenceOf(choice.request)) ?? []);
-  const [ref] = offered;
+const offered = ({ choices = [] }: Question): Reference[] =>
+  choices.flatMap(({ request }) => (request && referenceOf(request)) ?? []);
+
+const readItem: Reader = ({ words, request, question, scene }) => {
+  const { ref: said } = readReference(SAME_VERB.trimStart(trimCourtesy(words)), scene);
+  const refs = offered(question);
+  const [ref] = refs;
   if (!ref || (meansIt(said) && !said.many)) return null;
 
-  const ids = offered.flatMap(({ itemIds = [] }) => itemIds);
-  const among = (items: Scene['items']) => {
-    const search = findTargets({ ...said, points: false }, { ...scene, items }).value;
-    return search?.targets.length && (search.sure || items !== scene.items) ? search.targets : null;
-  };
-  const targets = among(scene.items.filter(({ id }) => ids.includes(id))) ?? (awaits === 'item' && said.name ? among(scene.items) : null);
-  const itemIds = targets?.flatMap(({ items }) => items.map(({ id }) => id));
-  return itemIds ? [withReference(request, { ...ref, itemIds, when: ref.when ?? (said.name ? said.when : undefined), many: said.many })] : null;
+  const among = (items: Item[]) => findTargets({ ...said, points: false }, { ...scene, items }).value;
+  const ids = new Set(refs.flatMap(({ itemIds = [] }) => itemIds));
+  const chosen = among(scene.items.filter(({ id }) => ids.has(id)));
+  // Only a few items fit on chips, so the answer may name another.
+  const other = question.awaits === 'item' && said.name ? among(scene.items) : undefined;
+  const { targets = [] } = (chosen?.targets.length || !other?.sure ? chosen : other) ?? {};
+  if (targets.length === 0) return null;
+  const itemIds = targets.flatMap(({ items }) => idsOf(items));
+  return [
+    withReference(request, {
+      ...ref,
+      itemIds,
+      many: said.many,
+      when: ref.when ?? (said.name ? said.when : undefined),
+    }),
+  ];
 };
 
-const readScope: Reader = ({ words, request, question: { choices = [] }, scene }) => {
-  const answer = REPEATING_VERB.trimStart(trimCourtesy(words));
-  const { ref: said } = readReference(answer, scene);
-  const ref = choices[0]?.request && referenceOf(choices[0].request);
+const readScope: Reader = ({ words, request, question, scene }) => {
+  const [ref] = offered(question);
+  const answer = SAME_VERB.trimStart(trimCourtesy(words));
   if (!ref) return null;
   if (ONCE.covers(answer)) return [withReference(request, { ...ref, scope: 'one' })];
-  const titles = scene.items.filter(({ id }) => ref.itemIds?.includes(id)).flatMap(({ title }) => termsOf(title).all);
-  if (!termsOf(said.name).all.every((term) => titles.includes(term)) || !(said.scope ?? said.next ?? said.when)) return null;
-  const when = said.when && !says(said.when).repeat ? said.when : ref.when;
-  return [withReference(request, { ...ref, scope: said.scope, next: said.next, when })];
+  if (FOR_GOOD.opens(answer)) return [withReference(request, { ...ref, scope: 'following' })];
+
+  const { name, scope, next, when } = readReference(answer, scene).ref;
+  const own = scene.items
+    .filter(({ id }) => ref.itemIds?.includes(id))
+    .flatMap(({ title }) => termsOf(title).all);
+  if (!termsOf(name).telling.every((term) => own.includes(term)) || !(scope ?? next ?? when)) return null;
+  return [
+    withReference(request, { ...ref, scope, next, when: when && !says(when).repeat ? when : ref.when }),
+  ];
 };
 
 const readThreshold: Reader = ({ words, request, scene }) => {
-  if (request.type !== 'weather') return null;
   const { units } = scene.user;
   const stated = findSignals(words, units).find(({ threshold }) => threshold !== undefined);
-  const bare = words.length <= LONGEST_SHORT_ANSWER ? words.map((_, at) => temperatureAt(words, at, units)).find(Boolean) : null;
-  const threshold = stated?.threshold ?? bare?.celsius;
-  if (threshold === undefined) return null;
+  const bare = words.slice(0, LONGEST_SHORT_ANSWER).map((_, at) => temperatureAt(words, at, units));
+  const threshold = stated?.threshold ?? bare.find(Boolean)?.celsius;
+  if (request.type !== 'weather' || threshold === undefined) return null;
   const open = request.wishes.find(lacksThreshold);
-  const offsetMin = new Timing(words).ofKind('lead')[0]?.amount;
-  const filled = (wish: typeof open & object) => ({ ...wish, rule: stated?.rule ?? wish.rule, threshold, offsetMin: offsetMin ?? wish.offsetMin });
-  return [{ ...request, wishes: request.wishes.map((wish) => (wish === open ? filled(wish) : wish)) }];
+  const lead = new Timing(words).ofKind('lead')[0]?.amount;
+  const wishes = request.wishes.map((wish) =>
+    wish === open
+      ? { ...wish, rule: stated?.rule ?? wish.rule, threshold, offsetMin: lead ?? wish.offsetMin }
+      : wish,
+  );
+  return [{ ...request, wishes }];
 };
 
 const readLead: Reader = ({ words, request }) => {
-  const timing = new Timing(trimCourtesy(words), { expect: 'length' });
-  const minutes = timing.amountOf('lead', 'length', 'number');
+  const minutes = new Timing(trimCourtesy(words), { expect: 'length' }).amountOf('lead', 'length');
   if (minutes === undefined) return null;
-  if (request.type === 'create') return [{ ...request, lead: { ...request.lead, minutes } }];
+  if (request.type === 'create') return [{ ...request, lead: { ...request.lead, minutes, eve: false } }];
   if (request.type !== 'weather') return null;
-  const wishes = request.wishes.map((wish) => (leadIsOff(wish) || request.at ? { ...wish, offsetMin: minutes } : wish));
+  const wishes = request.wishes.map((wish) =>
+    leadIsOff(wish) || request.at ? { ...wish, offsetMin: minutes } : wish,
+  );
   return [{ ...request, wishes, at: undefined }];
 };
 
 const readFriends: Reader = ({ words, request }) =>
-  request.type === 'invite' ? [{ ...request, friends: namesIn(phrase('invite').trimStart(trimCourtesy(words))) }] : null;
+  request.type === 'invite'
+    ? [{ ...request, friends: namesIn(SAME_VERB.trimStart(trimCourtesy(words))) }]
+    : null;
 
-const READERS: Record<Question['awaits'], Reader> = {
-  when: readWhen,
-  wording: readWhen,
-  days: readDays,
+/** These tell a new topic from an answer by themselves. */
+const TIME_READERS = { when: readWhen, wording: readWhen, days: readDays };
+const READERS: Partial<Record<Question['awaits'], Reader>> = {
+  ...TIME_READERS,
   item: readItem,
   consent: readItem,
   scope: readScope,
@@ -132,18 +160,14 @@ const READERS: Record<Question['awaits'], Reader> = {
   friends: readFriends,
 };
 
-/** True for a message that stands on its own, whatever was asked. */
-export function isNewTopic(words: Words, scene: Scene, asked?: Request): boolean {
-  return readMessage(words, scene).some((request) => {
-    if (request.type === 'create') return request.form === 'command' || (says(request.when).time && says(request.when).day && !phrase('one').occursIn(words) && request.title !== '');
-    if (request.type === 'question') return phrase("what|what's|when|when's|where|do|am|show|any|anything|how|list").occursIn(words) && !phrase('(how|what) about').occursIn(words);
-    if (request.type === 'memory') return true;
-    return 'ref' in request && request.ref.name !== '' && request.type !== asked?.type;
-  });
-}
+const FIRST_PART = phrase(',|.|!|;|because');
 
 export function readAnswer(reply: Reply): Request[] | null {
-  const { awaits } = reply.question;
-  const free = awaits === 'when' || awaits === 'wording' || awaits === 'days';
-  return free || !isNewTopic(reply.words, reply.scene, reply.request) ? READERS[awaits](reply) : null;
+  const { words, question, request, scene } = reply;
+  const reader = READERS[question.awaits];
+  if (!reader || question.awaits in TIME_READERS) return reader?.(reply) ?? null;
+  if (isNewTopic(words, scene, request)) return null;
+  // "Just this week, I'm away" holds its reason after the comma.
+  const [opening = []] = FIRST_PART.split(trimCourtesy(words));
+  return reader(reply) ?? reader({ ...reply, words: opening });
 }

@@ -2,79 +2,112 @@
 import { findCities } from '../../places/find.ts';
 import { LIMITS } from '../../schemas/limits.ts';
 import type { ModelAnswer, OpenQuestion } from '../../schemas/model.ts';
-import type { EditCall } from '../../schemas/tools.ts';
+import { editCall } from '../../schemas/tools.ts';
+import { chipsOf, draftOf, isDraft, type Draft } from '../act/draft.ts';
+import type { Question } from '../act/outcome.ts';
 import { run } from '../act/run.ts';
 import { readMessage } from '../read/message.ts';
 import { NEVER_MIND } from '../read/talk.ts';
-import type { Request } from '../requests.ts';
-import type { Scene } from '../scene.ts';
+import { referenceOf, type Request } from '../requests.ts';
+import { lastMessage, type Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { I_AM } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { shortened, toWords, withoutMarks } from '../words/words.ts';
-import { isNewTopic, readAnswer } from './answers.ts';
-import { NO, pickChip, YES } from './chips.ts';
-import { chipsOf, isDraft, type Draft } from './draft.ts';
+import { readAnswer } from './answers.ts';
+import { isNo, isYes, pickByWords, pickChip } from './chips.ts';
+import { isNewTopic } from './topic.ts';
 
 const DROPPED: Request = { type: 'talk', about: 'dropped' };
-const GIVING_UP = phrase(`[no] ${NEVER_MIND}`);
-const STOPPING = phrase("[no] (cancel|stop|skip|scrap|scratch|drop|abort|quit|ignore|delete) [it|that|this]|don't");
-const UNSURE = phrase("[i] (dunno|don't (know|mind|care))|idk|not sure|no idea|whenever|any time|anytime|you (pick|choose|decide)|what|huh");
-const BEFORE_NAME = phrase(`(${I_AM}|(i|we) live|it's|it is) [based|located|currently] [in|near|at|from]|in|near|use|try|invite
-  |my (city|town|home) is|the one in|the`);
-const AFTER_NAME = phrase('one|area|right now|at the moment');
 
-function giveUp(words: Words, scene: Scene, others: Request[], stops: boolean): ModelAnswer | null {
+const GIVING_UP = phrase(`[no] ${NEVER_MIND}`);
+const STOPPING = phrase(
+  "[no] (cancel|stop|skip|scrap|scratch|drop|abort|quit|ignore|delete) [it|that|this]|don't",
+);
+const SENTENCE_END = phrase(',|.|!|;');
+const GOING_WITHOUT =
+  phrase(`(ignore|skip|forget|drop|without|never mind) (that|it) (part|bit)|ignore (that|it)
+  |leave (that|it) out|go ahead|(add|save|do) it anyway`);
+const UNSURE =
+  phrase(`[i] (dunno|don't (know|mind|care))|idk|[i'm] not sure [yet]|no idea|whenever|any time|anytime
+  |you (pick|choose|decide)|what|huh|#`);
+const BEFORE_NAME =
+  phrase(`(${I_AM}|(i|we) live|it's|it is) [based|located|currently] [in|near|at|from]|[based] in|near
+  |use|try|invite|my (city|town|home) is|the one in`);
+const AFTER_NAME = phrase('area|right now|at the moment');
+
+function giveUp(words: Words, scene: Scene, others: Request[] = []): ModelAnswer | null {
   const said = trimCourtesy(words);
-  const rest = GIVING_UP.after(said);
-  if (!rest && !(stops && STOPPING.covers(said)) && !NO.covers(withoutMarks(words))) return null;
+  const [opening = []] = SENTENCE_END.split(said);
+  const rest = STOPPING.covers(opening) ? said.slice(opening.length) : GIVING_UP.after(said);
+  if (!rest && !isNo(words)) return null;
   const next = rest && isNewTopic(rest, scene) ? readMessage(rest, scene) : [];
   return run([...others, ...next, DROPPED], scene);
+}
+
+function pickFor(text: string, question: Question): number {
+  const { awaits, slot } = question;
+  const [words, chips] = [toWords(text), chipsOf(question)];
+  if (awaits === 'consent' && isYes(words)) return 0;
+  if (awaits === 'wording' && GOING_WITHOUT.opens(trimCourtesy(words))) return 0;
+  const picked = pickChip(text, chips, slot !== 'days');
+  return picked < 0 && awaits === 'choice' ? pickByWords(words, chips) : picked;
 }
 
 function resumeDraft(text: string, { question, requests }: Draft, scene: Scene): ModelAnswer | null {
   const [request, ...waiting] = requests;
   if (!request) return null;
   // Whatever leaned on a dropped request goes with it.
-  const independent = waiting.filter((other) => other.type === 'create' && !other.lead);
-  const chips = chipsOf(question);
-  const agrees = question.awaits === 'consent' || (question.awaits === 'wording' && request.type === 'remove');
-  const picked = agrees && YES.covers(withoutMarks(toWords(text))) ? 0 : pickChip(text, chips, question.slot !== 'days' && chips.length > 0);
+  const independent = waiting.filter((other) => referenceOf(other)?.name !== '');
+  const picked = pickFor(text, question);
   const choice = question.choices?.[picked];
   if (choice) return run(choice.request ? [choice.request, ...waiting] : [...independent, DROPPED], scene);
 
-  const words = toWords(chips[picked] ?? text);
-  const dropped = giveUp(words, scene, independent, true);
+  const words = toWords(chipsOf(question)[picked] ?? text);
+  const dropped = giveUp(words, scene, independent);
   if (dropped) return dropped;
   const answered = readAnswer({ words, request, question, scene });
   if (answered) return run([...answered, ...waiting], scene);
-  return UNSURE.covers(withoutMarks(trimCourtesy(words))) || YES.covers(withoutMarks(words)) ? run(requests, scene) : null;
+  return UNSURE.covers(withoutMarks(trimCourtesy(words))) || isYes(words) ? run(requests, scene) : null;
 }
 
-/** "The Maine one" picks the only chip that holds that word. */
-function chipHolding(name: string, chips: string[]): string | undefined {
-  const holding = chips.filter((chip) => chip.toLowerCase().includes(name.toLowerCase()));
-  return holding.length === 1 ? holding[0] : undefined;
-}
-
-function resumeCalls(text: string, { chips, waiting }: OpenQuestion, scene: Scene): ModelAnswer | null {
-  if (!waiting) return null;
+/** The server has calls that lack only a city or a friend. */
+function resumeCalls(
+  text: string,
+  chips: string[],
+  waiting: NonNullable<OpenQuestion['waiting']>,
+  scene: Scene,
+): ModelAnswer | null {
   const words = toWords(text);
+  const chip = chips[pickChip(text, chips)] ?? chips[pickByWords(words, chips)];
   const typed = textOf(AFTER_NAME.trimEnd(BEFORE_NAME.trimStart(trimCourtesy(words))));
-  const chip = chips[pickChip(text, chips, true)] ?? (typed ? chipHolding(typed, chips) : undefined);
   if (!chip) {
-    const dropped = giveUp(words, scene, [], true);
-    if (dropped) return dropped;
-    const isCity = waiting.field !== 'friend' && typed !== '' && findCities(typed).length > 0;
-    const isTalk = readMessage(words, scene).some((request) => request.type === 'talk' && request.about !== 'off_topic');
-    if (!isCity && (!typed || isTalk || isNewTopic(words, scene))) return null;
+    const dropped = giveUp(words, scene);
+    if (dropped || !typed) return dropped;
+    const isTalk = readMessage(words, scene).some(
+      (request) => request.type === 'talk' && request.about !== 'off_topic',
+    );
+    const isCity = waiting.field !== 'friend' && findCities(typed).length > 0;
+    if (!isCity && (isTalk || isNewTopic(words, scene))) return null;
   }
-  const name = shortened(chip ?? typed, LIMITS.titleLength);
-  return { calls: waiting.calls.map((call) => ({ ...call, args: { ...call.args, [waiting.field]: name } }) as EditCall) };
+  const name = { [waiting.field]: shortened(chip ?? typed, LIMITS.titleLength) };
+  return { calls: waiting.calls.map((call) => editCall.parse({ ...call, args: { ...call.args, ...name } })) };
+}
+
+/** The server offered whole requests as chips, or could not make the last change and asked for another time. */
+function resumePlain(text: string, { text: asked, chips }: OpenQuestion, scene: Scene): ModelAnswer | null {
+  const chip = chips[pickChip(text, chips)] ?? chips[pickByWords(toWords(text), chips)];
+  if (chip) return run(readMessage(toWords(chip), scene), scene);
+  const [last] = readMessage(lastMessage(scene), scene);
+  if (last?.type !== 'change' && last?.type !== 'create') return null;
+  return resumeDraft(text, draftOf({ text: asked, awaits: 'when', slot: 'time' }, [last]), scene);
 }
 
 /** Null when the message is no answer, which drops the question. */
 export function resume(text: string, question: OpenQuestion, scene: Scene): ModelAnswer | null {
-  return isDraft(question.draft) ? resumeDraft(text, question.draft, scene) : resumeCalls(text, question, scene);
+  if (isDraft(question.draft)) return resumeDraft(text, question.draft, scene);
+  return question.waiting
+    ? resumeCalls(text, question.chips, question.waiting, scene)
+    : resumePlain(text, question, scene);
 }

@@ -1,6 +1,6 @@
 import { wordsOf } from '../../memory/keywords.ts';
 import type { Category, ItemKind } from '../../schemas/item.ts';
-import { wordSet } from '../words/words.ts';
+import { wordSet } from '../spans/site.ts';
 
 const LESSON = wordSet(`lesson lessons class classes lecture lectures tutoring tutor tutorial tuition course
   seminar masterclass`);

@@ -2,7 +2,9 @@ import type { Fact } from '../../schemas/account.ts';
 import { termsOf } from './terms.ts';
 
 /** Words of asking and of liking, which fit almost any fact. */
-const VAGUE = new Set(termsOf('whats name called like likes prefer preference love know remember tell again').all);
+const VAGUE = new Set(
+  termsOf('whats name called like likes prefer preference love know remember tell again').all,
+);
 
 /** The facts that share most with some words. */
 export function factsAbout(text: string, facts: Fact[]): Fact[] {

@@ -42,7 +42,11 @@ const SHORTEST_SLIP = 5;
 function asStored(term: string, { holders }: Index): string {
   if (holders.has(term) || term.length < SHORTEST_SLIP || /\d/.test(term)) return term;
   const alike = [...holders.keys()].filter((known) => known[0] === term[0] && known.length >= SHORTEST_SLIP);
-  return alike.find((known) => known.startsWith(term) || term.startsWith(known)) ?? nearestWord(term, alike) ?? term;
+  return (
+    alike.find((known) => known.startsWith(term) || term.startsWith(known)) ??
+    nearestWord(term, alike) ??
+    term
+  );
 }
 
 const RESEMBLES = 1;
@@ -68,10 +72,14 @@ function scoresFor(text: string, items: Item[]): Map<Item, number> {
 
   const matches = new Map<Item, string[]>();
   for (const term of name.all) {
-    for (const item of new Set(index.holders.get(term))) matches.set(item, [...(matches.get(item) ?? []), term]);
+    for (const item of new Set(index.holders.get(term)))
+      matches.set(item, [...(matches.get(item) ?? []), term]);
   }
   return new Map(
-    [...matches].map(([item, matched]) => [item, scoreOf(item, name, matched, index.titles.get(item) ?? typed)]),
+    [...matches].map(([item, matched]) => [
+      item,
+      scoreOf(item, name, matched, index.titles.get(item) ?? typed),
+    ]),
   );
 }
 
@@ -84,7 +92,10 @@ export function isOfSort(item: Item, sort: Reference['sort']): boolean {
 
 function bestOf(scores: [Item, number][]): NameMatch {
   const best = scores.reduce((most, [, score]) => Math.max(most, score), RESEMBLES);
-  return { items: scores.filter(([, score]) => score === best).map(([item]) => item), sure: best >= HOLDS_TITLE };
+  return {
+    items: scores.filter(([, score]) => score === best).map(([item]) => item),
+    sure: best >= HOLDS_TITLE,
+  };
 }
 
 export function matchName({ name, sort }: Pick<Reference, 'name' | 'sort'>, items: Item[]): NameMatch {
@@ -98,7 +109,8 @@ export function matchName({ name, sort }: Pick<Reference, 'name' | 'sort'>, item
   return wantsReminder ? { items: ofSort.items.length > 0 ? ofSort.items : any.items, sure: false } : any;
 }
 
-export const namesItem = (name: string, items: Item[]): boolean => name !== '' && matchName({ name }, items).sure;
+export const namesItem = (name: string, items: Item[]): boolean =>
+  name !== '' && matchName({ name }, items).sure;
 
 /** True when one title holds all of these words, as "Sunday roast" does. */
 export const withinTitle = (text: string, items: Item[]): boolean =>

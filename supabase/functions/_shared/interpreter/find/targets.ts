@@ -2,7 +2,7 @@
 import { hasEnded, nextOccurrences, occurrencesBetween } from '../../recurrence/expand.ts';
 import { earliestAcross, type ItemOccurrence } from '../../recurrence/merge.ts';
 import type { Item } from '../../schemas/item.ts';
-import { addDays, timeOf, weekdayOf } from '../../time/local.ts';
+import { addDays, DAY, timeOf, weekdayOf } from '../../time/local.ts';
 import { toInstant, toLocal } from '../../time/zone.ts';
 import { meansIt, type Reference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -34,7 +34,8 @@ export function groupPlans(items: Item[], occurrences: Found[] = []): Target[] {
   const plans = new Map<string, Target>();
   for (const item of items) {
     const title = `${item.ownerId} ${item.kind} ${item.title.toLowerCase()}`;
-    const plan = plans.get(item.planId) ?? plans.get(title) ?? { title: item.title, items: [], occurrences: [] };
+    const plan = plans.get(item.planId) ??
+      plans.get(title) ?? { title: item.title, items: [], occurrences: [] };
     plan.items.push(item);
     plans.set(item.planId, plan).set(title, plan);
   }
@@ -131,11 +132,34 @@ function narrow(candidates: Item[], ref: Reference, selection: Selection, scene:
   return pointed.length > 0 ? plansOf(pointed) : groupPlans(items);
 }
 
+/** "Tuesday", said on a Tuesday once the lesson is over, is the next one. Read a day later, "today" is not. */
+function weekOn(ref: Reference, { ranges }: Selection, { setting, style }: Scene): Selection | null {
+  if (!ref.when || ranges.length !== 1 || ranges[0]?.from !== style.today) return null;
+  const { value } = resolveSelection(ref.when, {
+    ...setting,
+    now: setting.now + DAY,
+    typedAt: setting.typedAt + DAY,
+  });
+  return value?.ranges[0]?.to === addDays(style.today, 7) ? value : null;
+}
+
 export function findTargets(ref: Reference, scene: Scene): Resolved<Search> {
-  const { value: selection, ask } = ref.when ? resolveSelection(ref.when, scene.setting) : { value: ANY_TIME };
+  const { value: selection, ask } = ref.when
+    ? resolveSelection(ref.when, scene.setting)
+    : { value: ANY_TIME };
   if (ask) return { ask };
   const { items, sure, together = ref.many === true } = candidatesFor(ref, scene);
-  return { value: { targets: narrow(items, ref, selection, scene), selection, sure, together } };
+  const targets = narrow(items, ref, selection, scene);
+  const isOver = targets.every(({ occurrences }) => occurrences.every(({ start }) => start < scene.now));
+  const later = isOver ? weekOn(ref, selection, scene) : null;
+  const ahead = later ? narrow(items, ref, later, scene) : [];
+  return {
+    value: {
+      sure,
+      together,
+      ...(later && ahead.length > 0 ? { targets: ahead, selection: later } : { targets, selection }),
+    },
+  };
 }
 
 /** True when the reference surely fits something that is saved. */
@@ -144,3 +168,7 @@ export function isSaved(ref: Reference, scene: Scene): boolean {
   const { value } = findTargets(ref, scene);
   return value ? value.sure && value.targets.length > 0 : isSaved({ ...ref, when: undefined }, scene);
 }
+
+/** True when it means "it", or names something that is saved for any day. */
+export const isKnown = (ref: Reference, scene: Scene): boolean =>
+  meansIt(ref) || isSaved({ ...ref, when: undefined }, scene);

@@ -36,8 +36,8 @@ const WEAK_WORDS = `appointment lesson class session practice training club grou
 function stemsOf(text: string): string[] {
   const words = wordsOf(text.replace(/['’]s\b/gi, '').replace(COMPOUND, '$1$2'));
   const spelled = words.map((word) => SHORTHAND.get(word) ?? word).map((word) => SYNONYMS.get(word) ?? word);
-  // A final "e" goes, so that "hike" meets "hiking".
-  return [...keywordsOf(spelled.join(' '))].map((stem) => (stem.length > 3 ? stem.replace(/e$/, '') : stem));
+  // A final "e" or "ed" goes, so that "hike" meets "hiking", and "called" meets "call".
+  return [...keywordsOf(spelled.join(' '))].map((stem) => stem.replace(/(?<=...)ed?$/, ''));
 }
 
 const WEAK = new Set(stemsOf(WEAK_WORDS));

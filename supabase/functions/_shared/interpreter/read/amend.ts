@@ -8,7 +8,11 @@ export const withCompany = (title: string, company: string): string =>
   shortened(`${title} ${company}`.trim(), LIMITS.titleLength);
 
 /** A new item with later details worked in, from the same message or from an answer. */
-export function amend(plan: CreateRequest, details: ChangeRequest | CreateRequest, slot?: Slot): CreateRequest {
+export function amend(
+  plan: CreateRequest,
+  details: ChangeRequest | CreateRequest,
+  slot?: Slot,
+): CreateRequest {
   const shared = {
     when: mergeWhen(plan.when, details.when, slot),
     location: details.location ?? plan.location,
@@ -18,7 +22,15 @@ export function amend(plan: CreateRequest, details: ChangeRequest | CreateReques
     const kind = details.kind === 'reminder' ? details.kind : plan.kind;
     const form = details.form === 'command' ? details.form : plan.form;
     const title = plan.title || details.title;
-    return { ...plan, ...shared, kind, form, title, alarm: plan.alarm || details.alarm, lead: details.lead ?? plan.lead };
+    return {
+      ...plan,
+      ...shared,
+      kind,
+      form,
+      title,
+      alarm: plan.alarm || details.alarm,
+      lead: details.lead ?? plan.lead,
+    };
   }
   const title = details.title ?? plan.title;
   return {
@@ -26,6 +38,7 @@ export function amend(plan: CreateRequest, details: ChangeRequest | CreateReques
     ...shared,
     kind: details.kind ?? plan.kind,
     title: details.company ? withCompany(title, details.company) : title,
-    lead: details.leadMin && plan.kind === 'reminder' ? { ...plan.lead, minutes: details.leadMin } : plan.lead,
+    lead:
+      details.leadMin && plan.kind === 'reminder' ? { ...plan.lead, minutes: details.leadMin } : plan.lead,
   };
 }

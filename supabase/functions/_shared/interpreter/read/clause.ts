@@ -4,7 +4,7 @@ import { phrase, without, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 
 /** How a clause hangs on the one before it. */
-export type Link = 'stop' | 'pause' | 'and' | 'reason';
+export type Link = 'stop' | 'line' | 'pause' | 'and' | 'reason';
 
 /** A part of a message that holds at most one request. */
 export interface Clause {
@@ -50,8 +50,12 @@ export function clauseOf(typed: Words, link: Link, expect?: Slot): Clause {
 }
 
 /** The clause's words, dates and times included, less some of its plain ones and the courtesy among them. */
-export const wordsBesides = ({ words, timing, plain }: Clause, claimed: Words): Words =>
-  without(words, [...claimed, ...without(timing.rest, plain).filter(({ kind, normal }) => kind === 'word' && normal !== 'and')]);
+export function wordsBesides({ words, timing, plain }: Clause, claimed: Words): Words {
+  const courtesy = without(timing.rest, plain).filter(
+    ({ kind, normal }) => kind === 'word' && normal !== 'and',
+  );
+  return without(words, [...claimed, ...courtesy]);
+}
 
 /** What follows an opening command, or null when the clause does not open with it. */
 export function afterCommand(clause: Clause, command: Phrase): Words | null {

@@ -1,24 +1,29 @@
 // Reads the new values in a change or an answer: "Friday at 2", "2 hours long at the library".
 import type { ChangeRequest } from '../requests.ts';
-import type { Slot } from '../when/index.ts';
 import { textOf } from '../text/tokenise.ts';
 import { CORRECTION, THANKS } from '../words/courtesy.ts';
 import { I_WANT } from '../words/fragments.ts';
-import { phrase, within, without, type Words } from '../words/phrase.ts';
-import { Timing } from '../words/timing.ts';
+import { phrase, without, type Words } from '../words/phrase.ts';
+import { Timing, type TimingOptions } from '../words/timing.ts';
 import { runsOf, trimPunctuation, withoutMarks } from '../words/words.ts';
 import { findPlace } from './place.ts';
 
 /** What people put around a day or a time when they give one. */
-const PADDING = phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was|be|been
-  |will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go|try|say|use|take|pick
-  |move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about|maybe|perhaps|probably|like
-  |about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works|work|suits|sounds
-  |fine|good|great|best|better|perfect|ideal|okay|yes|no|please|obviously|of course|definitely|then|now|instead|and|but
-  |so|for|at [least]|on|in|to|go with|the|a|an|one|only|just|still|also|too|there|time|day|date|starts|start|begins
-  |last|lasts|takes|goes|runs|long|repeat|repeats|repeating|recurring|again|back|forward|up`);
+export const PADDING =
+  phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was
+  |be|been|will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go [with]|try|say|use
+  |take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about|maybe|perhaps|probably
+  |like|about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works|(would|will
+  |should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no|please|obviously|of course
+  |definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only|just|still|also|too|there|time|day|date
+  |starts|start|begins|last|lasts|takes|goes|runs|long|repeat|repeats|repeating|recurring|again|back|forward|up`);
 
 const INSTEAD_OF = phrase('not|instead of|rather than|in place of');
+/** "Now" and "one" that are no times: "it's at the pool now", "the evening one". */
+const IDLE_WORD = phrase('now|one');
+const MEANT_AS_TIME =
+  phrase(`(from|right) now|(at|to|for|in|by|it|about|around|say|until|half|past|and|every|-) one
+  |one (am|pm|o'clock|_ (am|pm)|fifteen|thirty|forty|hour|day|week|month|minute|and|to)`);
 const COMPANY = phrase('with _');
 const GO_WITH = phrase('go with');
 
@@ -32,26 +37,35 @@ export interface Details extends Pick<ChangeRequest, 'when' | 'leadMin' | 'locat
 
 /** "Not Saturday" is an old value only beside a new one of its kind. Otherwise it is an exclusion. */
 function findOld(words: Words): { cut: Words; old: Words } {
-  for (const { from, to } of INSTEAD_OF.findAll(words)) {
+  for (const { from, to } of INSTEAD_OF.findAll(words).slice(0, 2)) {
     const [span] = new Timing(words.slice(to), { expect: 'time' }).spans;
     if (span?.from !== 0) continue;
     const cut = words.slice(from, to + span.to);
     const others = new Timing(without(words, cut), { expect: 'time' });
-    const excludes = others.says.repeat && span.kind !== 'time' && words[from - 1]?.normal === 'but';
-    if (others.ofKind(span.kind).length > 0 && !excludes) return { cut, old: cut.slice(to - from) };
+    // The time grammar reads "weekdays but not Friday" and "Wednesdays instead of Tuesdays" itself.
+    if (others.says.repeat && span.kind !== 'time') continue;
+    if (others.ofKind(span.kind).length > 0) return { cut, old: cut.slice(to - from) };
   }
   return { cut: [], old: [] };
 }
 
-export function readDetails(typed: Words, expect?: Slot): Details {
+function findCompany(runs: Words[]): Words {
+  const tails = runs.map((run) => run.slice(COMPANY.find(run)?.from ?? run.length));
+  return trimPunctuation(tails.find((tail) => tail.length > 0) ?? []);
+}
+
+export function readDetails(
+  typed: Words,
+  { expect, verb }: Pick<TimingOptions, 'expect' | 'verb'> = {},
+): Details {
   const { cut, old } = findOld(typed);
-  const words = without(typed, cut);
-  const timing = new Timing(words, { expect, firm: () => expect !== undefined });
+  const idle = typed.length > 1 ? IDLE_WORD.wordsIn(MEANT_AS_TIME.cut(typed)) : [];
+  const words = without(typed, [...cut, ...idle]);
+  const slot = expect ?? (old.length > 0 ? 'time' : undefined);
+  const timing = new Timing(words, { expect: slot, verb, firm: () => slot !== undefined });
   const place = findPlace(runsOf(timing.rest, words), false);
   const rest = GO_WITH.cut(without(timing.rest, place.words));
-  const withWhom = runsOf(rest, words).map((run) => run.slice(COMPANY.find(run)?.from ?? run.length));
-  const company = trimPunctuation(withWhom.find((run) => run.length > 0) ?? []);
-  const others = without(rest, company);
+  const company = findCompany(runsOf(rest, words));
   return {
     timing,
     when: timing.when,
@@ -59,7 +73,7 @@ export function readDetails(typed: Words, expect?: Slot): Details {
     location: place.text,
     company: textOf(company) || undefined,
     old,
-    leftover: withoutMarks(without(others, within(others, PADDING.findAll(others)))),
+    leftover: withoutMarks(PADDING.cut(without(rest, company))),
   };
 }
 

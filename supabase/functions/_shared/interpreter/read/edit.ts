@@ -1,10 +1,11 @@
 // Reads a change to a named field of an item: its title, place, length or kind.
+import { withinTitle } from '../find/names.ts';
 import { isSaved } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { collectWhen } from '../when/index.ts';
+import { textOf } from '../text/tokenise.ts';
 import { outside, phrase, type Phrase, type Words } from '../words/phrase.ts';
-import { Timing } from '../words/timing.ts';
+import { NO_TIME, Timing } from '../words/timing.ts';
 import type { Clause } from './clause.ts';
 import { placeText } from './place.ts';
 import { readReference } from './reference.ts';
@@ -14,7 +15,8 @@ type Edit = Partial<ChangeRequest>;
 
 const SETTING = '(change|update|set|edit|switch|fix|correct|make|add)';
 const RENAMING = phrase(`rename|retitle|relabel|${SETTING} [the|it's] (name|title) [of|for|on]`);
-const CALLING_IT = phrase(`(call|name|title|label) (it|that|this|them)|rename (it|that) [to|as]|(it's|it is) called
+const CALLING_IT =
+  phrase(`(call|name|title|label) (it|that|this|them)|rename (it|that) [to|as]|(it's|it is) called
   |(it|that|the (name|title)) should (be called|say|read)|the (name|title) (should be|is)`);
 const PLACE_NOUN = '(location|place|venue|address|room)';
 const RELOCATING = phrase(`relocate|[${SETTING}] [the|it's|a] [new] (location|venue|address) [of|for|on]
@@ -24,7 +26,9 @@ const SETS = phrase(SETTING);
 const TO = phrase('to [be]|as|into|is [now]|:');
 const NAME_TO = phrase('(name|title) (to|as)|to (be called|say|read)');
 const PLACE_TO = phrase(`${PLACE_NOUN} (to|as)`);
-const AS_KIND = phrase('[into|to] (a reminder|an event) [, not (a reminder|an event)|not (a reminder|an event)]');
+const AS_KIND = phrase(
+  '[into|to] (a reminder|an event) [, not (a reminder|an event)|not (a reminder|an event)]',
+);
 const CONVERTING = phrase('(make|turn|change|convert|switch)');
 const QUOTES = phrase(`" | '`);
 const IT_OR_MY = phrase('it|that|this|my|the');
@@ -39,11 +43,8 @@ function sidesOf(words: Words | null, separator: Phrase, scene: Scene): [Words, 
   if (!words) return null;
   const options = separator.findAll(words).slice(0, 4);
   const fits = options.filter(({ from }) => isSaved(readReference(words.slice(0, from), scene).ref, scene));
-  const inTitle = ({ from, to }: (typeof options)[number]) => {
-    const around = titleText(words.slice(Math.max(from - 1, 0), to + 1)).toLowerCase();
-    return scene.items.some(({ title }) => title.toLowerCase().includes(around));
-  };
-  const gap = fits.find((option) => !inTitle(option)) ?? options[0];
+  const gap =
+    fits.find(({ from, to }) => !withinTitle(textOf(words, from - 1, to + 1), scene.items)) ?? options[0];
   return gap && gap.to < words.length ? [words.slice(0, gap.from), QUOTES.trim(words.slice(gap.to))] : null;
 }
 
@@ -65,9 +66,11 @@ function readLocation(words: Words, scene: Scene): [Words, Edit] | null {
 
 function readLonger(words: Words): [Words, Edit] | null {
   const sign = Number(LONGER.occursIn(words)) - Number(SHORTER.occursIn(words));
-  if (sign === 0 || TO_LENGTH.occursIn(words)) return null;
+  if (sign === 0 || !RESIZING.opens(words) || TO_LENGTH.occursIn(words)) return null;
   const [span] = new Timing(words, { firm: () => true }).ofKind('length', 'shift');
-  return span?.amount ? [RESIZING.cut(outside(words, [span])), { longerMin: sign * Math.abs(span.amount) }] : null;
+  return span?.amount
+    ? [RESIZING.cut(outside(words, [span])), { longerMin: sign * Math.abs(span.amount) }]
+    : null;
 }
 
 function readKind(words: Words): [Words, Edit] | null {
@@ -82,5 +85,5 @@ export function readEdit({ words }: Clause, scene: Scene): ChangeRequest | null 
   const found = readTitle(words, scene) ?? readLocation(words, scene) ?? readLonger(words) ?? readKind(words);
   if (!found) return null;
   const [naming, edit] = found;
-  return { type: 'change', ...readReference(naming, scene), when: collectWhen([]), ...edit };
+  return { type: 'change', ...readReference(naming, scene), when: NO_TIME, ...edit };
 }

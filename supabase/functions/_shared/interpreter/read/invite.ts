@@ -27,16 +27,27 @@ interface Wording {
 
 const WORDINGS: Wording[] = [
   { opens: phrase(`send [out] ${INVITE} for`), between: phrase('to'), reversed: true, sure: true },
-  { opens: phrase(`invite|inv|send [out] ${INVITE} [to]`), between: phrase(`[along|over] (to [${COMING}]|for)`), sure: true },
+  {
+    opens: phrase(`invite|inv|send [out] ${INVITE} [to]`),
+    between: phrase(`[along|over] (to [${COMING}]|for)`),
+    sure: true,
+  },
   { opens: phrase('send|shoot|give'), between: phrase(`${INVITE} [to|for]`) },
-  { opens: phrase('(ask|see|check) [if|whether]|get|tell'), between: phrase(`(to|can|(wants|want|would like) to|wanna) ${COMING}|to`) },
+  {
+    opens: phrase('(ask|see|check) [if|whether]|get|tell'),
+    between: phrase(`[(if|whether) (he|she|they)] (to|can|(wants|want|would like) to|wanna) ${COMING}`),
+  },
   { opens: phrase('add|include|bring|loop in|put'), between: phrase('[along] (to|in|on|into)') },
+  { opens: phrase('ask'), between: phrase('[along] to') },
+  { opens: phrase('can|could|let|have'), between: phrase(COMING) },
   { opens: phrase('share'), between: phrase('with'), reversed: true },
 ];
 
 const SAYS_INVITE = phrase(INVITE);
 const NAME_GAP = phrase(', [and]|and|+|plus|/');
-const NAME_PADDING = phrase('my (friend|friends|mate|mates|buddy|pal)|both|also|along|to|someone|people|a friend');
+const NAME_PADDING = phrase(
+  'my (friend|friends|mate|mates|buddy|pal)|both|also|along|to|someone|people|a friend',
+);
 
 export const namesIn = (words: Words): string[] =>
   NAME_GAP.split(words)
@@ -49,7 +60,10 @@ const isFriend = (name: string, { friends }: Scene): boolean =>
     wordsOf(name).every((part) => [...wordsOf(displayName), ...wordsOf(username)].includes(part)),
   );
 
-export function splitInvite(words: Words, scene: Scene): { friends: string[]; naming: Words; known: boolean } | null {
+export function splitInvite(
+  words: Words,
+  scene: Scene,
+): { friends: string[]; naming: Words; known: boolean } | null {
   for (const { opens, between, reversed, sure } of WORDINGS) {
     const rest = opens.after(words);
     if (!rest) continue;
@@ -73,7 +87,10 @@ export function readInvite(clause: Clause, scene: Scene): Request[] | null {
   const event = clauseOf(naming, clause.link);
   // "Invite Sam to dinner on Friday at 7" makes the dinner if there is none.
   if (ref.name && event.timing.says.time && !isSaved(ref, scene)) {
-    return [{ ...readCreate(event, scene), form: 'command' }, { type: 'invite', ref: IT, friends }];
+    return [
+      { ...readCreate(event, scene), form: 'command' },
+      { type: 'invite', ref: IT, friends },
+    ];
   }
   return [{ type: 'invite', ref, friends }];
 }

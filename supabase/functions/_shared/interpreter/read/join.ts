@@ -1,137 +1,181 @@
 // People spread one request over several clauses: "I need to pay the invoice tonight, remind me at 7."
 import { isSaved } from '../find/targets.ts';
-import { IT, meansIt, type CreateRequest, type ItemRequest, type Request } from '../requests.ts';
+import { meansIt, type ChangeRequest, type ItemRequest, type Reference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { collectWhen, mergeWhen, says } from '../when/index.ts';
+import { textOf } from '../text/tokenise.ts';
+import { mergeWhen, says } from '../when/index.ts';
 import { phrase } from '../words/phrase.ts';
-import { DAY_KINDS } from '../words/timing.ts';
+import { Timing } from '../words/timing.ts';
 import { amend } from './amend.ts';
-import { clauseOf, type Clause } from './clause.ts';
+import { clauseOf } from './clause.ts';
+import { readCreate } from './create.ts';
+import { isIdea, joinPlans, type Said } from './join-plans.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
 
-export interface Said<Kind extends Request = Request> {
-  request: Kind;
-  clause: Clause;
-}
-
-const isPlan = (said: Said): said is Said<CreateRequest> => said.request.type === 'create';
-
-/** Words with no command and no time: a reason, unless another clause gives them a time. */
-export const isIdea = (request: Request): boolean =>
-  request.type === 'create' && request.form !== 'command' && !says(request.when).anything;
-
-function withDayOf(plan: CreateRequest, { timing }: Clause): CreateRequest {
-  const { day, repeat } = says(plan.when);
-  const days = timing.ofKind(...DAY_KINDS, 'bound');
-  return day || repeat || days.length === 0 ? plan : { ...plan, when: mergeWhen(collectWhen(days), plan.when) };
-}
-
-const endsWithDay = ({ timing }: Clause): boolean => DAY_KINDS.some((kind) => timing.spans.at(-1)?.kind === kind);
-
-/** The second has no subject: "…, can you remind me?", "… Remind me an hour before." */
-function joinSubjectless(first: Said<CreateRequest>, second: Said<CreateRequest>): Said[] {
-  const [plan, extra] = [first.request, second.request];
-  const timed = says(plan.when).time;
-  if (extra.lead && !extra.lead.anchor && (timed || plan.form === 'command')) {
-    return [first, { ...second, request: { ...extra, lead: { ...extra.lead, anchor: IT } } }];
-  }
-  if (timed && says(extra.when).time) {
-    return [first, { ...second, request: withDayOf({ ...extra, title: extra.alarm ? '' : plan.title }, first.clause) }];
-  }
-  return [{ ...first, request: amend(plan, extra) }];
-}
-
-function joinPlans(first: Said<CreateRequest>, second: Said<CreateRequest>): Said[] {
-  const [plan, next] = [first.request, second.request];
-  const listed = second.clause.link === 'and';
-  const [timed, nextTimed] = [says(plan.when).time, says(next.when).time];
-  if (next.lead?.anchor) return [first, second];
-  if (!next.title) return joinSubjectless(first, second);
-  if (!plan.title && !plan.lead && !(timed && nextTimed)) return [{ ...first, request: amend(plan, next) }];
-  if (next.lead && !nextTimed) return joinSubjectless(first, second);
-
-  if (plan.form === 'sentence' && next.form === 'command' && !listed) {
-    // "Davis has practice at 5, remind me to fetch him": the sentence is the reason, and may give the time.
-    if (!says(next.when).anything) return [{ ...second, request: { ...next, when: plan.when } }];
-    if (!timed) return [second];
-  }
-  if (next.form === 'sentence' && !nextTimed && !listed && !isIdea(plan)) return [first];
-  if (isIdea(plan) || isIdea(next)) return [first, second];
-
-  const follows = next.form === 'note' && second.clause.link !== 'stop';
-  const later = withDayOf(follows ? { ...next, kind: plan.kind, form: plan.form } : next, follows ? first.clause : second.clause);
-  const earlier = follows && timed && endsWithDay(second.clause) ? withDayOf(plan, second.clause) : plan;
-  return [
-    { ...first, request: earlier },
-    { ...second, request: later },
-  ];
-}
-
-/** "I have a meeting with Frank on the 1st, can you delete that?" */
-function withAntecedent(first: Said, second: Said<ItemRequest>, scene: Scene): Said[] | null {
-  const { request } = first;
-  const states = request.type === 'create' ? request.form !== 'command' : request.type === 'talk' || request.type === 'doubt';
-  if (!states) return null;
-  const { ref } = readReference(first.clause.words, scene);
-  const removes = second.request.type === 'remove' && (ref.name !== '' || ref.sort !== undefined);
-  if (!isSaved(ref, scene) && !(removes && (request.type === 'create' || !scene.focus))) return null;
-  return [{ ...second, request: { ...second.request, ref: { ...ref, scope: second.request.ref.scope ?? ref.scope } } }];
-}
+/** Gives what two neighbouring clauses come to, or null when it has nothing to say about them. */
+type Rule = (first: Said, second: Said, scene: Scene) => Said[] | null;
 
 const VERB = phrase('cancel|delete|remove|skip|move|reschedule|change|push|shift');
+const LIMITING = phrase(
+  "not|no|never|don't|doesn't|won't|isn't|can't|closed|off|away|break|breaks|pause|pauses|skip|skips",
+);
+const HAVING_DONE = phrase(
+  "[i|we|i've|we've] [have] [already|just] (went to|been to|did|done|got|bought|paid|think|have)|already",
+);
 
-/** "Move the dentist to Friday and the gym to 7": the verb carries over. */
-function withVerbOf(first: Said, second: Said, scene: Scene): Said[] | null {
-  const { plain } = first.clause;
-  const verb = plain.slice(0, VERB.lengthAt(plain, 0));
-  if (verb.length === 0 || second.clause.link === 'stop') return null;
-  const [request] = readClause(clauseOf([...verb, ...second.clause.words], 'and'), scene);
-  const parallel = request?.type === first.request.type && 'ref' in request && isSaved(request.ref, scene);
-  return parallel ? [first, { ...second, request }] : null;
+const isAside = (request: Request): boolean =>
+  request.type === 'talk' ||
+  request.type === 'doubt' ||
+  (request.type === 'create' && request.form !== 'command');
+
+const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
+  ...said,
+  request: { ...request, ref: { ...ref, scope: request.ref.scope ?? ref.scope } },
+});
+
+/** "Yoga every Tuesday at 6pm. There's no class in August." The limit is quoted back, and never lost as chatter. */
+const limitAfterSeries: Rule = (first, second) => {
+  const [{ request }, { clause }] = [first, second];
+  if (request.type !== 'create' || !says(request.when).repeat || !isAside(second.request)) return null;
+  if (clause.timing.says.time || clause.words.length === 0) return null;
+  const { unread } = new Timing([...first.clause.words, ...clause.words]);
+  const limits =
+    unread.some((word) => clause.words.includes(word)) ||
+    (clause.timing.says.anything && LIMITING.occursIn(clause.words));
+  return limits ? [{ ...first, request: { ...request, unread: { text: textOf(clause.words) } } }] : null;
+};
+
+/** "Delete the reminder, we went to Costco." */
+const nameInReason: Rule = (first, second, scene) => {
+  const { request } = first;
+  if (request.type !== 'remove' || request.ref.name || request.ref.when || request.ref.many) return null;
+  if (!isAside(second.request)) return null;
+  const ref = { ...request.ref, name: readReference(HAVING_DONE.cut(second.clause.plain), scene).ref.name };
+  return ref.name && isSaved(ref, scene) ? [referring(first, request, ref)] : null;
+};
+
+const twoPlans: Rule = (first, second, scene) => {
+  const later = second.request;
+  if (later.type !== 'create') return null;
+  // "Our anniversary is 14 June, remind me every year at 9" is one request, and no fact to remember.
+  const isSubject = first.request.type === 'memory' && first.clause.timing.says.day && !later.title;
+  const earlier = isSubject ? readCreate(first.clause, scene) : first.request;
+  return earlier.type === 'create'
+    ? joinPlans({ ...first, request: earlier }, { ...second, request: later })
+    : null;
+};
+
+/** "I have a meeting with Frank on the 1st, can you delete that?" */
+const antecedent: Rule = (first, second, scene) => {
+  const { request } = second;
+  if (!('ref' in request) || !meansIt(request.ref) || !isAside(first.request)) return null;
+  if (request.type === 'change' && request.bare) return null;
+  const { ref } = readReference(HAVING_DONE.cut(first.clause.words), scene);
+  // What is not found must not fall back on deleting whatever was last talked about.
+  const removes =
+    request.type === 'remove' && (ref.name || ref.sort) && (first.request.type === 'create' || !scene.focus);
+  const isReason = isIdea(first.request) && scene.focus !== null;
+  return isSaved(ref, scene) || (removes && !isReason) ? [referring(second, request, ref)] : null;
+};
+
+function bothChanges(earlier: ChangeRequest, later: ChangeRequest): ChangeRequest {
+  const {
+    title = earlier.title,
+    location = earlier.location,
+    longerMin = earlier.longerMin,
+    unread = earlier.unread,
+  } = later;
+  const ref = { ...earlier.ref, scope: later.ref.scope ?? earlier.ref.scope };
+  return { ...earlier, ref, title, location, longerMin, unread, when: mergeWhen(earlier.when, later.when) };
 }
 
-function joinTwo(first: Said, second: Said, scene: Scene): Said[] {
+/** "… It will be at the pool", "I can't make the dentist, move it to Friday". */
+const moreAboutIt: Rule = (first, second) => {
   const [earlier, later] = [first.request, second.request];
-  if (isPlan(first) && isPlan(second)) return joinPlans(first, second);
+  if (!('ref' in later) || !meansIt(later.ref)) return null;
+  const isBare = later.type === 'change' && later.bare === true;
+  if (earlier.type === 'remove' && !isBare && (later.type === 'remove' || later.type === 'change')) {
+    return [referring(second, later, earlier.ref)];
+  }
+  if (later.type !== 'change') return null;
+  if (earlier.type === 'create') return [{ ...first, request: amend(earlier, later) }];
+  if (earlier.type === 'change') return [{ ...first, request: bothChanges(earlier, later) }];
+  return isBare && earlier.type !== 'talk' ? [first] : null;
+};
 
-  if ('ref' in later && meansIt(later.ref)) {
-    const bare = later.type === 'change' && later.bare;
-    const referred = bare ? null : withAntecedent(first, { ...second, request: later }, scene);
-    if (referred) return referred;
-    if (earlier.type === 'create' && later.type === 'change') return [{ ...first, request: amend(earlier, later) }];
-    // "I can't make the dentist, move it to Friday" is one request.
-    if (earlier.type === 'remove' && (later.type === 'remove' || (later.type === 'change' && !bare))) {
-      return [{ ...second, request: { ...later, ref: { ...earlier.ref, scope: later.ref.scope ?? earlier.ref.scope } } }];
-    }
-    if (earlier.type === 'change' && later.type === 'change') {
-      const given = Object.entries(later).filter(([, value]) => value !== undefined);
-      const when = mergeWhen(earlier.when, later.when);
-      return [{ ...first, request: { ...earlier, ...Object.fromEntries(given), ref: earlier.ref, bare: earlier.bare, when } }];
-    }
-    if (bare && earlier.type !== 'talk') return [first];
+/** "Tomorrow at 5. Dentist." */
+const timeBeforePlan: Rule = ({ request: earlier, clause }, second) => {
+  const later = second.request;
+  if (earlier.type !== 'change' || !earlier.bare || clause.expect || later.type !== 'create' || later.lead)
+    return null;
+  if (says(later.when).time && says(earlier.when).time) return null;
+  return [
+    { ...second, request: amend(later, earlier), day: says(earlier.when).time ? undefined : earlier.when },
+  ];
+};
+
+/** "Move the dentist to Friday and the gym to 7". */
+const sharedVerb: Rule = (first, second, scene) => {
+  const verb = first.clause.plain.slice(0, VERB.lengthAt(first.clause.plain, 0));
+  if (verb.length === 0 || second.request.type !== 'create' || second.request.form !== 'note') return null;
+  const [request] = readClause(clauseOf([...verb, ...second.clause.words], 'and'), scene);
+  const parallel = request?.type === first.request.type && 'ref' in request && isSaved(request.ref, scene);
+  return parallel && second.clause.link !== 'stop' ? [first, { ...second, request }] : null;
+};
+
+/** "I'm away next week, skip guitar" gives the days. "Skip guitar next week, I'm away" gives nothing. */
+const reasonBeside: Rule = (first, second, scene) => {
+  const [earlier, later] = [first.request, second.request];
+  if ('ref' in earlier && later.type === 'create' && later.form === 'sentence') {
+    return second.clause.link !== 'and' && !first.clause.expect ? [first] : null;
   }
-  if (later.type === 'create') {
-    if (earlier.type === 'change' && earlier.bare && !first.clause.expect && !says(later.when).time && !later.lead) {
-      return [{ ...second, request: amend(later, earlier) }];
-    }
-    if (later.form === 'note') return withVerbOf(first, second, scene) ?? [first, second];
-    const isReason = later.form === 'sentence' && 'ref' in earlier && second.clause.link !== 'and';
-    if (isReason && !first.clause.expect) return [first];
+  if (
+    earlier.type !== 'create' ||
+    earlier.form !== 'sentence' ||
+    says(earlier.when).time ||
+    !('ref' in later)
+  )
+    return null;
+  if (meansIt(later.ref)) return null;
+  const ref = { ...later.ref, when: earlier.when };
+  const lends =
+    later.type === 'remove' &&
+    !later.ref.when &&
+    says(earlier.when).day &&
+    (!ref.name || isSaved(ref, scene));
+  return [lends && later.ref.scope !== 'following' ? referring(second, later, ref) : second];
+};
+
+const RULES = [
+  limitAfterSeries,
+  nameInReason,
+  twoPlans,
+  antecedent,
+  moreAboutIt,
+  timeBeforePlan,
+  sharedVerb,
+  reasonBeside,
+];
+
+function joinTwo(first: Said, second: Said, scene: Scene): Said[] | null {
+  for (const rule of RULES) {
+    const joined = rule(first, second, scene);
+    if (joined) return joined;
   }
-  const isReason = earlier.type === 'create' && earlier.form === 'sentence' && !says(earlier.when).time;
-  return isReason && 'ref' in later && !meansIt(later.ref) ? [second] : [first, second];
+  return null;
 }
 
 export function joinRequests(all: Said[], scene: Scene): Said[] {
-  const joined: Said[] = [];
+  const parts: Said[] = [];
   for (const said of all) {
-    // Small talk between two parts of a request does not part them.
-    const last = joined.findLastIndex(({ request }) => request.type !== 'talk' && !isIdea(request));
-    const at = last < 0 ? joined.length - 1 : last;
-    const previous = joined[at];
-    if (previous && said.request.type !== 'talk') joined.splice(at, Infinity, ...joinTwo(previous, said, scene));
-    else joined.push(said);
+    // Chatter between two parts of a request does not part them.
+    const lastReal = parts.findLastIndex(({ request }) => request.type !== 'talk' && !isIdea(request));
+    const at = lastReal < 0 ? parts.length - 1 : lastReal;
+    const previous = parts[at];
+    const joined = previous && joinTwo(previous, said, scene);
+    if (joined) parts.splice(at, Infinity, ...joined);
+    else parts.push(said);
   }
-  return joined;
+  return parts;
 }

@@ -1,23 +1,37 @@
 // From the words of a message to the requests in it.
-import { isSaved } from '../find/targets.ts';
-import { IT, meansIt, type CreateRequest, type Request, type WeatherRequest } from '../requests.ts';
-import type { Scene } from '../scene.ts';
-import type { Slot } from '../when/index.ts';
-import { says } from '../when/index.ts';
+import { holdsSecret } from '../../memory/secrets.ts';
+import { LIMITS } from '../../schemas/limits.ts';
+import type { Request } from '../requests.ts';
+import { lastMessage, type Scene } from '../scene.ts';
+import { textOf } from '../text/tokenise.ts';
+import { says, type Slot } from '../when/index.ts';
 import { phrase, type Words } from '../words/phrase.ts';
-import { isIdea, joinRequests, type Said } from './join.ts';
-import { readReference } from './reference.ts';
+import { quoted } from '../words/words.ts';
+import { EVENT_NOUN, isIdea, type Said } from './join-plans.ts';
+import { joinRequests } from './join.ts';
+import { FOLLOW_UP } from './question-forms.ts';
 import { readClause } from './request.ts';
 import { splitClauses } from './split.ts';
-import { liftWeather, type LiftedWeather } from './weather.ts';
+import { attachWeather } from './weather/attach.ts';
+import { readWeatherFollowUp } from './weather/follow-up.ts';
+import { liftWeather } from './weather/lift.ts';
 
-const PLAN_NOUN = phrase('meeting|appointment|lesson|interview|(lunch|dinner|coffee|drinks|brunch|breakfast|call|date) with');
-const KEEPING = phrase('keep|leave');
+const TOO_MANY = `One message can hold up to ${LIMITS.itemsPerMessage} items, so I haven't saved any. Please send them in parts.`;
 
 function readParts(words: Words, scene: Scene, expect?: Slot): Said[] {
   const clauses = splitClauses(words, scene, expect).filter(({ link }) => link !== 'reason');
-  const said = clauses.flatMap((clause) => readClause(clause, scene).map((request) => ({ request, clause })));
-  return joinRequests(said, scene);
+  return joinRequests(
+    clauses.flatMap((clause) => readClause(clause, scene).map((request) => ({ request, clause }))),
+    scene,
+  );
+}
+
+/** Beside real requests, one that was put politely and not understood is named, and not passed over. */
+function leftOut({ request, clause }: Said): Request[] {
+  const unread = isIdea(request) || (request.type === 'talk' && request.about === 'off_topic');
+  return unread && clause.polite
+    ? [{ type: 'remark', text: `I didn't understand ${quoted(textOf(clause.words))}.` }]
+    : [];
 }
 
 /** Drops the asides. With nothing else in the message, an idea counts if it sounds like a plan. */
@@ -25,64 +39,47 @@ function essentials(parts: Said[]): Request[] {
   const requests = parts.map(({ request }) => request);
   const real = requests.filter((request) => request.type !== 'talk' && !isIdea(request));
   const sure = real.filter(({ type }) => type !== 'doubt');
-  if (real.length > 0) return sure.length > 0 ? sure : real;
-  const idea = parts.find(({ request, clause }) => isIdea(request) && (clause.needs || PLAN_NOUN.occursIn(clause.words)));
+  if (sure.filter(({ type }) => type === 'create').length > LIMITS.itemsPerMessage)
+    return [{ type: 'remark', text: TOO_MANY }];
+  if (sure.length > 0) return [...sure, ...parts.flatMap(leftOut)];
+  if (real.length > 0) return real.slice(0, 1);
+
+  const idea = parts.find(
+    ({ request, clause }) => isIdea(request) && (clause.needs || EVENT_NOUN.occursIn(clause.words)),
+  );
   const talk = requests.findLast((request) => request.type === 'talk' && request.about !== 'off_topic');
   return [idea?.request ?? talk ?? { type: 'talk', about: 'off_topic' }];
 }
 
-/** "Send me the forecast every day at 7am" needs an item to hang on. */
-const reminderFor = (when: CreateRequest['when']): CreateRequest => ({
-  type: 'create',
-  form: 'command',
-  kind: 'reminder',
-  title: 'Weather',
-  when,
-});
-
-/** The requests that a check and the part of the message that it stands in come to. */
-function withCheck({ request, clause }: Said, check: WeatherRequest, asked: boolean, scene: Scene): Request[] {
-  const { ref } = readReference(KEEPING.opens(clause.words) ? [] : clause.words, scene);
-  if (request.type === 'create') {
-    const { time, anything } = says(request.when);
-    const isNew = request.form === 'command' || (anything && !isSaved(time ? ref : { ...ref, when: undefined }, scene));
-    if (isNew) return [{ ...request, form: 'command' }, check];
-  } else if (request.type === 'change' && request.bare && !clause.expect) {
-    if (says(request.when).time || says(request.when).repeat) return [reminderFor(request.when), check];
-  } else if (request.type === 'remove' || request.type === 'change' || request.type === 'invite') {
-    const idle = request.type === 'change' && !says(request.when).anything && !request.title && !request.location;
-    if (asked && !idle) return [request, check];
-    return [{ ...check, ref: request.ref, decides: !asked }];
-  } else if (request.type === 'question' && !clause.questionMark && !meansIt(ref)) {
-    return [{ ...check, ref }];
-  }
-  return [{ ...check, ref: request.type === 'talk' && request.about !== 'off_topic' ? IT : ref }];
+function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
+  const weather = liftWeather(words, scene);
+  const checked = weather && attachWeather(weather, readParts(weather.rest, scene, expect), scene);
+  const requests = essentials(checked ?? readParts(words, scene, expect));
+  // A secret with no time beside it is no plan. Saving it lets the server say why it will not.
+  const planned = requests.some((request) => request.type !== 'create' || says(request.when).time);
+  return !planned && holdsSecret(textOf(words))
+    ? [{ type: 'memory', action: 'save', text: textOf(words) }]
+    : requests;
 }
 
-/** Each check goes with the last request that begins before it, or else with the first. */
-function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scene): Request[] {
-  const { wishes, asked, city, at } = weather;
-  const named = ({ clause }: Said) => isSaved({ ...readReference(clause.words, scene).ref, when: undefined }, scene);
-  const real = parts.filter((part) => (part.request.type !== 'talk' && !isIdea(part.request)) || named(part));
-  const hosts = real.length > 0 ? real : parts.slice(0, 1);
-  const hostOf = (start: number) => hosts.findLast(({ clause }) => (clause.words[0]?.start ?? 0) < start) ?? hosts[0];
-
-  return hosts.flatMap((host) => {
-    const own = wishes.filter(({ start }) => hostOf(start) === host).map(({ wish }) => wish);
-    const check: WeatherRequest = { type: 'weather', ref: IT, wishes: own, city, at };
-    return own.length > 0 ? withCheck(host, check, asked, scene) : essentials([host]);
-  });
+/** "What about Friday?" asks the last question again for another day. */
+function askedAgain(request: Request, scene: Scene): Request {
+  const isBare =
+    request.type === 'question'
+      ? !request.ref.name && !request.ref.sort
+      : request.type === 'change' && request.bare;
+  const when = request.type === 'change' ? request.when : 'ref' in request ? request.ref.when : undefined;
+  if (!isBare || !when) return request;
+  const [last] = readAlone(lastMessage(scene), scene);
+  return last?.type === 'question'
+    ? { ...last, wants: undefined, ref: { ...last.ref, next: undefined, when } }
+    : request;
 }
 
 /** `expect` is what an open question asked for, when the message may be its answer. */
 export function readMessage(words: Words, scene: Scene, expect?: Slot): Request[] {
-  const weather = liftWeather(words, scene);
-  if (weather) {
-    const parts = readParts(weather.rest, scene, expect);
-    const acts = ({ request, clause }: Said) =>
-      ['create', 'change', 'remove'].includes(request.type) ? !isIdea(request) : clause.words.length === 0;
-    // "I hate it when it rains" asks for nothing.
-    if (weather.asked || parts.some(acts)) return attachWeather(weather, parts, scene);
-  }
-  return essentials(readParts(words, scene, expect));
+  const check = expect ? null : readWeatherFollowUp(words, scene);
+  if (check) return [check];
+  const requests = readAlone(words, scene, expect);
+  return !expect && FOLLOW_UP.opens(words) ? requests.map((request) => askedAgain(request, scene)) : requests;
 }

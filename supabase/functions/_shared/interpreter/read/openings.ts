@@ -8,9 +8,11 @@ const SURE_VERB = `(add|schedule|book|create|make|set|setup|put|pencil|arrange|o
 const LOOSE_VERB = `(pop|stick|plan|block|mark|note|write|jot|log|enter|slot|save|hold|fit|chuck|throw|place|get
   |give|send|start|have|need|want|include|record|squeeze|lock|program|drop|turn|keep|leave)`;
 const ARTICLE = '(a|an|the|my|our|another|some|one)';
-const VERB = `((${SURE_VERB}|${LOOSE_VERB}) [${ME}] [up|in|down|out|off|on|aside]|${I_WANT})`;
-const QUALITY = '{new|repeating|repeated|repeat|recurring|reoccurring|regular|calendar|quick|little|one - time|one time|-}';
-const CALLED = '(called|named|titled|entitled|labelled|labeled|saying|(that|which) says|with the (title|name))';
+const VERB = `((${SURE_VERB}|${LOOSE_VERB}) [${ME}] [up|in|down|out|off|on|aside]|${I_WANT}|(make|send|set) _)`;
+const QUALITY =
+  '{new|repeating|repeated|repeat|recurring|reoccurring|regular|calendar|quick|little|one - time|one time|-}';
+export const CALLED =
+  '(called|named|titled|entitled|labelled|labeled|saying|(that|which) says|with the (title|name))';
 const WHICH_REPEATS = `{for (${ME}|myself)|set [up]|scheduled|[that|which|to] [is|will] (repeat|repeats|repeating
   |recurs|(go|goes|going) off|ring|rings|sound|sounds) [only]}`;
 
@@ -23,7 +25,9 @@ const REMINDING = `(${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (
 const TELLING = `((tell|text|message|call|ring|email) ${ME}|let ${ME} know)`;
 const WHEN_IT_IS = "when (it's|it is) [time]";
 
-const REMINDER_OPENING = phrase(`${REMINDING} [${WHEN_IT_IS}]|${TELLING} (to|${WHEN_IT_IS})|know ${WHEN_IT_IS}`);
+const REMINDER_OPENING = phrase(
+  `${REMINDING} [${WHEN_IT_IS}]|${TELLING} (to|${WHEN_IT_IS})|know ${WHEN_IT_IS}`,
+);
 const BARE_TELLING = phrase(`${TELLING}|remind|${REMINDER}`);
 /** "Remind Dad to…" can only remind the user, so the title keeps who it was for. */
 const REMINDING_OTHERS = phrase('remind _');
@@ -34,12 +38,14 @@ const EVENT_OPENING = phrase(`[${VERB}] [${ARTICLE}] ${QUALITY} ${ENTRY} ${WHICH
   |${SURE_VERB} [${ME}] [up|in|down|out|off|aside] [for] [${ARTICLE} ${QUALITY}]
   |${LOOSE_VERB} (${ME} [up|in|down] [for]|in|down|out|off|a|an) [${ARTICLE}] ${QUALITY}
   |sign ${ME} up for|(mark|show|put) ${ME} [down] as|new (appointment|meeting) :`);
+const ABSENCE = phrase('out of');
 const LOOSE_OPENING = phrase(`${LOOSE_VERB} [up]`);
 const NO_COMMAND = phrase(`book (club|group|fair|launch|signing|reading|sale|swap|report|review|festival|week)
   |put [the|my] _ (out|away)|put (out|away|up)|make [-] up|set (design|list)|event (planning|planner|setup)
   |alarm (installation|engineer|service|test|check|company)|(drop|get|start|turn|lock|send|give|throw) (off|out|in)`);
 
-const ON_CALENDAR = phrase(`(to|on|in|into|onto) [my|the|our|your] [work|personal|family|google] ${CALENDAR} [app]
+const ON_CALENDAR =
+  phrase(`(to|on|in|into|onto) ((my|the|our|your) [work|personal|family|google] ${CALENDAR}|calendar|diary) [app]
   |(mark|update|open) [my|the] ${CALENDAR} [and]`);
 const ON_REMINDERS = phrase(`(to|on|in) [my|the] (reminders|reminder list|reminders list)|as a reminder`);
 const TRAILING_NOUN = phrase(`[with a|and a] (reminder|reminders)|alarm`);
@@ -48,7 +54,9 @@ const NO_TRAILING_NOUN = phrase('(smoke|fire|car|burglar|house|the) alarm');
 
 /** Leads from the command to the subject. */
 const CONNECTOR = phrase(`[${ASKING}] [:|,|-] [to|that|[off] about|of|for|regarding|re|as|${CALLED}] [:]`);
-const BARE_COMMAND_FOLLOWS = phrase(`${NUDGE} ${ME}|${TELLING} to|tells ${ME} to|wake ${ME} [up]|not [to] forget|[help ${ME}] remember`);
+const BARE_COMMAND_FOLLOWS = phrase(
+  `${NUDGE} ${ME} [${WHEN_IT_IS}]|${TELLING} to|tells ${ME} to|wake ${ME} [up]|not [to] forget|[help ${ME}|i need to] remember`,
+);
 
 export interface Opening {
   makes: 'reminder' | 'alarm' | 'event';
@@ -81,7 +89,9 @@ function readReminder(words: Words): Opening | null {
 }
 
 function readEvent(words: Words, sure: boolean): Opening | null {
-  if (opensEvent(words)) return { makes: 'event', subject: pastConnector(EVENT_OPENING.after(words) ?? []) };
+  const absence = ABSENCE.lengthAt(words, 1) > 0 ? words.slice(1) : null;
+  if (opensEvent(words))
+    return { makes: 'event', subject: absence ?? pastConnector(EVENT_OPENING.after(words) ?? []) };
   const afterVerb = sure && !NO_COMMAND.opens(words) ? LOOSE_OPENING.after(words) : null;
   return afterVerb && { makes: 'event', subject: pastConnector(afterVerb) };
 }
@@ -98,7 +108,10 @@ export function readOpening(plain: Words, polite: boolean): Opening | null {
 
   if (ON_REMINDERS.occursIn(plain)) return { makes: 'reminder', subject };
   if (TRAILING_NOUN.closes(subject) && !NO_TRAILING_NOUN.closes(subject)) {
-    return { makes: ALARM_WORD.closes(subject) ? 'alarm' : 'reminder', subject: TRAILING_NOUN.trimEnd(subject) };
+    return {
+      makes: ALARM_WORD.closes(subject) ? 'alarm' : 'reminder',
+      subject: TRAILING_NOUN.trimEnd(subject),
+    };
   }
   return opening ?? (filed ? { makes: 'event', subject } : null);
 }

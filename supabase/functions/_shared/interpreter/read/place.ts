@@ -11,17 +11,23 @@ const PLACE_ENDS = phrase(`with|for|to|about|regarding|that|which|because|so|if|
   |and (then|i|we|the|get|go|buy|bring|pick|take|call)|,|;|!|?`);
 
 /** "At" that belongs to a verb or an idiom. */
-const NO_PLACE_BEFORE = phrase(`look|looks|looking|be|being|arrive|arriving|stay|staying|stop|good|better|aim|laugh
+const NO_PLACE_BEFORE =
+  phrase(`look|looks|looking|be|being|arrive|arriving|stay|staying|stop|good|better|aim|laugh
   |wave|shout|yell|glance|check|hand|turn|fill|send|bring|sign|log|clock|call|pop|drop|tune|move|moving|weigh|lie
   |sleep|plug|phone|dial|take|put|pay|invest|interested|enrol|enroll|-`);
-const NO_PLACE = phrase(`at (least|most|all|once|last|first|some point|(the|that|this|a) [_] (time|moment|latest
+const NO_PLACE =
+  phrase(`at (least|most|all|once|last|first|some point|(the|that|this|a) [_] (time|moment|latest
   |earliest|end|start|beginning)|about|around|it|me|him|her|them|risk|ease)`);
 
 const VENUE = `(room|rm|office|hall|building|lab|library|park|studio|gym|cafe|café|cafeteria|canteen|centre|center
   |lobby|auditorium|boardroom|theatre|theater|church|square|town|city|pub|bar|restaurant|hotel|lounge|suite)`;
 const INDOORS = phrase(`in [the|my|our] [_] [_] ${VENUE}`);
-const ONLINE = phrase('(on|via|over) (zoom|[ms|microsoft] teams|skype|google meet|facetime|discord|webex|slack)');
-const NO_TOWN = phrase('the|a|an|my|our|his|her|their|person|advance|time|case|law|laws|total|full|progress|bed|reading');
+const ONLINE = phrase(
+  '(on|via|over) (zoom|[ms|microsoft] teams|skype|google meet|facetime|discord|webex|slack)',
+);
+const NO_TOWN = phrase(
+  'the|a|an|my|our|his|her|their|person|advance|time|case|law|laws|total|full|progress|bed|reading',
+);
 const LOOSE_END = phrase('and|on|in|at|from|is|are|please');
 
 const isCapitalised = (text = ''): boolean => /^\p{Lu}\p{Ll}/u.test(text);
@@ -43,9 +49,13 @@ function isPlace(before: Words, place: Words, name: Words, task: boolean): boole
 }
 
 export function placeText(words: Words): string | undefined {
-  const name = trimFully(words, (rest) => (rest[0]?.text === 'the' ? rest.slice(1) : LOOSE_END.trimEnd(rest)));
+  const name = trimFully(words, (rest) =>
+    rest[0]?.text === 'the' ? rest.slice(1) : LOOSE_END.trimEnd(rest),
+  );
   const text = textOf(name.filter(({ normal }) => normal !== '"'));
-  return shortened(name[0]?.kind === 'address' ? text : capitalised(text), LIMITS.locationLength) || undefined;
+  return (
+    shortened(name[0]?.kind === 'address' ? text : capitalised(text), LIMITS.locationLength) || undefined
+  );
 }
 
 /** A place never reaches across a date or a time, so each unbroken run of words is searched alone. */

@@ -5,12 +5,14 @@ import { termsOf } from '../find/terms.ts';
 import type { Reference, Unread } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
+import type { Span } from '../when/index.ts';
 import { ALARM, CALENDAR, FROM_NOW_ON, JUST_ONCE, REMINDER } from '../words/fragments.ts';
 import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS, Timing } from '../words/timing.ts';
-import { shortened, trimFully } from '../words/words.ts';
+import { findQuotation, shortened, trimFully } from '../words/words.ts';
 
-const ON_CALENDAR = phrase(`[from|off [of]|out of|on|in|to] (my|the|our|this) [whole|entire|work] ${CALENDAR} [app]
+const ON_CALENDAR =
+  phrase(`[from|off [of]|out of|on|in|to] (my|the|our|this) [whole|entire|work] ${CALENDAR} [app]
   |(from|off|on|in) ${CALENDAR} [app]|${CALENDAR}`);
 
 const FOLLOWING = phrase(`${FROM_NOW_ON}|any more|anymore|[this and] [all] (future|following|remaining) [ones]
@@ -18,7 +20,9 @@ const FOLLOWING = phrase(`${FROM_NOW_ON}|any more|anymore|[this and] [all] (futu
 const WHOLE_SERIES = phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot
   |altogether|completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
 const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
-const NOT_A_SCOPE = phrase('all (day|week|weekend|month|hands|morning|afternoon|evening|night)|the following _');
+const NOT_A_SCOPE = phrase(
+  'all (day|week|weekend|month|hands|morning|afternoon|evening|night)|the following _',
+);
 const SCOPES: [Reference['scope'], Phrase][] = [
   ['one', ONE],
   ['following', FOLLOWING],
@@ -32,7 +36,8 @@ const SORTS: [Reference['sort'], Phrase][] = [
   ['appointment', phrase('appointment|appointments')],
   ['event', phrase('event|events')],
 ];
-const PLURAL = phrase(`all|everything|every|both|any|anything|them|those|these|events|reminders|alerts|alarms|items
+const PLURAL =
+  phrase(`all|everything|every|both|any|anything|them|those|these|events|reminders|alerts|alarms|items
   |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
 const EVERY = phrase('every|each');
@@ -40,39 +45,46 @@ const NEXT = phrase('next|soonest');
 const EXCEPT = phrase('except [for]|apart from|other than|besides|but (not|keep|leave)');
 
 /** Words around a name that are no part of it. */
-const PADDING = phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan|plans
+const PADDING =
+  phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan|plans
   |task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest|same|current
   |scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled|regarding|referencing|that's
   |i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences|pending|existing|usual|regular|after all|"|'`);
-const EDGE = phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
+const EDGE =
+  phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
   |do|me|up|with|there|any|so|but`);
 
 /** Takes out the words that say how much of a series is meant. */
 export function readScope(words: Words): { scope: Reference['scope']; rest: Words } {
   const free = NOT_A_SCOPE.cut(words);
-  const scopeWords = SCOPES.flatMap(([, wording]) => within(free, wording.findAll(free)));
-  return { scope: SCOPES.find(([, wording]) => wording.occursIn(free))?.[0], rest: without(words, scopeWords) };
+  const scopeWords = SCOPES.flatMap(([, wording]) => wording.wordsIn(free));
+  return {
+    scope: SCOPES.find(([, wording]) => wording.occursIn(free))?.[0],
+    rest: without(words, scopeWords),
+  };
 }
 
 /** In a reference a day word picks an occurrence, unless a saved title has it: "Sunday roast", "game night". */
-function timingOf(words: Words, scene: Scene): Timing {
-  const firm = ({ kind }: Timing['spans'][number]) => [...DAY_KINDS, 'dayPart'].includes(kind);
-  const timing = new Timing(words, { firm });
+function timingOf(words: Words, scene: Scene, verb?: Words): Timing {
+  const firm = ({ kind }: Span) => [...DAY_KINDS, 'dayPart'].includes(kind);
+  const timing = new Timing(words, { firm, verb });
   const inTitle = (from: number) =>
     from >= 0 &&
     from + 2 <= words.length &&
     !EDGE.occursIn(words.slice(from, from + 2).filter(({ normal }) => normal !== 'with')) &&
     withinTitle(textOf(words, from, from + 2), scene.items);
+  const quotation = findQuotation(words);
   const spare = timing.spans.flatMap(({ from, to }) => [
+    ...(quotation && from > quotation.from && to < quotation.to ? words.slice(from, to) : []),
     ...(inTitle(from - 1) ? words.slice(from, from + 1) : []),
     ...(inTitle(to - 1) ? words.slice(to - 1, to) : []),
   ]);
-  return spare.length > 0 ? new Timing(words, { firm, spare }) : timing;
+  return spare.length > 0 ? new Timing(words, { firm, verb, spare }) : timing;
 }
 
 /** "The next three": how many, and the words that say so. */
 function readNext({ words, rest, latent }: Timing): { next?: number; count: Words } {
-  const [word] = within(rest, NEXT.findAll(rest));
+  const [word] = NEXT.wordsIn(rest);
   if (!word) return { count: [] };
   const number = latent.find(({ kind, from }) => kind === 'number' && words[from - 1] === word);
   const next = Math.min(Math.max(Math.round(number?.amount ?? 1), 1), LIMITS.occurrencesAhead);
@@ -85,9 +97,9 @@ function nameOf(words: Words): string {
   return termsOf(name).all.length > 0 ? name : '';
 }
 
-export function readReference(words: Words, scene: Scene): { ref: Reference; unread?: Unread } {
+export function readReference(words: Words, scene: Scene, verb?: Words): { ref: Reference; unread?: Unread } {
   const { scope, rest } = readScope(ON_CALENDAR.cut(words));
-  const timing = timingOf(rest, scene);
+  const timing = timingOf(rest, scene, verb);
   const { next, count } = readNext(timing);
   const [naming = [], kept] = EXCEPT.split(without(timing.rest, count));
   const except = kept && nameOf(kept);

@@ -1,59 +1,95 @@
 // Tries the readers on one clause, the most particular first.
+import { formatDayTime } from '../../time/format.ts';
+import { toLocal } from '../../time/zone.ts';
 import { factsAbout } from '../find/facts.ts';
-import type { Request } from '../requests.ts';
+import type { CreateRequest, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
+import { ME } from '../words/fragments.ts';
 import { phrase } from '../words/phrase.ts';
-import type { Clause } from './clause.ts';
+import { clauseOf, type Clause } from './clause.ts';
+import { readCorrection } from './correction.ts';
 import { readCreate } from './create.ts';
 import { readEdit } from './edit.ts';
 import { readInvite } from './invite.ts';
 import { readMemoryCommand, readStatedFact } from './memory.ts';
-import { readBareChange, readMove, readNews, readSnooze } from './move.ts';
-import { opensReminder } from './openings.ts';
-import { isQuestion, readQuestion } from './question.ts';
-import { readRemove, readRestore } from './remove.ts';
+import { readMove } from './move.ts';
+import { readNews } from './news.ts';
+import { opensEvent, opensReminder } from './openings.ts';
+import { holdsQuestion, isQuestion } from './question-forms.ts';
+import { readQuestion } from './question.ts';
+import { readRemove, readRestore, wantsGone } from './remove.ts';
+import { readSnooze } from './snooze.ts';
 import { forbids, planLikeness, readSmallTalk } from './talk.ts';
 
 const OFF_TOPIC: Request = { type: 'talk', about: 'off_topic' };
+
 const ABOUT_ME = phrase("i|my|me|i'm|our");
-const TASK_WHEN = phrase("(remind|tell|let) (me|us) [know] when (it's|it is|to|i (get|leave|arrive|wake|finish))");
+const THE_TIME = phrase(
+  "(what (time|day|date) is it|(what's|what is) (the (time|date)|today's date)) [today|[right] now]",
+);
+const ANSWERING_INVITE = phrase('accept|decline|reject (the|my)');
+const SUGGESTING = phrase('(how|what) about');
+/** "Remind me when my haircut is" asks, and these do not. */
+const REMINDING_WHEN = phrase(
+  `(remind|tell|let) ${ME} [know] when (it's|it is|to|i (get|leave|arrive|wake|finish))`,
+);
+
+function readRemark({ words }: Clause, { now, user, style }: Scene): Request | null {
+  if (THE_TIME.covers(words))
+    return { type: 'remark', text: `It's ${formatDayTime(toLocal(now, user.timeZone), style)}.` };
+  if (!ANSWERING_INVITE.opens(words)) return null;
+  return {
+    type: 'remark',
+    text: 'You can accept or decline invites under Friends, in Invites. Nothing has changed.',
+  };
+}
 
 function readAsked(clause: Clause, scene: Scene): Request | null {
   const { words, plain, timing } = clause;
-  if (TASK_WHEN.opens(plain) || (opensReminder(plain) && timing.says.time)) return null;
+  const asks = isQuestion(clause);
+  if (opensReminder(plain) && (!asks || timing.says.time || REMINDING_WHEN.opens(plain))) return null;
   const question = readQuestion(clause, scene);
-  if (!isQuestion(plain) && !isQuestion(words)) return question;
+  if (!asks) return question ?? (holdsQuestion(plain) && !opensEvent(plain) ? OFF_TOPIC : null);
 
   const text = textOf(words);
-  const known = ABOUT_ME.occursIn(words) && !timing.says.anything && factsAbout(text, scene.facts).length > 0;
-  if (question && (!known || question.freeSlotMin || !question.ref.name)) return question;
-  return question ? { ...question, recall: text } : known ? { type: 'memory', action: 'recall', text } : OFF_TOPIC;
+  const remembered = ABOUT_ME.occursIn(words) && !timing.says.day && factsAbout(text, scene.facts).length > 0;
+  if (!remembered) return question ?? OFF_TOPIC;
+  if (!question) return { type: 'memory', action: 'recall', text };
+  return question.ref.name ? { ...question, recall: text } : question;
 }
 
-function readStatement(clause: Clause, scene: Scene): Request {
-  const plan = readCreate(clause, scene);
-  if (plan.form === 'command') return plan;
-  const stated = readNews(clause, scene) ?? readStatedFact(clause);
-  if (stated) return stated;
+function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Request {
+  const text = textOf(clause.words);
+  const news = readNews(clause, scene);
+  if (news) return news.sure ? news.change : { type: 'doubt', text, plan, change: news.change };
   const likeness = planLikeness(clause);
-  if (likeness === 'doubtful' && clause.timing.says.time) return { type: 'doubt', text: textOf(clause.words), plan };
+  if (likeness === 'doubtful' && clause.timing.says.time) return { type: 'doubt', text, plan };
   return likeness === 'plan' ? plan : OFF_TOPIC;
 }
 
+function readOrder(clause: Clause, scene: Scene): Request {
+  const { plain } = clause;
+  const changed = readEdit(clause, scene) ?? readRestore(clause, scene) ?? readMove(clause, scene);
+  if (changed) return changed;
+  if (opensReminder(plain) && !wantsGone(plain)) return readCreate(clause, scene);
+
+  const other = readStatedFact(clause) ?? readRemove(clause, scene);
+  if (other) return other;
+  const plan = readCreate(clause, scene);
+  return plan.form === 'command' ? plan : (readCorrection(clause) ?? readStatement(plan, clause, scene));
+}
+
 export function readClause(clause: Clause, scene: Scene): Request[] {
-  const bare = readBareChange(clause);
-  if (bare && clause.expect) return [bare];
+  const answer = clause.expect && readCorrection(clause);
+  if (answer) return [answer];
   const about = readSmallTalk(clause);
   if (about) return [{ type: 'talk', about }];
   if (forbids(clause)) return [readStatedFact(clause) ?? { type: 'talk', about: 'acknowledged' }];
+  const suggested = clause.timing.says.time && SUGGESTING.after(clause.words);
+  if (suggested) return readClause(clauseOf(suggested, clause.link), scene);
 
-  const early = readMemoryCommand(clause, scene) ?? readAsked(clause, scene) ?? readSnooze(clause, scene);
-  if (early) return [early];
-  const changed = readEdit(clause, scene) ?? readRestore(clause, scene) ?? readMove(clause, scene);
-  if (opensReminder(clause.plain) && !changed) return [readCreate(clause, scene)];
-  const fact = readStatedFact(clause);
-  return (
-    readInvite(clause, scene) ?? [changed ?? (fact ? null : readRemove(clause, scene)) ?? bare ?? readStatement(clause, scene)]
-  );
+  const request = readRemark(clause, scene) ?? readMemoryCommand(clause, scene) ?? readSnooze(clause, scene);
+  if (request) return [request];
+  return readInvite(clause, scene) ?? [readAsked(clause, scene) ?? readOrder(clause, scene)];
 }

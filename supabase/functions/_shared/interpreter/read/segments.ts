@@ -13,25 +13,38 @@ export interface Segment {
 
 const STOP = phrase(`.|!|?|;|...|..|•`);
 const PAUSE = phrase(',|-|:');
-const ABBREVIATION = phrase(`mr|mrs|ms|dr|prof|st|mt|rd|ave|jr|sr|vs|no|rm|dept|etc|appointment|approximately|${WEEKDAY}`);
+const ABBREVIATION = phrase(
+  `mr|mrs|ms|dr|prof|st|mt|rd|ave|jr|sr|vs|no|rm|dept|etc|appointment|approximately|${WEEKDAY}`,
+);
 
 const LINKS: [Link, Phrase][] = [
-  ['reason', phrase("because|cause (i|it's|i'm)|(since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|she|they)|otherwise|or else")],
+  [
+    'reason',
+    phrase(
+      "because|cause (i|it's|i'm)|(since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|she|they)|otherwise|or else",
+    ),
+  ],
   ['and', phrase('and|then|also|plus|but|so|+')],
   // People often run two sentences together: "the rent is due remind me at 9".
-  ['pause', phrase(`[please] (${NUDGE} ${ME}|(can|could) you|invite)|actually|no wait`)],
+  ['pause', phrase(`[please] (${NUDGE} ${ME}|(can|could) you|invite)|actually|no wait|it will be`)],
 ];
-const NO_BREAK_AFTER = phrase("to|that|will|you|please|don't|not|just|also|and|then|but|so|an|the|pda|said|can|i");
+const NO_BREAK_AFTER = phrase(
+  "to|that|will|you|please|don't|not|just|also|and|then|but|so|an|the|said|can|i",
+);
+
+const FURTHERMORE = phrase('[oh] (and|also|plus|then)');
 
 function linkAt(words: Words, index: number): Link | null {
   const [before, mark, word] = [words[index - 2], words[index - 1], words[index]];
-  if (!mark || word?.kind === 'mark' && word.normal !== '+') return null;
-  if (mark.normal === '\n' || (before?.normal === '\n' && mark.kind === 'mark')) return 'stop';
+  if (!mark || (word?.kind === 'mark' && word.normal !== '+')) return null;
+  if (mark.normal === '\n' || (before?.normal === '\n' && mark.kind === 'mark')) return 'line';
   const joined = touches(before, mark) && touches(mark, word);
   if (STOP.covers([mark])) {
     const initial = before?.kind === 'word' && before.text.length === 1 && before.normal !== 'x';
     const abbreviated = before !== undefined && ABBREVIATION.covers([before]) && before.text.length <= 5;
-    return mark.normal === '.' && (initial || abbreviated || (joined && word?.normal !== 'please')) ? null : 'stop';
+    return mark.normal === '.' && (initial || abbreviated || (joined && word?.normal !== 'please'))
+      ? null
+      : 'stop';
   }
   const link = LINKS.find(([, wording]) => wording.lengthAt(words, index) > 0)?.[0];
   if (link && !NO_BREAK_AFTER.covers([mark])) return link;
@@ -41,7 +54,12 @@ function linkAt(words: Words, index: number): Link | null {
 export function segmentsOf({ words, spans }: Timing): Segment[] {
   const quotation = findQuotation(words);
   const wholes = quotation ? [...spans, quotation] : spans;
-  const inside = new Set(within(words, wholes.map(({ from, to }) => ({ from: from + 1, to }))));
+  const inside = new Set(
+    within(
+      words,
+      wholes.map(({ from, to }) => ({ from: from + 1, to })),
+    ),
+  );
   const segments: Segment[] = [];
   let [from, link]: [number, Link] = [0, 'stop'];
   words.forEach((word, index) => {
@@ -49,7 +67,7 @@ export function segmentsOf({ words, spans }: Timing): Segment[] {
     if (!next) return;
     segments.push({ link, words: words.slice(from, index) });
     // "…. Also remind me" is a further request, as it is after "and".
-    [from, link] = [index, next === 'stop' && phrase('[oh] (and|also|plus|then)').lengthAt(words, index) > 0 ? 'and' : next];
+    [from, link] = [index, next === 'stop' && FURTHERMORE.lengthAt(words, index) > 0 ? 'and' : next];
   });
   return [...segments, { link, words: words.slice(from) }];
 }

@@ -1,125 +1,181 @@
 // Decides which "and"s, commas and full stops begin another request, and which stand inside one.
 import { namesItem } from '../find/names.ts';
 import type { Scene } from '../scene.ts';
-import type { Slot, SpanKind } from '../when/index.ts';
 import { textOf, type Token } from '../text/tokenise.ts';
-import { ASKING, CORRECTION, trimCourtesy } from '../words/courtesy.ts';
+import type { Slot, SpanKind } from '../when/index.ts';
+import { ASKING, CORRECTION, NEEDING, trimCourtesy } from '../words/courtesy.ts';
 import { DO_NOT, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS, Timing } from '../words/timing.ts';
 import { withoutMarks } from '../words/words.ts';
 import { clauseOf, type Clause } from './clause.ts';
-import { readDetails } from './details.ts';
+import { PADDING } from './details.ts';
 import { splitInvite } from './invite.ts';
 import { opensMemory } from './memory.ts';
 import { opensEvent, opensReminder, readOpening } from './openings.ts';
-import { isQuestion } from './question.ts';
+import { isQuestion } from './question-forms.ts';
 import { readScope } from './reference.ts';
 import { segmentsOf, type Segment } from './segments.ts';
 import { NEVER_MIND } from './talk.ts';
 
-const EDITING = phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone|shift|bump
-  |rename|(call|make) (it|that)|snooze|restore|no more|forget`);
+const EDITING =
+  phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone
+  |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget`);
 const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
-const SENTENCE = phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's|it'll|he|he's|she|she's|they|they're|you|that's
-  |that (is|was|will|goes|lasts)|there's|(my|our|the) _ [_] [_] (is|are|was|has|will)|can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}`);
+const CLEARING = phrase('everything|all|clear');
+const SENTENCE =
+  phrase(`{and|but|so|also|then|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's|it'll
+  |he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our|the) _ [_] [_] (is|are|was|has|will)
+  |can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
+  |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay|woohoo|ugh|as usual`);
 const ASKS_OUTRIGHT = phrase(`{and|also|then|plus} (${ASKING}|also)`);
 const CORRECTING = phrase(`{no|oh|,} ${CORRECTION}`);
 const CARRIES_ON = phrase('with|at|in|on|for|to|from|about|only|just|except|not|instead');
+const LIMITING = phrase('except|unless|not|only|if|apart');
+const ADJUNCT = phrase('at|in|with');
+const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
+const TO = phrase('to');
+const WITH = phrase('with');
+
+/** A title runs on over at most this many "and"s and commas to reach its date. */
+const LONGEST_REACH = 4;
+/** Past this many segments a clause is a list or a story, and its opening has said what it is. */
+const LONGEST_CLAUSE = 12;
 
 /** What a stretch of the message holds, as far as splitting cares. */
-interface Shape {
+interface Shape extends Segment {
   plain: Words;
+  empty: boolean;
   hasTime: boolean;
   hasDay: boolean;
   /** It ends on its date or time, so nothing more of its title can follow. */
   closed: boolean;
 }
 
-function shapeOf(typed: Words, kinds: Map<Token, SpanKind>): Shape {
+function shapeOf(segments: Segment[], kinds: Map<Token | undefined, SpanKind>): Shape {
+  const typed = segments.flatMap((segment) => segment.words);
   const words = trimCourtesy(typed);
   const has = (wanted: SpanKind[]) => words.some((word) => wanted.some((kind) => kinds.get(word) === kind));
   return {
+    link: segments[0]?.link ?? 'stop',
+    words: typed,
     plain: trimCourtesy(words.filter((word) => !kinds.has(word))),
+    empty: withoutMarks(words).length === 0,
     hasTime: has(['time', 'fromNow']),
     hasDay: has(DAY_KINDS),
-    closed: kinds.has(words.at(-1) as Token),
+    closed: kinds.has(words.at(-1)),
   };
 }
 
 function hasSubject({ plain }: Shape): boolean {
-  const subject = readOpening(plain, false)?.subject ?? plain;
-  return readDetails(readScope(subject).rest).leftover.length > 0;
+  const subject = readScope(readOpening(plain, false)?.subject ?? plain).rest;
+  return withoutMarks(PADDING.cut(subject.slice(0, ADJUNCT.find(subject)?.from))).length > 0;
 }
 
 /** In "remind me to call the bank and cancel my card", cancelling is part of the task. */
-function beginsCommand(open: Shape, next: Shape, segment: Segment, scene: Scene): boolean {
+function beginsCommand(open: Shape, next: Shape, scene: Scene): boolean {
   const { plain } = next;
-  const inTask = opensReminder(open.plain) && !ASKS_OUTRIGHT.opens(segment.words);
   if (opensReminder(plain) || opensMemory(plain)) return true;
+  const inTask = opensReminder(open.plain) && !ASKS_OUTRIGHT.opens(next.words);
   if (inTask && !hasSubject(open)) return false;
   const invite = splitInvite(plain, scene);
   if (invite) return !inTask || (invite.known && open.closed);
-  if (isQuestion(plain) || SHOWING.opens(plain)) return !inTask || open.closed;
+  // "When and where is…" is one question.
+  if (isQuestion(next) || SHOWING.opens(plain)) return inTask ? open.closed : open.words.length > 1;
   if (!EDITING.opens(plain) && !opensEvent(plain)) return false;
-  if (!inTask) return true;
-  const onSchedule = namesItem(textOf(plain.slice(1)), scene.items) || phrase(SCHEDULE_NOUN).occursIn(plain);
-  return (open.hasTime && (next.hasTime || next.hasDay)) || (open.closed && (onSchedule || segment.link === 'pause'));
+  if (!inTask || (open.hasTime && (next.hasTime || next.hasDay))) return true;
+  const onSchedule = ABOUT_SCHEDULE.occursIn(plain) || namesItem(textOf(plain.slice(1)), scene.items);
+  return open.closed && (onSchedule || next.link === 'pause');
 }
 
 /** Two plans each have a subject, and each a time or each a day. */
 function beginsPlan(open: Shape, next: Shape): boolean {
   const twoTimes = open.hasTime && next.hasTime;
-  const twoDays = open.hasDay && next.hasDay && (!opensReminder(open.plain) || open.closed || next.plain[0]?.normal === 'to');
-  return (twoTimes || twoDays) && hasSubject(open) && hasSubject(next) && !phrase('except|unless|not|only|if|apart').opens(next.plain);
+  const twoDays =
+    open.hasDay && next.hasDay && (!opensReminder(open.plain) || open.closed || TO.opens(next.plain));
+  return (twoTimes || twoDays) && hasSubject(open) && hasSubject(next) && !LIMITING.opens(next.plain);
 }
 
-/** After "cancel gym tomorrow," comes either another item or a reason. */
-function beginsAside(open: Shape, next: Shape, segment: Segment, scene: Scene): boolean {
-  if (!EDITING.opens(open.plain) && !isQuestion(open.plain)) return false;
-  if (KEEPING.opens(next.plain)) return !phrase('everything|all|clear').occursIn(open.plain);
-  const remark = segment.link === 'pause' && !CARRIES_ON.opens(next.plain) && hasSubject(next);
-  return remark && !namesItem(textOf(next.plain), scene.items);
+/** After "cancel gym tomorrow," comes a further item, a further change or a reason. */
+function beginsAside(open: Shape, next: Shape, scene: Scene): boolean {
+  if (!EDITING.opens(open.plain) && !isQuestion(open)) return false;
+  if (KEEPING.opens(next.plain)) return !CLEARING.occursIn(open.plain);
+  if (namesItem(textOf(TO.split(next.plain)[0] ?? []), scene.items))
+    return TO.occursIn(open.words) && TO.occursIn(next.words);
+  const isGuest = WITH.occursIn(open.plain) && !open.closed && next.plain.length === 1;
+  return next.link === 'pause' && !isGuest && !CARRIES_ON.opens(next.plain) && hasSubject(next);
+}
+
+function beginsClause(
+  open: Shape,
+  next: Shape,
+  reach: () => Shape,
+  answering: boolean,
+  scene: Scene,
+): boolean {
+  if (open.empty) return false;
+  if (next.link !== 'pause' && next.link !== 'and') return true;
+  if (CORRECTING.opens(next.words)) return open.closed;
+  // "Tomorrow, cancel the gym" and "from now on, …" are one request.
+  if (next.empty || (readScope(open.plain).rest.length === 0 && !answering)) return false;
+  if (opensMemory(open.plain)) {
+    return opensReminder(next.plain) || opensMemory(next.plain) || ASKS_OUTRIGHT.opens(next.words);
+  }
+  return (
+    beginsCommand(open, next, scene) ||
+    (SENTENCE.opens(next.words) && (answering || hasSubject(open))) ||
+    beginsPlan(open, open.closed ? reach() : next) ||
+    beginsAside(open, next, scene)
+  );
+}
+
+/** Read as one request, a second day and time look like part of the first one's title. Here they count. */
+function kindsOf(timing: Timing, segments: Segment[]): Map<Token | undefined, SpanKind> {
+  const { words, spans, latent } = timing;
+  const inFirst = segments[0]?.words.length ?? 0;
+  const later = latent.filter(({ kind, from }) => from > inFirst && (kind === 'time' || kind === 'date'));
+  const timed = later.filter((span) =>
+    later.some(({ kind, from, to }) => kind === 'time' && (span.to === from || span.to === to)),
+  );
+  return new Map(
+    [...spans, ...timed].flatMap(({ from, to, kind }) => words.slice(from, to).map((word) => [word, kind])),
+  );
 }
 
 export function splitClauses(words: Words, scene: Scene, expect?: Slot): Clause[] {
   const timing = new Timing(words, { expect });
-  const kinds = new Map(timing.spans.flatMap(({ from, to, kind }) => words.slice(from, to).map((word) => [word, kind] as const)));
   const segments = segmentsOf(timing);
-  const shapes = segments.map((segment) => shapeOf(segment.words, kinds));
+  const kinds = kindsOf(timing, segments);
+  const shapes = segments.length > 1 ? segments.map((segment) => shapeOf([segment], kinds)) : [];
 
-  /** "…and dinner with Sam and Jo on Friday": a title runs on to the next date or time. */
-  const reachOf = (index: number): Shape => {
-    const ahead = segments.slice(index, index + 4);
-    const last = ahead.findIndex((_, step) => shapes[index + step]?.hasTime || shapes[index + step]?.hasDay);
-    return last > 0 ? shapeOf(ahead.slice(0, last + 1).flatMap((segment) => segment.words), kinds) : (shapes[index] as Shape);
-  };
-
-  const begins = (current: Segment, segment: Segment, index: number): boolean => {
-    const [open, next] = [shapeOf(current.words, kinds), shapes[index] as Shape];
-    const isEmpty = ({ words: typed }: Segment) => withoutMarks(trimCourtesy(typed)).length === 0;
-    if (isEmpty(current)) return false;
-    if (CORRECTING.opens(segment.words) && (index < segments.length - 1 || !isEmpty(segment))) return open.closed;
-    if (segment.link === 'stop' || segment.link === 'reason') return true;
-    if (isEmpty(segment)) return false;
-    // "Tomorrow, cancel the gym" and "from now on, …" are one request.
-    if (readScope(open.plain).rest.length === 0 && !expect) return false;
-    if (opensMemory(open.plain)) return opensReminder(next.plain) || opensMemory(next.plain) || ASKS_OUTRIGHT.opens(segment.words);
-    const speaks = SENTENCE.opens(trimCourtesy(segment.words)) && next.plain.length > 1;
-    return (
-      beginsCommand(open, next, segment, scene) ||
-      (speaks && (hasSubject(open) || expect !== undefined)) ||
-      beginsPlan(open, open.closed ? reachOf(index) : next) ||
-      beginsAside(open, next, segment, scene)
-    );
-  };
-
-  const parts: Segment[] = [];
-  segments.forEach((segment, index) => {
-    const current = parts.at(-1);
-    if (current && !begins(current, segment, index)) current.words = [...current.words, ...segment.words];
-    else parts.push({ ...segment });
+  const groups = [segments.slice(0, 1)];
+  shapes.forEach((next, index) => {
+    const group = groups.at(-1) ?? [];
+    if (index === 0) return;
+    const open = shapeOf(group.slice(0, LONGEST_CLAUSE), kinds);
+    // "…and dinner with Sam and Jo on Friday"
+    const reach = () => {
+      const ahead = shapes.slice(index, index + LONGEST_REACH);
+      return shapeOf(
+        ahead.slice(
+          0,
+          Math.max(
+            ahead.findIndex(({ hasTime, hasDay }) => hasTime || hasDay),
+            0,
+          ) + 1,
+        ),
+        kinds,
+      );
+    };
+    if (beginsClause(open, next, reach, expect !== undefined, scene)) groups.push([next]);
+    else group.push(next);
   });
-  return parts.map((part, index) => clauseOf(part.words, part.link, index === 0 ? expect : undefined));
+  return groups.map((group, index) =>
+    clauseOf(
+      group.flatMap((segment) => segment.words),
+      group[0]?.link ?? 'stop',
+      index === 0 ? expect : undefined,
+    ),
+  );
 }

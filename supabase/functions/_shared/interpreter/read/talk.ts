@@ -11,7 +11,10 @@ export const NEVER_MIND = `(never mind|nevermind|nvm|nm|forget [about] (it|that)
 /** Each is said whole, or opens the clause when it ends in a word that only small talk has. */
 const WHOLE: [SmallTalk, Phrase][] = [
   ['dropped', phrase(NEVER_MIND)],
-  ['help', phrase(`help [${ME}]|i need [some] help|options|commands|menu|examples|${I_AM} (lost|confused|stuck)`)],
+  [
+    'help',
+    phrase(`help [${ME}]|i need [some] help|options|commands|menu|examples|${I_AM} (lost|confused|stuck)`),
+  ],
   ['greeting', phrase(`morning|afternoon|evening|what's up|sup|(are you|you|anyone) there`)],
   ['goodbye', phrase('night|later|laters|night night|peace')],
   [
@@ -23,7 +26,7 @@ const WHOLE: [SmallTalk, Phrase][] = [
 const OPENING: [SmallTalk, Phrase][] = [
   [
     'help',
-    phrase(`what [else|all] (can|do) you (do|help)|what (can|should|do) i (say|ask|type)|what are you (for|able|capable)
+    phrase(`what [else|all] can you (do|help)|what (can|should|do) i (say|ask|type)|what are you (for|able|capable)
       |how (does (this|it) [app] work|do (you work|i use|i (add|set|create|make|schedule|cancel|delete|invite|move))|can you help)`),
   ],
   [
@@ -37,7 +40,12 @@ const OPENING: [SmallTalk, Phrase][] = [
     phrase(`bye|goodbye|good night|goodnight|gn|cya|ttyl|gtg|(see|catch) you|(talk|speak|chat) (to you|soon|later)
       |(that's|that is|that'll be) (all|everything)|have a (good|nice|great|lovely) (day|night|evening|weekend|week|one)`),
   ],
-  ['thanks', phrase("i appreciate|(you're|you are|you've been) [a|an|the|so] (best|great|star|lifesaver|amazing|awesome|helpful)")],
+  [
+    'thanks',
+    phrase(
+      "i appreciate|(you're|you are|you've been) [a|an|the|so] (best|great|star|lifesaver|amazing|awesome|helpful)",
+    ),
+  ],
 ];
 const PARTING = phrase('talk|speak|chat');
 const THANKING = phrase(THANKS);
@@ -54,7 +62,8 @@ export function readSmallTalk({ typed, words, plain, timing }: Clause): SmallTal
   return found?.[0] ?? null;
 }
 
-const FORBIDDING = phrase(`([i|we] ${DO_NOT} [(want|need) [you] to]|no need to|never|[i|we] didn't (say|ask you|want|mean) [to]) [actually|ever]
+const FORBIDDING =
+  phrase(`([i|we] ${DO_NOT} [(want|need) [you] to]|no need to|never|[i|we] didn't (say|ask you|want|mean) [to]) [actually|ever]
   (cancel|delete|remove|move|change|reschedule|skip|touch|add|book|schedule|create|set|put|invite|clear|rename|save|stop|make (a|an|any))`);
 
 /** "Don't cancel the dentist" asks for nothing to be done. */
@@ -62,28 +71,35 @@ export const forbids = ({ plain }: Clause): boolean => FORBIDDING.opens(plain);
 
 const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed|took|ran|felt
   |fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to|got (up|home|back|in))`;
-const PAST = phrase(`${PAST_VERB}|yesterday|ago|last (night|time|year|weekend|week)
+const PAST = phrase(`${PAST_VERB}|yesterday|ago|last (night|time|year)
   |(i|we|he|she|they) [just|already|finally|only] (~ed|left|made|won|lost|drove)`);
-const LAST_WEEKDAY = phrase(`last ${WEEKDAY}`);
+const LAST_DAY = phrase(`last (${WEEKDAY}|weekend|week)`);
+const LAST_OF = phrase('last _ (of|in)');
 /** These are past in form and still tell of a plan. */
-const NOT_PAST = phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned|signed|agreed|promised|invited)
+const NOT_PAST =
+  phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned|signed|agreed|promised|invited)
   |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started`);
 
-const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|i (wish|hope|hate|love|miss|wonder|feel|bet)|feels|seems
+const REMARK =
+  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|i (wish|hope|hate|love|miss|wonder|feel|bet)|feels|seems
   |imagine|what if|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|already|sucks|ridiculous|insane|crazy
   |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
     (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
     |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)
   |(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
-const NEGATION = phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
+const NEGATION =
+  phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
   |haven't|nothing|nobody`);
 const OPENS_NEGATED = phrase('no|not|never|if');
-const HEDGE = phrase(`maybe|might|perhaps|possibly|thinking (of|about)|considering|not sure|(i|we) (could|may)`);
+const HEDGE = phrase(
+  `maybe|might|perhaps|possibly|thinking (of|about)|considering|not sure|(i|we) (could|may)`,
+);
 const FUTURE = phrase("tomorrow|tomorrow's|tonight|next|this coming|will|going to");
 
 /** How surely a clause with no command states a plan. */
 export function planLikeness({ words, plain, timing }: Clause): 'plan' | 'doubtful' | 'talk' {
-  const past = PAST.occursIn(NOT_PAST.cut(words)) || (LAST_WEEKDAY.occursIn(words) && !timing.says.repeat);
+  const past =
+    PAST.occursIn(NOT_PAST.cut(words)) || (LAST_DAY.occursIn(LAST_OF.cut(words)) && !timing.says.repeat);
   if (past) return FUTURE.occursIn(words) && timing.says.time ? 'doubtful' : 'talk';
   if (REMARK.occursIn(words) || NEGATION.occursIn(plain) || OPENS_NEGATED.opens(plain)) return 'talk';
   return HEDGE.occursIn(plain) ? 'doubtful' : 'plan';

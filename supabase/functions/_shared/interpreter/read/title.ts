@@ -14,20 +14,27 @@ const BOOKED = `([i|we|i've|we've|${I_AM}] [have] [just] (booked|scheduled|arran
 /** Says that the user has a plan, and nothing about what it is. */
 export const PLAN_STATEMENT = `(${HAVING}|${BOOKED}|${FUTURE}|${I_WANT}|${NEEDING}|${I_AM} (~ing|off to|at|due|out))`;
 
-const LEAD_IN = phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
+const LEAD_IN =
+  phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
   |${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]|is|are|will be|a|an|the|my|our|and|then|to|about
-  |that|only|but|also|please|${FROM_NOW_ON}`);
+  |that|only|but|also|please|for|${FROM_NOW_ON}|(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like
+  |turns out|just (found out|heard)|expecting`);
 
 const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's|starts|start
   |starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating|recurring|lasts|lasting
   |scheduled|planned|booked|held|(going to|gonna) be) [always|usually])`;
 /** What a date or a time leaves hanging before it: "dinner is [at 7]". */
-const EVENT_HANGING = phrase(`${LINKING}|for|at|on|in|from|by|of|down|set [up]|(that|which) (goes|runs|will last)|coming up`);
-const HANGING = phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
+const EVENT_HANGING = phrase(
+  `${LINKING}|for|at|on|in|from|by|of|down|set [up]|(is|are|needs) to be (added|scheduled)|(that|which) (goes|runs|will last)|coming up`,
+);
+const HANGING =
+  phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
   |please|again|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
 const TASK_END = phrase('for|at|from|by|of');
 /** "Do that" and "get it done" lose their sense without the last word. */
-const NO_SUBJECT = phrase(`[do|about] [it|this|that|them|something|one|thing|stuff|me|time] [done|in|down|up|on]`);
+const NO_SUBJECT = phrase(
+  `[do|about] [it|this|that|them|something|one|thing|stuff|me|time] [done|in|down|up|on]`,
+);
 
 const EMPTY_BRACKETS = /\(\s*[,;]?\s*\)|\[\s*\]|\($|^\)/g;
 

@@ -37,7 +37,7 @@ const CLOSING = phrase(
   |, ${ADDRESSEE}|and|but`,
 );
 /** In "say thanks" and "thank you cards" the courtesy is the subject. */
-const SPOKEN = phrase(`(say|saying|give|send) (${THANKS}|sorry)`);
+const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);
 const ABOUT_THANKS = phrase('thank you (card|cards|note|notes|letter|letters|gift|dinner|lunch|drinks)');
 
 export const trimOpening = (words: Words): Words =>

@@ -47,7 +47,11 @@ function upTo(times: number, matcher: Matcher): Matcher {
 /** `symbols` is a stack, with the next one on top. */
 function parseSequence(symbols: string[]): Matcher {
   const steps: Matcher[] = [];
-  for (let symbol = symbols.at(-1); symbol && symbol !== '|' && !CLOSERS.has(symbol); symbol = symbols.at(-1)) {
+  for (
+    let symbol = symbols.at(-1);
+    symbol && symbol !== '|' && !CLOSERS.has(symbol);
+    symbol = symbols.at(-1)
+  ) {
     symbols.pop();
     if (symbol === '(') steps.push(parseChoice(symbols));
     else if (symbol === '[') steps.push(upTo(1, parseChoice(symbols)));
@@ -131,6 +135,11 @@ export class Phrase {
     return length > 0 ? words.slice(length) : null;
   }
 
+  /** The words of every match. */
+  wordsIn(words: Words): Words {
+    return within(words, this.findAll(words));
+  }
+
   cut(words: Words): Words {
     return outside(words, this.findAll(words));
   }
@@ -142,7 +151,8 @@ export class Phrase {
 
   trimStart(words: Words): Words {
     let from = 0;
-    for (let length = this.lengthAt(words, 0); length > 0; length = this.lengthAt(words, from)) from += length;
+    for (let length = this.lengthAt(words, 0); length > 0; length = this.lengthAt(words, from))
+      from += length;
     return words.slice(from);
   }
 
@@ -172,4 +182,5 @@ export function without(words: Words, unwanted: Words): Words {
   return words.filter((word) => !gone.has(word));
 }
 
-export const outside = (words: Words, stretches: Stretch[]): Words => without(words, within(words, stretches));
+export const outside = (words: Words, stretches: Stretch[]): Words =>
+  without(words, within(words, stretches));

@@ -1,7 +1,7 @@
 // The time grammar's reading of some words, and the words that it leaves.
-import type { Slot, Span, SpanKind } from '../when/index.ts';
 import { tokenise } from '../text/tokenise.ts';
-import { collectWhen, findUnread, readSpans, says, type When } from '../when/index.ts';
+import { collectWhen, findUnread, readSpans, says } from '../when/index.ts';
+import type { Slot, Span, SpanKind, When } from '../when/index.ts';
 import { outside, within, type Words } from './phrase.ts';
 
 export interface TimingOptions {
@@ -11,6 +11,8 @@ export interface TimingOptions {
   spare?: Words;
   /** Latent spans that the caller knows to be part of the schedule. */
   firm?: (span: Span) => boolean;
+  /** The command that the words follow: "bring … forward" is earlier, where "push … forward" may not be. */
+  verb?: Words;
 }
 
 export const DAY_KINDS: SpanKind[] = ['date', 'period', 'repeat'];
@@ -21,34 +23,41 @@ export class Timing {
   readonly spans: Span[];
   readonly latent: Span[];
   readonly when: When;
+  readonly says: ReturnType<typeof says>;
   /** The words outside the schedule. */
   readonly rest: Words;
-  private readonly taken: ReadonlySet<number>;
+  private readonly all: Span[];
+  private readonly spare: Words;
 
-  constructor(words: Words, { expect, spare = [], firm }: TimingOptions = {}) {
+  constructor(words: Words, { expect, spare = [], firm, verb = [] }: TimingOptions = {}) {
+    const sentence = [...verb, ...words];
+    const taken = new Set([...verb, ...spare].map((word) => sentence.indexOf(word)));
     this.words = words;
-    this.taken = new Set(spare.map((word) => words.indexOf(word)));
-    const spans = readSpans(words, { taken: this.taken, expect }).map((span) =>
-      span.latent && span.kind !== 'number' && firm?.(span) ? { ...span, latent: false } : span,
-    );
-    this.spans = spans.filter((span) => !span.latent);
-    this.latent = spans.filter((span) => span.latent);
-    this.when = collectWhen(spans);
+    this.spare = spare;
+    this.all = readSpans(sentence, { taken, expect })
+      .map((span) => ({ ...span, from: span.from - verb.length, to: span.to - verb.length }))
+      .map((span) =>
+        span.latent && span.kind !== 'number' && firm?.(span) ? { ...span, latent: false } : span,
+      );
+    this.spans = this.all.filter((span) => !span.latent);
+    this.latent = this.all.filter((span) => span.latent);
+    this.when = collectWhen(this.all);
+    this.says = says(this.when);
     this.rest = outside(words, this.spans);
-  }
-
-  get says(): ReturnType<typeof says> {
-    return says(this.when);
   }
 
   /** Words that limit the schedule and were not understood. */
   get unread(): Words {
-    const spans = [...this.spans, ...this.latent].sort((first, second) => first.from - second.from);
-    return within(this.words, findUnread(this.words, spans, this.taken));
+    const taken = new Set(this.spare.map((word) => this.words.indexOf(word)));
+    return within(this.words, findUnread(this.words, this.all, taken));
   }
 
   ofKind(...kinds: SpanKind[]): Span[] {
     return this.spans.filter((span) => kinds.includes(span.kind));
+  }
+
+  wordsOf(...kinds: SpanKind[]): Words {
+    return within(this.words, this.ofKind(...kinds));
   }
 
   /** The first amount of these kinds, counting a bare "10 minutes" too. */
@@ -59,3 +68,5 @@ export class Timing {
 
 /** The meaning of a phrase that the interpreter words itself. */
 export const whenOf = (text: string): When => new Timing(tokenise(text), { firm: () => true }).when;
+
+export const NO_TIME = collectWhen([]);

@@ -1,10 +1,9 @@
 // From a message to the words that the readers work on.
 import type { Stretch } from '../when/index.ts';
+import { wordSet } from '../spans/site.ts';
 import { nearestWord } from '../text/spelling.ts';
 import { tokenise, type Token } from '../text/tokenise.ts';
 import { phrase, type Words } from './phrase.ts';
-
-export const wordSet = (list: string): ReadonlySet<string> => new Set(list.trim().split(/\s+/));
 
 /** Turns `{word: 'its other forms'}` into a look-up from each form to the word. */
 export const formsOf = (table: Record<string, string>): ReadonlyMap<string, string> =>
@@ -31,6 +30,8 @@ const SLIPS = formsOf({
   remove: 'remve remov rmove',
   alarm: 'alram alam',
   anything: 'anythin anyting anythng',
+  appointments: 'appoints',
+  please: 'pleae plese pleas plase pleease',
   okay: 'kk okk oki',
   yes: 'yeah yep yup yea yeh yh aye',
   no: 'nope nah naw',
@@ -39,10 +40,10 @@ const SLIPS = formsOf({
 
 const COMMAND_WORDS = [
   ...wordSet(`remind reminder reminders remember calendar schedule reschedule cancel delete postpone weather
-    forecast umbrella appointment appointments meeting invite upcoming temperature`),
+    forecast umbrella appointment appointments meeting invite upcoming temperature events`),
 ];
 const LOOKALIKES = wordSet(`rewind remand remainder remained reminding colander cancer chancel deplete whether
-  leather feather heather melting incite scheduling rescheduling`);
+  leather feather heather melting incite event evens scheduling rescheduling`);
 
 function respelled(token: Token): Token {
   const { kind, normal } = token;
@@ -76,7 +77,8 @@ export function trimFully(words: Words, trim: (words: Words) => Words): Words {
   return trimmed.length < words.length ? trimFully(trimmed, trim) : trimmed;
 }
 
-export const touches = (left?: Token, right?: Token): boolean => left !== undefined && left.end === right?.start;
+export const touches = (left?: Token, right?: Token): boolean =>
+  left !== undefined && left.end === right?.start;
 
 const QUOTE_MARK = phrase(`" | '`);
 
@@ -99,6 +101,9 @@ export function runsOf(part: Words, whole: Words): Words[] {
   }
   return runs.filter((run) => run.length > 0);
 }
+
+const LONGEST_QUOTE = 120;
+export const quoted = (text: string): string => `“${shortened(text, LONGEST_QUOTE)}”`;
 
 /** Cuts at a word where it can, and shows that it did. */
 export function shortened(text: string, length: number): string {

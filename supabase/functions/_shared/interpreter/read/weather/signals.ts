@@ -1,9 +1,9 @@
 // The words that name a kind of weather, and the rule that each stands for.
-import { toCelsius, type Units } from '../../schemas/account.ts';
-import type { WeatherWish } from '../requests.ts';
-import type { Stretch } from '../when/index.ts';
-import { readSpans } from '../when/index.ts';
-import { phrase, type Phrase, type Words } from '../words/phrase.ts';
+import { toCelsius, type Units } from '../../../schemas/account.ts';
+import type { WeatherWish } from '../../requests.ts';
+import type { Stretch } from '../../when/index.ts';
+import { readSpans } from '../../when/index.ts';
+import { phrase, type Phrase, type Words } from '../../words/phrase.ts';
 
 export type Signal = Stretch & Pick<WeatherWish, 'rule' | 'threshold' | 'alwaysAlert'>;
 
@@ -13,7 +13,7 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [
     { rule: 'any_summary' },
     phrase(`(weather|forecast) (summary|report|update|updates|forecast|briefing|rundown|overview|outlook|info)|forecast|forecasts
-      |(summary|rundown|overview) of the (weather|forecast)|conditions|how (cold|hot|warm) (it is|it'll be|it will be)
+      |(summary|rundown|overview) of the (weather|forecast)|conditions|the (temperature|temp) outside|how (cold|hot|warm) (it is|it'll be|it will be)
       |(what|what's|how) {it|it's|it'll|the|weather|weather's|is|will|be|going|gonna|to} (like|looks [like]|looking [like]|doing) [outside|out [there]]
       |(what|how) the (weather|weather's) {is|will|be|going|gonna|to}`),
   ],
@@ -26,21 +26,34 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [{ rule: 'snow' }, phrase('snow|snows|snowing|snowy|snowed|snowfall|sleet|blizzard|flurries')],
   [
     { rule: 'below_temp', threshold: FREEZING_C },
-    phrase('[below|under] freezing [cold|point]|frost|frosts|frosty|freeze|freezes|icy|[black] ice|subzero|sub [-] zero'),
+    phrase(
+      '[below|under] freezing [cold|point]|frost|frosts|frosty|freeze|freezes|icy|[black] ice|subzero|sub [-] zero',
+    ),
   ],
   [{ rule: 'below_temp' }, phrase('(cold|chilly|nippy) [weather]|(a|my) (coat|jacket)')],
   [{ rule: 'above_temp' }, phrase('(hot|warm|boiling|scorching) [weather]|heat|heatwave|scorcher')],
-  [{ rule: 'unknown' }, phrase('wind|winds|windy|fog|foggy|humid|humidity|pollen|uv|cloudy|sunny|hail|nice (out|outside|weather)')],
+  [
+    { rule: 'unknown' },
+    phrase(
+      'wind|winds|windy|fog|foggy|humid|humidity|pollen|uv|cloudy|sunny|hail|nice (out|outside|weather)',
+    ),
+  ],
   [{ rule: 'weather' }, phrase("weather|weather's")],
 ];
 
-const BELOW = phrase('below|under|beneath|sub [-]|<|(less|lower|colder|cooler) than|(drops|drop|falls|fall|dips|dip|down) to');
-const ABOVE = phrase('above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|hits|hit|reaches|reach|tops|up to');
+const BELOW = phrase(
+  'below|under|beneath|sub [-]|<|(less|lower|colder|cooler) than|(drops|drop|falls|fall|dips|dip|down) to',
+);
+const ABOVE = phrase(
+  'above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|hits|hit|reaches|reach|tops|up to',
+);
 const OR_BELOW = phrase('(or|and) (below|under|less|lower|colder|cooler)');
 const OR_ABOVE = phrase('(or|and) (above|over|more|higher|hotter|warmer|up)|+|plus');
 const MINUS = phrase('-|minus|negative');
 const BELOW_ZERO = phrase('below zero');
-const UNIT = phrase('[°|º|o|degrees|degree|deg|degs] (c|f|celsius|centigrade|fahrenheit|celcius|farenheit|°c|°f)|°|º|degrees|degree|deg|degs');
+const UNIT = phrase(
+  '[°|º|o|degrees|degree|deg|degs] (c|f|celsius|centigrade|fahrenheit|celcius|farenheit|°c|°f)|°|º|degrees|degree|deg|degs',
+);
 const FAHRENHEIT = phrase('f|°f|fahrenheit|farenheit');
 const CELSIUS = phrase('c|°c|celsius|centigrade|celcius');
 const NO_TEMPERATURE = phrase("%|percent|am|pm|o'clock|minute|minutes|hour|hours|days|weeks|people|mph|km|s");
@@ -49,7 +62,8 @@ const LONGEST_NUMBER = 4;
 /** The longest number that the words open with. Each length is read alone, so that "5" is never a time. */
 function numberAt(words: Words, from: number): { value: number; to: number } | null {
   const first = words[from];
-  if (first?.kind === 'digits') return Number.isNaN(Number(first.normal)) ? null : { value: Number(first.normal), to: from + 1 };
+  if (first?.kind === 'digits')
+    return Number.isNaN(Number(first.normal)) ? null : { value: Number(first.normal), to: from + 1 };
   for (let length = Math.min(LONGEST_NUMBER, words.length - from); length > 0; length -= 1) {
     const [span] = readSpans(words.slice(from, from + length));
     const whole = span?.kind === 'number' && span.to - span.from === length;
@@ -59,7 +73,11 @@ function numberAt(words: Words, from: number): { value: number; to: number } | n
 }
 
 /** "minus 5", "40F", "thirty two degrees". A bare number is in the user's units. */
-export function temperatureAt(words: Words, from: number, units: Units): { celsius: number; to: number } | null {
+export function temperatureAt(
+  words: Words,
+  from: number,
+  units: Units,
+): { celsius: number; to: number } | null {
   const sign = MINUS.lengthAt(words, from);
   const number = numberAt(words, from + sign);
   if (!number || NO_TEMPERATURE.lengthAt(words, number.to) > 0) return null;
@@ -67,7 +85,10 @@ export function temperatureAt(words: Words, from: number, units: Units): { celsi
   const belowZero = BELOW_ZERO.lengthAt(words, number.to + unit.length);
   const scale = FAHRENHEIT.closes(unit) ? 'F' : CELSIUS.closes(unit) ? 'C' : units;
   const degrees = sign + belowZero > 0 ? -number.value : number.value;
-  return { celsius: Math.round(toCelsius(degrees, scale) * 100) / 100, to: number.to + unit.length + belowZero };
+  return {
+    celsius: Math.round(toCelsius(degrees, scale) * 100) / 100,
+    to: number.to + unit.length + belowZero,
+  };
 }
 
 function thresholdAt(words: Words, from: number, units: Units): Signal | null {
@@ -75,7 +96,9 @@ function thresholdAt(words: Words, from: number, units: Units): Signal | null {
   if (below + above === 0 && words[from]?.kind !== 'digits' && MINUS.lengthAt(words, from) === 0) return null;
   const temperature = temperatureAt(words, from + below + above, units);
   if (!temperature) return null;
-  const [orBelow, orAbove] = [OR_BELOW, OR_ABOVE].map((tail) => (below + above > 0 ? 0 : tail.lengthAt(words, temperature.to)));
+  const [orBelow, orAbove] = [OR_BELOW, OR_ABOVE].map((tail) =>
+    below + above > 0 ? 0 : tail.lengthAt(words, temperature.to),
+  );
   if (!below && !above && !orBelow && !orAbove) return null;
   const rule = below || orBelow ? 'below_temp' : 'above_temp';
   return { from, to: temperature.to + (orBelow || orAbove || 0), rule, threshold: temperature.celsius };
@@ -92,7 +115,7 @@ function signalAt(words: Words, from: number, units: Units): Signal | null {
 /** Every word that could be about weather. Whether it is depends on the words around it. */
 export function findSignals(words: Words, units: Units): Signal[] {
   const signals: Signal[] = [];
-  for (let from = 0; from < words.length; ) {
+  for (let from = 0; from < words.length;) {
     const signal = signalAt(words, from, units);
     if (signal) signals.push(signal);
     from = signal?.to ?? from + 1;

@@ -1,7 +1,7 @@
 // The ways in which people ask for a weather check. In these templates § stands for any word of signals.ts.
-import type { WeatherWish } from '../requests.ts';
-import { DO_NOT, I_WANT, ME } from '../words/fragments.ts';
-import { phrase, type Phrase } from '../words/phrase.ts';
+import type { WeatherWish } from '../../requests.ts';
+import { DO_NOT, I_WANT, ME } from '../../words/fragments.ts';
+import { phrase, type Phrase } from '../../words/phrase.ts';
 
 export const SIGNAL = '§';
 
@@ -9,13 +9,14 @@ const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|would|be|going|gonn
   |chance|risk|sign|possibility|of|for|likely|looks|look|looking|like|i|i'll|ill|i'm|we|we'll|need|should|bring|take|pack|wear
   |expected|due|supposed|meant|set|about|temperature|temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get
   |getting|turns|rises|climbs|stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
-  |predict|still|%|#)`;
+  |predict|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
 const TAIL = `{outside|out [there]|[is|are] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
   |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily}`;
 const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications|heads [-] up|watch|thing|one
   |threshold|limit|reminder)`;
-const SIGNALS = `${SIGNAL} {${SIGNAL}|[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also|if|say} ${SIGNAL}}`;
-const ARTICLES = '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
+const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}|[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also|if|say} ${SIGNAL}}`;
+const ARTICLES =
+  '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
 
 export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|nudge|update|buzz|remind) ${ME}|let ${ME} know|lemme know|lmk
   |[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)|(send|give) ${ME} (a|an) (alert|warning|notification)
@@ -34,31 +35,53 @@ export interface Form {
 }
 
 const IF = `[but] [only] [${CHECK} [and see|to see]|see|find out] (if|when|whenever|whether|unless|in case|in the event)`;
-export const IF_FORM: Form = { wording: phrase(`${IF} {${GLUE}} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: false };
+export const IF_FORM: Form = {
+  wording: phrase(`${IF} {${GLUE}} ${SIGNALS} ${TAIL}`),
+  action: 'add',
+  alwaysAlert: false,
+};
 
 /** Where several fit, the longest wins. */
 export const FORMS: Form[] = [
   {
-    wording: phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about|if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]
+    wording:
+      phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about|if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]
       |${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from|on|for]|(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}`),
     action: 'remove',
   },
-  { wording: phrase(`${CHANGE} (the|that|my) ((${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]]|check|threshold)`), action: 'change' },
-  IF_FORM,
-  { wording: phrase(`${NOTIFY} (about|of|for|on|re|to) ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: false },
   {
-    wording: phrase(`(${NOTIFY}|(send|give|show|get|include|attach|add) [${ME}]|${I_WANT}|with|plus|(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`),
+    wording: phrase(
+      `${CHANGE} (the|that|my) ((${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]]|check|threshold)`,
+    ),
+    action: 'change',
+  },
+  IF_FORM,
+  {
+    wording: phrase(`${NOTIFY} (about|of|for|on|re|to) ${ARTICLES} ${SIGNALS} ${TAIL}`),
+    action: 'add',
+    alwaysAlert: false,
+  },
+  {
+    wording: phrase(
+      `(${NOTIFY}|(send|give|show|get|include|attach|add) [${ME}]|${I_WANT}|with|plus|(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`,
+    ),
     action: 'add',
     alwaysAlert: true,
     reports: true,
   },
   { wording: phrase(`${CHECK} ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: true },
   {
-    wording: phrase(`[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}|(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN}`),
+    wording: phrase(
+      `[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}|(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN}`,
+    ),
     action: 'add',
   },
 ];
 
 /** A message of weather words alone corrects or adds to the last check: "sorry, snow not rain", "make it below 3". */
-export const FOLLOW_UP = phrase(`{${CHANGE}|it|that|this|to|for|the|just|only|no|,|also|and|add|what about|${GLUE}} ${SIGNALS} [${NOUN}]`);
+export const FOLLOW_UP = phrase(
+  `{${CHANGE}|it|that|this|to|for|the|just|only|no|,|also|and|add|what about|${GLUE}} ${SIGNALS} [${NOUN}]`,
+);
+export const LOOSE_OPENING = phrase(`${CHECK}|see|find out|${NOTIFY} (how|what|what's|the|of)|is it|will it`);
+export const BARE_SIGNALS = phrase(`${ARTICLES} ${SIGNALS}`);
 export const BARE_REMOVAL = phrase(`${REMOVE} ${ARTICLES} ${SIGNAL}`);

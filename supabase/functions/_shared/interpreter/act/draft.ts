@@ -1,4 +1,4 @@
-import type { Question } from '../act/outcome.ts';
+import type { Question } from './outcome.ts';
 import type { Request } from '../requests.ts';
 
 /** Raise it when the shape of a request changes, so that a draft stored before a deploy is dropped. */
@@ -12,9 +12,16 @@ export interface Draft {
   requests: Request[];
 }
 
-export const draftOf = (question: Question, requests: Request[]): Draft => ({ version: VERSION, question, requests });
+export const draftOf = (question: Question, requests: Request[]): Draft => ({
+  version: VERSION,
+  question,
+  requests,
+});
 
 export const isDraft = (stored: unknown): stored is Draft =>
   typeof stored === 'object' && stored !== null && 'version' in stored && stored.version === VERSION;
 
-export const chipsOf = ({ chips = [], choices = [] }: Question): string[] => [...choices.map(({ label }) => label), ...chips];
+export const chipsOf = ({ chips = [], choices = [] }: Question): string[] => [
+  ...choices.map(({ label }) => label),
+  ...chips,
+];

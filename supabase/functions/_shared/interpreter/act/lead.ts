@@ -1,0 +1,112 @@
+// A reminder a set time before something: a saved item, one made by the same message, or a time given with it.
+import { earliestAcross } from '../../recurrence/merge.ts';
+import { onceAt, toSeries } from '../../recurrence/series.ts';
+import { shiftSeries } from '../../recurrence/shift.ts';
+import type { Series } from '../../schemas/item.ts';
+import { LIMITS } from '../../schemas/limits.ts';
+import { formatMinutes } from '../../time/format.ts';
+import { minuteOfDay, timeOf } from '../../time/local.ts';
+import { toLocal } from '../../time/zone.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
+import { IT, meansIt, type CreateRequest, type Lead, type Reference } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { DAY_MIN } from '../when/hours.ts';
+import { says, type Plan } from '../when/index.ts';
+import { shortened } from '../words/words.ts';
+import { choosePlan, liveItems } from './choose.ts';
+import { creation, planOf, type NewItem } from './create.ts';
+import { askAbout, type Outcome } from './outcome.ts';
+
+interface Anchor {
+  title: string;
+  series: Series[];
+}
+
+const seriesOf = ({ schedules, timeZone }: Plan, { user }: Scene): Series[] =>
+  schedules.map((schedule) => toSeries(schedule, timeZone ?? user.timeZone));
+
+function minuteOfNext(series: Series[], { now, user }: Scene): number {
+  const [next] = earliestAcross(series, now, Infinity, 1);
+  return minuteOfDay(timeOf(toLocal(next?.start ?? now, user.timeZone)));
+}
+
+const askLead = (problem: string): Outcome => ({
+  question: {
+    text: `${problem} How long before should I remind you?`,
+    awaits: 'lead',
+    chips: ['5 minutes before', '15 minutes before'],
+  },
+});
+
+function remindBefore(
+  { title, series }: Anchor,
+  minutes: number,
+  request: CreateRequest,
+  scene: Scene,
+): Outcome {
+  const shifted = series.map((each) => shiftSeries(each, -minutes, scene.now));
+  const schedules = shifted.flatMap((each) => each ?? []);
+  const gap = formatMinutes(Math.abs(minutes));
+  if (shifted.includes(null) || schedules.length > LIMITS.itemsPerMessage) {
+    return askLead(`${gap} before each date follows no rule that I can keep.`);
+  }
+  if (schedules.length === 0) return askLead(`${gap} before that has already passed.`);
+
+  const ending = title && minutes > 0 ? ` in ${gap}` : '';
+  const ownTitle = shortened(title, LIMITS.titleLength - ending.length) + ending;
+  const timeZone = series[0]?.timeZone === scene.user.timeZone ? undefined : series[0]?.timeZone;
+  return creation({ ...request, title: request.title || ownTitle }, { schedules, timeZone });
+}
+
+function beforeOwnTime(request: CreateRequest, { minutes, anchorTitle = '' }: Lead, scene: Scene): Outcome {
+  const { value, ask } = planOf(request, scene);
+  if (value)
+    return remindBefore({ title: anchorTitle, series: seriesOf(value, scene) }, minutes, request, scene);
+  const why = anchorTitle ? `“${anchorTitle}” isn't in your schedule, so I need to know when it is. ` : '';
+  return askAbout({ ...ask, question: why + ask.question });
+}
+
+function beforeSaved(request: CreateRequest, lead: Lead, anchor: Reference, scene: Scene): Outcome {
+  // In "the day before the dentist at 6pm" the time is the reminder's own.
+  const wholeDays = lead.minutes % DAY_MIN === 0;
+  const hasOwnTime = lead.eve || (wholeDays && says(request.when).time && !isSaved(anchor, scene));
+  const ref = hasOwnTime ? { ...anchor, when: undefined } : anchor;
+  const chosen = choosePlan(
+    ref,
+    (exact) => ({ ...request, lead: { ...lead, anchor: exact, eve: hasOwnTime } }),
+    scene,
+  );
+  if (chosen.outcome) return chosen.outcome;
+
+  const { title, occurrences } = chosen.target;
+  const named = meansIt(anchor) ? [] : occurrences.map(({ item, start }) => onceAt(start, item.timeZone));
+  const series = named.length > 0 ? named : liveItems(chosen.target, scene.now);
+  return beforeAnchor({ title, series }, request, { ...lead, eve: hasOwnTime }, scene);
+}
+
+function beforeAnchor(anchor: Anchor, request: CreateRequest, { minutes, eve }: Lead, scene: Scene): Outcome {
+  if (!eve) return remindBefore(anchor, minutes, request, scene);
+  const { value, ask } = planOf(request, scene);
+  if (ask) return askAbout(ask);
+  const earlier = minuteOfNext(anchor.series, scene) - minuteOfNext(seriesOf(value, scene), scene);
+  return remindBefore(anchor, minutes + earlier, request, scene);
+}
+
+/** `made` is what an earlier part of the same message created, which "it" then means. */
+export function createWithLead(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
+  const { time, day } = says(request.when);
+  const anchor = lead.anchor ?? ((time || day) && !lead.eve ? null : IT);
+  if (anchor && made && meansIt(anchor)) {
+    const eve = lead.eve || (time && lead.minutes % DAY_MIN === 0);
+    return beforeAnchor(
+      { title: made.title, series: seriesOf(made, scene) },
+      request,
+      { ...lead, eve },
+      scene,
+    );
+  }
+  const namesSaved = anchor && (time && day ? isSaved(anchor, scene) : isKnown(anchor, scene));
+  return anchor && (namesSaved || anchor.itemIds || (anchor.next && !anchor.name))
+    ? beforeSaved(request, lead, anchor, scene)
+    : beforeOwnTime(request, lead, scene);
+}

@@ -1,0 +1,84 @@
+// Reads a change that is put as news: "the vet's been moved to the 19th", "German is on Wednesdays now".
+import { matchName } from '../find/names.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
+import type { ChangeRequest } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { tokenise } from '../text/tokenise.ts';
+import { collectWhen, type Stretch } from '../when/index.ts';
+import { FROM_NOW_ON } from '../words/fragments.ts';
+import { phrase, without, type Words } from '../words/phrase.ts';
+import { Timing } from '../words/timing.ts';
+import { wordsBesides, type Clause } from './clause.ts';
+import { readScope } from './reference.ts';
+import { readSides, splitAfterName, splitAtTo, TO, type ReadChange, type Sides } from './sides.ts';
+
+const MOVED = `[is|are|was|has|have|got] [just|now] [been|being|getting] (moved|moving|moves|rescheduled|changed
+  |changing|pushed|postponed|shifted|switched|switching|bumped|delayed|brought)`;
+const WAS_MOVED = phrase(MOVED);
+const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED}`);
+const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
+const BEING =
+  phrase(`(is|are|will be|should be|needs to be|has to be|(is|are) (going to|gonna) be) [now|actually]
+  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes)|now`);
+const CONTRACTED = phrase("~'s (at|on|in|now)");
+const THE_LAST = phrase('[my|the|our] (last|final)');
+const ON = phrase('on');
+const SIGN_OF_CHANGE = phrase(
+  `now|instead|should|not|rather|same time|earlier|later|${FROM_NOW_ON}|this (week|time)`,
+);
+
+export interface News {
+  change: ChangeRequest;
+  /** False when the words may as well be about another plan of the same name. */
+  sure: boolean;
+}
+
+function verbIn(words: Words): Stretch | null {
+  const contracted = CONTRACTED.find(words);
+  return BEING.find(words, 1) ?? (contracted && { from: contracted.from + 1, to: contracted.from + 1 });
+}
+
+/** `said` is true when the verb itself says that something has changed. */
+function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null {
+  const told = THEY_MOVED.after(words);
+  if (told) {
+    const verb = without(words, told);
+    return { ...(splitAtTo(told) ?? splitAfterName(told, verb)), said: true, verb };
+  }
+  const free = readScope(words).rest;
+  const moved = WAS_MOVED.find(free, 1);
+  const finishing = moved ? null : FINISHING.find(free, 1);
+  const found = moved ?? finishing ?? verbIn(free);
+  if (!found) return null;
+
+  const [before, verb] = [free.slice(0, found.from), free.slice(found.from, found.to)];
+  if (finishing) return { naming: before, news: free.slice(found.to - 1), said: true, verb: [] };
+  const after = free.slice(found.to);
+  const last = THE_LAST.after(before);
+  if (last) return { naming: last, news: [...tokenise('until'), ...ON.trimStart(after)], said: true, verb };
+
+  // A leading "from next week" belongs with the new pattern.
+  const start = new Timing(before).wordsOf('bound');
+  const news = [...(moved ? TO.trimStart(after) : after), ...start, ...without(words, free)];
+  return { naming: without(before, start), news, said: moved !== null || start.length > 0, verb };
+}
+
+/** With nothing to say that it has changed, a plan is meant if it repeats or is already on that day. */
+function isSamePlan({ change: { ref }, details: { timing } }: ReadChange, scene: Scene): boolean {
+  if (timing.says.repeat) return matchName(ref, scene.items).items.every(({ rrule }) => rrule);
+  const days = timing.ofKind('date', 'period');
+  return isSaved(days.length > 0 ? { ...ref, when: collectWhen(days) } : ref, scene);
+}
+
+export function readNews(clause: Clause, scene: Scene): News | null {
+  const sides = sidesOf(wordsBesides(clause, []));
+  if (!sides) return null;
+  const read = readSides(sides, scene, sides.verb);
+  const { change, details, gives } = read;
+  const { ref } = change;
+  if (!gives || (details.leftover.length > 0 && !sides.said)) return null;
+
+  const changed = sides.said || clause.corrects || SIGN_OF_CHANGE.occursIn(clause.typed);
+  if (!ref.name && !ref.sort) return changed && (ref.when ?? ref.points) ? { change, sure: true } : null;
+  return isKnown(ref, scene) ? { change, sure: changed || isSamePlan(read, scene) } : null;
+}

@@ -1,0 +1,81 @@
+// Hangs the checks of a message on the requests, or the saved items, that the rest of it names.
+import { isKnown, isSaved } from '../../find/targets.ts';
+import {
+  IT,
+  meansIt,
+  type CreateRequest,
+  type Reference,
+  type Request,
+  type WeatherRequest,
+} from '../../requests.ts';
+import type { Scene } from '../../scene.ts';
+import { says, type When } from '../../when/index.ts';
+import { phrase } from '../../words/phrase.ts';
+import { isIdea, type Said } from '../join-plans.ts';
+import { readReference } from '../reference.ts';
+import type { LiftedWeather } from './lift.ts';
+
+const KEEPING = phrase('keep|leave');
+
+/** "Send me the forecast every day at 7am" needs an item to hang on. */
+const reminderFor = (when: When): CreateRequest => ({
+  type: 'create',
+  form: 'command',
+  kind: 'reminder',
+  title: 'Weather',
+  when,
+});
+
+const referenceIn = ({ clause: { words } }: Said, scene: Scene): Reference =>
+  KEEPING.opens(words) ? IT : readReference(words, scene).ref;
+
+/** "Tennis on Saturday, check for rain" is about the tennis that is there, unless it gives another time. */
+function isNew(plan: CreateRequest, ref: Reference, scene: Scene): boolean {
+  const { time, anything } = says(plan.when);
+  return plan.form === 'command' || (anything && !isSaved(time ? ref : { ...ref, when: undefined }, scene));
+}
+
+function withCheck(host: Said, check: WeatherRequest, asked: boolean, scene: Scene): Request[] {
+  const { request, clause } = host;
+  const ref = referenceIn(host, scene);
+  if (request.type === 'create' && isNew(request, ref, scene))
+    return [{ ...request, form: 'command' }, check];
+  if (request.type === 'doubt' && !request.change) return [request.plan, check];
+  if (request.type === 'talk' && request.about !== 'off_topic') return [check];
+  if (request.type === 'invite') return [request, check];
+
+  if (request.type === 'change' && request.bare && !clause.expect) {
+    const { time, repeat } = says(request.when);
+    return time || (repeat && !scene.focus) ? [reminderFor(request.when), check] : [{ ...check, ref }];
+  }
+  if (request.type !== 'remove' && request.type !== 'change') return [{ ...check, ref }];
+  const isIdle =
+    request.type === 'change' && !says(request.when).anything && !request.title && !request.location;
+  return (asked || clause.expect) && !isIdle
+    ? [request, check]
+    : [{ ...check, ref: request.ref, decides: !asked }];
+}
+
+/** Each check goes with the last request that begins before it, or else with the first. */
+export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scene): Said[] | null {
+  const { wishes, asked, city, at } = weather;
+  const isReal = ({ request }: Said) => request.type !== 'talk' && !isIdea(request);
+  const acts = (part: Said) =>
+    (isReal(part) && ['create', 'change', 'remove'].includes(part.request.type)) ||
+    part.clause.words.length === 0;
+  // "I hate it when it rains" asks for nothing.
+  if (!asked && !parts.some(acts)) return null;
+
+  const namesItem = (ref: Reference) => !meansIt(ref) && isKnown(ref, scene);
+  const real = parts.filter((part) => isReal(part) || namesItem(referenceIn(part, scene)));
+  const hosts = real.length > 0 ? real : parts.slice(0, 1);
+  const hostOf = (start: number) =>
+    hosts.findLast(({ clause }) => (clause.words[0]?.start ?? 0) < start) ?? hosts[0];
+  return hosts.flatMap((host) => {
+    const own = wishes.filter(({ start }) => hostOf(start) === host).map(({ wish }) => wish);
+    if (own.length === 0) return [host];
+    return withCheck(host, { type: 'weather', ref: IT, wishes: own, city, at }, asked, scene).map(
+      (request) => ({ ...host, request }),
+    );
+  });
+}

@@ -1,0 +1,162 @@
+// Lifts the requests for weather checks out of a message. Their words can stand anywhere around the item's own:
+// "if it's over 30, tell me three hours before padel".
+import { findCities } from '../../../places/find.ts';
+import type { WeatherRequest } from '../../requests.ts';
+import type { Scene } from '../../scene.ts';
+import { textOf, type Token } from '../../text/tokenise.ts';
+import { trimCourtesy } from '../../words/courtesy.ts';
+import { ME } from '../../words/fragments.ts';
+import { phrase, within, without, type Words } from '../../words/phrase.ts';
+import { Timing, whenOf } from '../../words/timing.ts';
+import { runsOf } from '../../words/words.ts';
+import { THE_EVE } from '../lead.ts';
+import { opensReminder } from '../openings.ts';
+import { IF_FORM, NOTIFY, SIGNAL } from './forms.ts';
+import { findMentions, outlineOf, PAUSE, type Lead, type Mention, type Outline } from './mentions.ts';
+import { findSignals } from './signals.ts';
+import { wishesOf, type PlacedWish } from './wishes.ts';
+
+export interface LiftedWeather extends Pick<WeatherRequest, 'city' | 'at'> {
+  wishes: PlacedWish[];
+  /** False for a bare "if it rains", which may belong to a story or to a cancellation. */
+  asked: boolean;
+  rest: Words;
+}
+
+const NOTIFYING = phrase(`[and] [then] [please] ${NOTIFY}`);
+const REMINDING = phrase(`remind ${ME}`);
+const OWN_SUBJECT = phrase("to|that|about|of|what|what's|when's|where|how");
+const GEAR = `(umbrella|brolly|coat|jacket|raincoat|waterproofs|boots|gloves|hat|scarf|layers|sunscreen|water|one|${SIGNAL})`;
+const ADVICE =
+  phrase(`([and] ${NOTIFY} to|so [that] (i|we) [can|know to|remember to|know whether to|know if i should])
+  ((take|bring|pack|grab|wear|carry) [a|an|my|the|some|extra] ${GEAR}|wrap up [warm]|dress (warmly|warm)|prepare)|so (i|we) know`);
+const ABOUT_A_CHECK = phrase('(the|that|my) (check|threshold)|temperature');
+const CHECKING = phrase('check [it]|[do] the check|see|find out');
+const BEFORE =
+  phrase(`before [it starts|it begins|(i|we) (leave|go|head out|set off)|each [one|time]|every one|hand]
+  |beforehand|ahead of time|in advance|first|(each|every) time`);
+const THE_MORNING = phrase('[on|in] (the|that) morning (of|before)|that morning');
+const FOR = phrase('for');
+const LONGEST_TOWN = 3;
+
+/** The words of "tell me", unless they begin a reminder or a question of their own. */
+function notifyingWords({ tokens }: Outline, mentions: Mention[], timing: Timing): Words {
+  const untimed = without(tokens, within(timing.words, timing.spans));
+  const ifs = new Set(mentions.filter(({ form }) => form === IF_FORM).flatMap((mention) => mention.tokens));
+  const parts = PAUSE.split(untimed);
+  return NOTIFYING.findAll(untimed).flatMap((found) => {
+    const said = within(untimed, [found]);
+    if (OWN_SUBJECT.lengthAt(untimed, found.to) > 0) return [];
+    if (!REMINDING.closes(said)) return said;
+    // "Remind me" is about the weather only beside its "if".
+    const index = parts.findIndex((part) => part.some((token) => token === said.at(-1)));
+    const followsIf = index === 1 && parts[0]?.every((token) => ifs.has(token));
+    return followsIf || parts[index]?.some((token) => ifs.has(token)) ? said : [];
+  });
+}
+
+/** Advice is what the alert will say. With a time of its own, or nothing to hang on, it is a reminder instead. */
+function adviceWords({ tokens, leads }: Outline, mentions: Mention[], scene: Scene): Words {
+  const advised = PAUSE.split(tokens).filter(
+    (part) => ADVICE.occursIn(part) && !new Timing(part).says.anything,
+  );
+  const advice = advised.flatMap((part) => ADVICE.wordsIn(part));
+  const others = trimCourtesy(without(tokens, [...advice, ...mentions.flatMap((mention) => mention.tokens)]));
+  return others.length > 0 || leads.length > 0 || scene.focus ? advice : [];
+}
+
+/** A lead is a reminder's own when it follows "remind me" with no weather word or pause between. */
+function isReminderLead({ words: [first] }: Lead, runs: Words[]): boolean {
+  const run = runs.find((each) => each.some((word) => word === first)) ?? [];
+  const before =
+    PAUSE.split(
+      run.slice(
+        0,
+        run.findIndex((word) => word === first),
+      ),
+    ).at(-1) ?? [];
+  return before.some((_, index) => opensReminder(before.slice(index)));
+}
+
+/** A lead takes a "check" before it along: "…if there's frost, check two hours before". */
+function leadWithVerb({ words: own }: Lead, words: Words): Words {
+  const before = words.slice(
+    0,
+    words.findIndex((word) => word === own[0]),
+  );
+  return [...before.slice(CHECKING.trimEnd(before).length), ...own];
+}
+
+/** "…the weather in Brighton". */
+function townOpening(run: Words): Words {
+  if (run[0]?.normal !== 'in') return [];
+  for (let length = Math.min(LONGEST_TOWN, run.length - 1); length > 0; length -= 1) {
+    const name = run.slice(1, 1 + length);
+    if (name.every(({ kind }) => kind === 'word') && findCities(textOf(name)).length > 0)
+      return run.slice(0, 1 + length);
+  }
+  return [];
+}
+
+/** "Picnic at noon, tell me at 9 if it's raining": a time right after the weather words is that of the check. */
+function checkTime(following: Words[], rest: Words): Words {
+  const opening = (run: Words) =>
+    within(
+      run,
+      new Timing(run).ofKind('time', 'dayPart').filter(({ from }) => from === 0),
+    );
+  const time = following.map(opening).find((words) => words.length > 0) ?? [];
+  if (time.length === 0) return [];
+  const others = new Timing(without(rest, time));
+  return others.says.time || BEFORE.occursIn(others.rest) || FOR.opens(trimCourtesy(others.rest)) ? time : [];
+}
+
+function readRest(rest: Words, words: Words): Pick<LiftedWeather, 'city' | 'at' | 'rest'> {
+  const following = runsOf(rest, words).filter(([first]) => first !== words[0]);
+  const town = following.map(townOpening).find((name) => name.length > 0) ?? [];
+  const vague = [...THE_EVE.wordsIn(rest), ...THE_MORNING.wordsIn(rest)];
+  const time = checkTime(following, without(rest, THE_MORNING.wordsIn(rest)));
+  const left = without(rest, [...town, ...time, ...vague]);
+  const at = time.length > 0 ? new Timing(time).when : undefined;
+  return {
+    city: textOf(town, 1) || undefined,
+    at: at ?? (vague.length > 0 ? whenOf('in the evening') : undefined),
+    rest: without(left, BEFORE.wordsIn(new Timing(left).rest)),
+  };
+}
+
+export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
+  const signals = findSignals(words, scene.user.units);
+  if (signals.length === 0 && !ABOUT_A_CHECK.occursIn(words)) return null;
+  const timing = new Timing(words, { spare: within(words, signals) });
+  const allLeads = timing
+    .ofKind('lead')
+    .map((span) => ({ words: within(words, [span]), minutes: span.amount ?? 0 }));
+  const outline = outlineOf(words, signals, allLeads);
+  const mentions = findMentions(outline, scene);
+  if (mentions.length === 0) return null;
+
+  const telling = [...notifyingWords(outline, mentions, timing), ...adviceWords(outline, mentions, scene)];
+  const spelledOut = (token: Token) => {
+    const signal = outline.signals.get(token);
+    return signal ? within(words, [signal]) : [token];
+  };
+  const unclaimed = without(
+    words,
+    [...mentions.flatMap(({ tokens }) => tokens), ...telling].flatMap(spelledOut),
+  );
+  const runs = runsOf(unclaimed, words);
+  const leads = allLeads.filter((lead) => !isReminderLead(lead, runs));
+  return {
+    wishes: wishesOf(mentions, { ...outline, leads }),
+    asked:
+      telling.length > 0 || mentions.some(({ form, tokens }) => form !== IF_FORM || CHECKING.opens(tokens)),
+    ...readRest(
+      without(
+        unclaimed,
+        leads.flatMap((lead) => leadWithVerb(lead, words)),
+      ),
+      words,
+    ),
+  };
+}

@@ -1,0 +1,101 @@
+// Turns the weather wordings of a message into one wish for each rule, each with its lead.
+import type { WeatherWish } from '../../requests.ts';
+import { phrase } from '../../words/phrase.ts';
+import { SIGNAL } from './forms.ts';
+import { PAUSE, type Lead, type Mention, type Outline } from './mentions.ts';
+
+export interface PlacedWish {
+  wish: WeatherWish;
+  /** Where it stands in the message. */
+  start: number;
+}
+
+const REJECTING = phrase(
+  `${SIGNAL} {,|check|alert|warning} (not|instead of|rather than) {for|if|it|it's|the|a}`,
+);
+const REPLACED_BY = phrase(`${SIGNAL} [_] (to|with|for) [a|an|the] ${SIGNAL}`);
+const INSTEAD = phrase('instead');
+const WARNING = phrase('warning|warnings|alert|alerts|watch');
+const NEGATED = phrase("unless|not|isn't|doesn't|won't|whether");
+const ATTACHING = phrase('add|with|include|attach|plus');
+const AND = phrase('and|plus');
+const ALSO = phrase('also|too|as well|plus');
+
+function actionOf({ form, tokens }: Mention, index: number, { words }: Outline): WeatherWish['action'] {
+  const replaced = form.action === 'change' && REPLACED_BY.lengthAt(tokens, index) > 0;
+  if (replaced || REJECTING.closes(tokens.slice(0, index))) return 'remove';
+  return form.action === 'add' && INSTEAD.occursIn(words) ? 'change' : form.action;
+}
+
+/** Whoever asks about dry weather wants to hear either way. */
+function alertsAlways({ form, tokens }: Mention): boolean | undefined {
+  if (form.alwaysAlert === false) return NEGATED.occursIn(tokens) && !REJECTING.occursIn(tokens);
+  return WARNING.occursIn(tokens) && form.action === 'add' ? false : form.alwaysAlert;
+}
+
+/** One lead serves every rule. Of several, each rule takes the one with fewest pauses, then letters, between. */
+function leadFinder({ words, leads }: Outline): (start: number) => number | undefined {
+  const pauses = PAUSE.wordsIn(words).map(({ start }) => start);
+  const length = words.at(-1)?.end ?? 0;
+  const place = (start: number) => start + length * pauses.filter((pause) => pause < start).length;
+  const places = new Map(leads.map((lead) => [lead, place(lead.words[0]?.start ?? 0)]));
+  return (start) => {
+    const own = place(start);
+    const distance = (lead: Lead) => Math.abs((places.get(lead) ?? 0) - own);
+    return leads.toSorted((first, second) => distance(first) - distance(second))[0]?.minutes;
+  };
+}
+
+const isVague = ({ rule, threshold }: WeatherWish): boolean =>
+  rule === 'weather' || rule === 'any_summary' || (rule.endsWith('_temp') && threshold === undefined);
+
+/** In "check the weather for snow" and "if it's cold, say under 5", the second word says what the first means. */
+function isSpelledOut(wish: WeatherWish, all: WeatherWish[], forecastToo: boolean): boolean {
+  if (!isVague(wish) || wish.action === 'remove') return false;
+  const others = all.filter((other) => other !== wish && other.offsetMin === wish.offsetMin);
+  if (wish.rule === 'weather') return others.some(({ rule }) => rule !== 'weather');
+  if (wish.rule === 'any_summary') return forecastToo && others.some((other) => !isVague(other));
+  return others.some((other) => other.rule === wish.rule && !isVague(other));
+}
+
+function wishesIn(
+  mention: Mention,
+  outline: Outline,
+  leadAt: (start: number) => number | undefined,
+): WeatherWish[] {
+  const { form, tokens } = mention;
+  const wishes = tokens.flatMap((token, index): WeatherWish[] => {
+    const signal = outline.signals.get(token);
+    if (!signal) return [];
+    const wantsSummary = signal.rule === 'weather' && form.reports && !ATTACHING.opens(tokens);
+    return [
+      {
+        action: actionOf(mention, index, outline),
+        rule: wantsSummary ? 'any_summary' : signal.rule,
+        threshold: signal.threshold,
+        offsetMin: leadAt(token.start),
+        alwaysAlert: signal.alwaysAlert ?? alertsAlways(mention),
+      },
+    ];
+  });
+  if (wishes.length === 0)
+    return [{ action: form.action, rule: 'weather', offsetMin: leadAt(tokens[0]?.start ?? 0) }];
+  return wishes.filter((wish) => !isSpelledOut(wish, wishes, !AND.occursIn(tokens.slice(1))));
+}
+
+export function wishesOf(mentions: Mention[], outline: Outline): PlacedWish[] {
+  const leadAt = leadFinder(outline);
+  const placed = mentions.flatMap((mention) =>
+    wishesIn(mention, outline, leadAt).map((wish) => ({ wish, start: mention.tokens[0]?.start ?? 0 })),
+  );
+  if (ALSO.occursIn(outline.words.slice(1))) return placed;
+
+  // "Check the forecast and tell me if I need an umbrella" is one check, which still reports every time.
+  const wishes = placed.map(({ wish }) => wish);
+  const opensWithCheck = mentions[0]?.form.alwaysAlert === true && !mentions[0].form.reports;
+  const vague = wishes.filter((wish, index) => isSpelledOut(wish, wishes, opensWithCheck && index === 0));
+  const always = vague.some(({ alwaysAlert }) => alwaysAlert) ? { alwaysAlert: true } : {};
+  return placed
+    .filter(({ wish }) => !vague.includes(wish))
+    .map(({ wish, start }) => ({ wish: { ...wish, ...always }, start }));
+}
