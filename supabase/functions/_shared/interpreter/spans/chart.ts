@@ -6,9 +6,8 @@ import { isContentWord, type Sentence, type Site } from './site.ts';
 import type { SpanKind } from './span.ts';
 import type { Said } from './values.ts';
 
-/** Caps that keep a hostile message quick. What lies beyond them is left unread. */
-const LONGEST_PHRASE = 80;
-const MOST_PHRASES = 6000;
+/** Keeps any message quick. A long and intricate request has a few hundred. */
+const MOST_PHRASES = 3000;
 
 export interface Clause extends Site {
   kind: SpanKind;
@@ -72,6 +71,10 @@ class Chart {
     this.phrases = sentence.words.map(() => []);
   }
 
+  get isFull(): boolean {
+    return this.size >= MOST_PHRASES;
+  }
+
   fill(from: number): void {
     this.from = from;
     const word = this.sentence.words[from];
@@ -97,7 +100,7 @@ class Chart {
   /** Of two phrases of one type over the same words, the first one found stands. */
   private add(phrase: Phrase): void {
     const here = this.phrases[this.from] ?? [];
-    if (this.size >= MOST_PHRASES || phrase.to - this.from > LONGEST_PHRASE) return;
+    if (this.isFull) return;
     if (here.some((other) => other.to === phrase.to && other.type === phrase.type)) return;
     here.push(phrase);
     this.size += 1;
@@ -156,8 +159,9 @@ class Chart {
   }
 }
 
-export function findClauses(sentence: Sentence, grammar: Grammar): Clause[] {
+/** Null when the sentence is too tangled to read. */
+export function findClauses(sentence: Sentence, grammar: Grammar): Clause[] | null {
   const chart = new Chart(sentence, grammar);
-  for (let from = sentence.words.length - 1; from >= 0; from -= 1) chart.fill(from);
-  return chart.clauses;
+  for (let from = sentence.words.length - 1; from >= 0 && !chart.isFull; from -= 1) chart.fill(from);
+  return chart.isFull ? null : chart.clauses;
 }

@@ -54,7 +54,7 @@ function isAddress(candidate: Candidate): boolean {
 export function isName(candidate: Candidate): boolean {
   if (isIn(NAMES, candidate)) return true;
   if (endsInBareNumber(candidate)) return isAddress(candidate) || MEASURES.has(wordAfter(candidate));
-  const day = onlyDay(candidate);
+  const day = onlyDay(candidate) ?? candidate.said.start ?? candidate.said.end?.days;
   return !!day && isDayOfMonth(day) && countsSomething(candidate);
 }
 

@@ -43,6 +43,10 @@ const GRAMMAR = grammarOf([
 ]);
 
 const ASKS_FOR_DAY: (Slot | undefined)[] = ['date', 'days', 'start', 'end', 'exclusion'];
+const ASKS_ABOUT_SERIES: (Slot | undefined)[] = ['days', 'end', 'exclusion'];
+
+/** Room for the most items that one message may make, with several spans each. */
+const MOST_SPANS = 120;
 
 interface Options {
   /** Tokens that already have an owner. */
@@ -94,19 +98,23 @@ function spanOf(candidate: Candidate): Span {
   };
 }
 
+function tooMuch(tokens: readonly Token[]): Span[] {
+  const question = 'That has more times and dates than I can follow at once. Can you send it in parts?';
+  const said = { doubt: { slot: 'time' as const, question, chips: [] } };
+  return [{ kind: 'time', from: tokens.length - 1, to: tokens.length, latent: false, said, text: '' }];
+}
+
 /** The stretches of a message that speak of time, in order and without overlap. */
 export function readSpans(tokens: readonly Token[], { taken, expect }: Options = {}): Span[] {
   const sentence = sentenceOf(tokens, taken);
   const clauses = findClauses(sentence, GRAMMAR);
+  if (!clauses) return tooMuch(tokens);
   clauses.push(...findPlaceZones(sentence, clauses));
-  const numbers = clauses.filter(({ kind }) => kind === 'number');
-  const selected = selectClauses(
-    clauses,
-    tokens.length,
-    expect === 'days' || expect === 'end' || expect === 'exclusion',
-  );
-  const candidates = candidatesOf(selected.map((clause) => withNumber(clause, numbers, expect)));
+  const selected = selectClauses(clauses, tokens.length, ASKS_ABOUT_SERIES.includes(expect));
+  if (selected.length > MOST_SPANS) return tooMuch(tokens);
 
+  const numbers = clauses.filter(({ kind }) => kind === 'number');
+  const candidates = candidatesOf(selected.map((clause) => withNumber(clause, numbers, expect)));
   const around = { ...reminderParts(candidates), expect };
   supportWeakSpans(candidates, { ...around, schedule: candidates.filter(isSchedule) });
   leaveToTitle({ ...around, schedule: candidates.filter(isSchedule) });

@@ -21,7 +21,8 @@ const FUNCTION_WORDS = wordSet(`
   before after between except excluding not no only also too please thanks thank cheers okay instead again
   is are was will would should can could be it it's that that's this next i i'm i've i'll i'd we we're you my our
   me if when unless because as every each starting starts beginning ending sharp ish though tho actually
-  remind ping alert nudge tell set add put works sounds today tomorrow tonight onwards maybe sorry`);
+  remind ping alert nudge tell set add put works sounds today tomorrow tonight onwards maybe sorry
+  daily everyday weekly fortnightly monthly weekdays weekends mwf`);
 
 /** What comes before a number that is a name or a sum, not a time. */
 const LABELS = wordSet(`
@@ -52,8 +53,10 @@ export const endsGlued = (site: Site): boolean => gluedAt(site.sentence, site.to
 export const isContentWord = (token: Token | undefined): boolean =>
   token?.kind === 'word' && !FUNCTION_WORDS.has(token.normal);
 
+const namesWeekday = (word: string) => hasSense(word, 'weekday') || hasSense(word, 'pluralWeekday');
+
 export const beforeContentWord = (site: Site): boolean =>
-  wordAfter(site) !== '' && isContentWord(site.sentence.tokens[site.to]);
+  wordAfter(site) !== '' && !namesWeekday(wordAfter(site)) && isContentWord(site.sentence.tokens[site.to]);
 
 /** Nothing follows that the stretch could be describing. */
 export const standsAlone = (site: Site): boolean => !beforeContentWord(site);

@@ -1,4 +1,5 @@
 // Reads each token as the grammar's word for it: slips are mended and possessives dropped.
+import { cached } from '../../time/cached.ts';
 import { nearestWord } from '../text/spelling.ts';
 import type { Token } from '../text/tokenise.ts';
 import { hasSense, MONTH_NAMES, sensesOf, WEEKDAY_NAMES } from './lexicon.ts';
@@ -35,7 +36,7 @@ const NAMES_ONE_DAY = wordSet('cancel skip move delete remove reschedule push ch
 const sameLetters = (word: string, other: string): boolean =>
   [...word].every((letter) => other.includes(letter)) && [...other].every((letter) => word.includes(letter));
 
-function mended(word: string): string {
+const mended = cached(5000, (word: string): string => {
   if (DISTINCTIVE.has(word) || SHORT.has(word) || sensesOf(word).length > 0) return word;
   const known = SLIPS.get(word);
   if (known || REAL_WORDS.has(word)) return known ?? word;
@@ -43,7 +44,7 @@ function mended(word: string): string {
   if (distinctive && distinctive[0] === word[0]) return distinctive;
   const short = nearestWord(word, SHORT);
   return short && short[0] === word[0] && sameLetters(word, short) ? short : word;
-}
+});
 
 function wordAt(tokens: readonly Token[], index: number, { normal }: Token): string {
   const before = tokens[index - 1]?.normal ?? '';

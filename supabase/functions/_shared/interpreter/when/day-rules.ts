@@ -1,6 +1,6 @@
 // From a pattern to the rules for its days, asking for whatever it leaves open.
 import type { Rule } from '../../recurrence/rule.ts';
-import { MONTHS, ordinal, WEEKDAYS } from '../../time/format.ts';
+import { MONTHS, WEEKDAYS } from '../../time/format.ts';
 import { DAY } from '../../time/local.ts';
 import { runOf, WORKING_DAYS } from '../spans/rules/day-set.ts';
 import type { Exclusion, NthDay } from '../spans/values.ts';
@@ -22,6 +22,8 @@ export interface DayRule {
 const sorted = (numbers: number[]) => [...new Set(numbers)].sort((a, b) => a - b);
 const byDayOf = (weekdays: number[]) => sorted(weekdays).map((weekday) => ({ weekday }));
 
+const filterOf = (weekdays: number[]) => (weekdays.length < 7 ? byDayOf(weekdays) : undefined);
+
 function without(values: number[], leftOut: number[]): number[] {
   const kept = sorted(values).filter((value) => !leftOut.includes(value));
   return kept.length > 0
@@ -29,17 +31,16 @@ function without(values: number[], leftOut: number[]): number[] {
     : ask('exclusion', 'That leaves out every day. Which days should I leave out?');
 }
 
-/** Days that short months lack get a rule each, so that each can fall on the month's last day. */
+/** Beside other late days, the 31st can fall on a short month's end only as "the last day". */
+function monthDays(days: number[]): number[] {
+  const isCrowded = days.filter((day) => day < 0 || day >= 28).length > 1;
+  return isCrowded ? sorted(days.map((day) => (day === 31 ? -1 : day))) : days;
+}
+
 function nthDayRules(base: Rule, nthDays: NthDay[]): Rule[] {
-  const kindOf = ({ nth, of }: NthDay) => {
-    if (of !== 'day') return typeof of === 'number' ? 'weekday' : of;
-    return nth > 28 && nthDays.some((other) => other.nth !== nth && (other.nth < 0 || other.nth >= 28))
-      ? nth
-      : of;
-  };
-  return groupsOf(nthDays, kindOf).map((days) => {
+  return groupsOf(nthDays, ({ of }) => (typeof of === 'number' ? 'weekday' : of)).map((days) => {
     const nths = sorted(days.map(({ nth }) => nth));
-    if (days[0].of === 'day') return { ...base, byMonthDay: nths };
+    if (days[0].of === 'day') return { ...base, byMonthDay: monthDays(nths) };
     if (days[0].of === 'workday') return { ...base, byDay: byDayOf(WORKING_DAYS), bySetPos: nths };
     return { ...base, byDay: days.map(({ nth, of }) => ({ weekday: Number(of), nth })) };
   });
@@ -48,7 +49,7 @@ function nthDayRules(base: Rule, nthDays: NthDay[]): Rule[] {
 /** Each working day of the cycle repeats on its own. In a cycle of whole weeks, a week's days share a rule. */
 function cycleRules(days: number[], cycle: number, weekdays: number[]): DayRule[] {
   if (cycle % 7 !== 0) {
-    const byDay = weekdays.length < 7 ? byDayOf(weekdays) : undefined;
+    const byDay = filterOf(weekdays);
     return days.map((firstDay) => ({ rule: { freq: 'DAILY', interval: cycle, byDay }, firstDay }));
   }
   const kept = days.filter((day) => weekdays.includes(partsOf(day).weekday));
@@ -84,7 +85,7 @@ function exceptMonthDays(weekdays: number[], leftOut: NthDay[]): Rule {
     freq: 'DAILY',
     interval: 1,
     byMonthDay,
-    byDay: weekdays.length < 7 ? byDayOf(weekdays) : undefined,
+    byDay: filterOf(weekdays),
   };
 }
 
@@ -152,7 +153,7 @@ function yearlyRules(pattern: Pattern, base: Rule, firstDay?: number): Rule[] {
     ask(
       'days',
       'On which date each year?',
-      months?.slice(0, 1).map((month) => `${ordinal(1)} ${MONTHS[month - 1]}`),
+      months?.slice(0, 1).map((month) => `1 ${MONTHS[month - 1]}`),
     );
 
   // Positions and short months are counted one month at a time.
@@ -171,47 +172,66 @@ interface Frame {
   except: Exclusion[];
 }
 
-function unfilteredRules(pattern: Pattern, { firstDay, earliestDay, except }: Frame): (Rule | DayRule)[] {
-  const { every, rota, nthDays } = pattern;
-  const interval = every?.count ?? 1;
-  const unit = every?.unit === 'year' && pattern.weekdays ? 'week' : every?.unit;
-  const leftOutNth = except.flatMap((exclusion) => exclusion.nthDays ?? []);
-  const leftOut = except.flatMap((exclusion) => exclusion.weekdays ?? []);
-  const first = firstDay === undefined ? undefined : partsOf(firstDay);
+/** Monthly and yearly patterns. */
+function datedRules(pattern: Pattern, { firstDay, except }: Frame): Rule[] {
+  const { every, nthDays, weekdays } = pattern;
+  if (except.some((exclusion) => exclusion.nthDays ?? exclusion.weekdays)) cannotLeaveOut();
+  if (every?.unit === 'year')
+    return yearlyRules(pattern, { freq: 'YEARLY', interval: every.count }, firstDay);
+  if (nthDays && (weekdays || (every && every.unit !== 'month')))
+    ask('days', 'On which days does it repeat?');
+  if (!nthDays && (weekdays || firstDay === undefined)) askMonthDay(pattern);
+  const days = nthDays ?? [{ nth: partsOf(firstDay ?? 0).day, of: 'day' }];
+  return nthDayRules({ freq: 'MONTHLY', interval: every?.count ?? 1 }, days);
+}
 
-  if (unit === 'year' || unit === 'month' || nthDays) {
-    const clashes = nthDays ? nthDays.some(({ of }) => typeof of !== 'number' || leftOut.includes(of)) : true;
-    if (leftOutNth.length > 0 || (leftOut.length > 0 && clashes)) cannotLeaveOut();
-    if (unit === 'year') return yearlyRules(pattern, { freq: 'YEARLY', interval }, firstDay);
-    if (pattern.weekdays && unit === 'month' && !nthDays) askMonthDay(pattern);
-    const days = nthDays ?? (first && [{ nth: first.day, of: 'day' as const }]) ?? askMonthDay(pattern);
-    if (pattern.weekdays) ask('days', 'On which days does it repeat?');
-    return nthDayRules({ freq: 'MONTHLY', interval: unit === 'month' ? interval : 1 }, days);
+function weekdaysOf({ every, weekdays, alsoOn = [], rota }: Pattern, { firstDay, except }: Frame): number[] {
+  let named = weekdays ?? ALL_WEEKDAYS;
+  if (!weekdays && !rota && every?.unit === 'week') {
+    named = [partsOf(firstDay ?? ask('days', 'Which day of the week?', WEEKDAYS)).weekday];
   }
-
-  const isWeekly = unit === 'week' && !rota;
-  const named = pattern.weekdays ?? (isWeekly ? first && [first.weekday] : ALL_WEEKDAYS);
-  const weekdays = without(
-    [...(named ?? ask('days', 'Which day of the week?', WEEKDAYS)), ...(pattern.alsoOn ?? [])],
-    leftOut,
+  return without(
+    [...named, ...alsoOn],
+    except.flatMap((exclusion) => exclusion.weekdays ?? []),
   );
-  if (leftOutNth.length > 0) {
-    if (interval > 1 || rota) cannotLeaveOut();
-    const namesWeekdays = leftOutNth.every(({ of }) => typeof of === 'number');
-    return [(namesWeekdays ? exceptNthWeekdays : exceptMonthDays)(weekdays, leftOutNth)];
+}
+
+/** Daily and weekly patterns. */
+function weekdayRule(pattern: Pattern, frame: Frame): Rule {
+  const { count: interval = 1, unit } = pattern.every ?? {};
+  const weekdays = weekdaysOf(pattern, frame);
+  const leftOut = frame.except.flatMap(({ nthDays = [] }) => nthDays);
+  if (leftOut.length > 0) {
+    if (interval > 1) cannotLeaveOut();
+    return leftOut.every(({ of }) => typeof of === 'number')
+      ? exceptNthWeekdays(weekdays, leftOut)
+      : exceptMonthDays(weekdays, leftOut);
   }
+  if (unit === 'week' || (interval === 1 && weekdays.length < 7))
+    return { freq: 'WEEKLY', interval, byDay: byDayOf(weekdays) };
+  return { freq: 'DAILY', interval, byDay: filterOf(weekdays) };
+}
+
+function rulesInAllMonths(pattern: Pattern, frame: Frame): DayRule[] {
+  const { every, rota, nthDays, weekdays } = pattern;
+  const isDated = nthDays || every?.unit === 'month' || (every?.unit === 'year' && !weekdays);
+  if (isDated) return datedRules(pattern, frame).map((rule) => ({ rule }));
+  if (!rota && every?.unit !== 'workday') return [{ rule: weekdayRule(pattern, frame) }];
+
+  if (frame.except.some((exclusion) => exclusion.nthDays)) cannotLeaveOut();
   if (rota) {
-    const from = firstDay ?? ask('start', 'When is the first day on?', ['Today', 'Tomorrow', 'Monday']);
-    return cycleRules(daysOf({ from, to: from + (rota.on - 1) * DAY }), rota.on + rota.off, weekdays);
+    const from = frame.firstDay ?? ask('start', 'When is the first day on?', ['Today', 'Tomorrow', 'Monday']);
+    return cycleRules(
+      daysOf({ from, to: from + (rota.on - 1) * DAY }),
+      rota.on + rota.off,
+      weekdaysOf(pattern, frame),
+    );
   }
-  if (unit === 'workday') {
-    const from = (firstDay ?? earliestDay) - DAY;
-    const days = WORKING_DAYS.map((index) => plus(from, { count: 1 + index * interval, unit }));
-    if (interval > 1) return cycleRules(days, interval * 7, weekdays);
-    return [{ freq: 'WEEKLY', interval, byDay: byDayOf(without(weekdays, [5, 6])) }];
-  }
-  const byDay = weekdays.length < 7 || isWeekly ? byDayOf(weekdays) : undefined;
-  return [{ freq: byDay && (isWeekly || interval === 1) ? 'WEEKLY' : 'DAILY', interval, byDay }];
+  // Every nth working day comes round again after five of them, which is n weeks.
+  const step = every?.count ?? 1;
+  const eve = (frame.firstDay ?? frame.earliestDay) - DAY;
+  const days = WORKING_DAYS.map((index) => plus(eve, { count: 1 + index * step, unit: 'workday' }));
+  return cycleRules(days, step * 7, weekdaysOf(pattern, frame));
 }
 
 export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
@@ -224,8 +244,7 @@ export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
   checkCount(pattern);
 
   const leftOut = frame.except.flatMap((exclusion) => exclusion.months ?? []);
-  return unfilteredRules(pattern, frame).map((found) => {
-    const { rule, firstDay } = 'rule' in found ? found : { rule: found, firstDay: undefined };
+  return rulesInAllMonths(pattern, frame).map(({ rule, firstDay }) => {
     const byMonth = without(rule.byMonth ?? months, leftOut);
     return { rule: byMonth.length < 12 ? { ...rule, byMonth } : rule, firstDay };
   });

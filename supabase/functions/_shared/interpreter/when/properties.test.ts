@@ -113,6 +113,8 @@ test('reordering the clauses changes nothing', () => {
   const isUnchanged = ([clauses, shuffled], joiner) => {
     // "…but not on Fridays, Saturdays" is a longer exclusion to any reader.
     fc.pre(!/Fridays,? (on |mwf|Sat|every Tue)/.test(shuffled.join(joiner)));
+    // A day of the month that falls on a Friday could be skipped or moved, so that is a question.
+    fc.pre(!/month .* Fridays/.test(clauses.join(' ')));
     const usual = resultOf(clauses, joiner);
     expect(usual, clauses.join(joiner)).toBeInstanceOf(Array);
     expect(resultOf(shuffled, joiner), shuffled.join(joiner)).toEqual(usual);

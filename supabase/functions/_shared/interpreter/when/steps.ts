@@ -34,10 +34,9 @@ export function checkStep(stepMin: number): void {
 /** The time at which the steps begin, and for how long they go on. */
 function windowOf(timing: Timing, request: Request): Start | undefined {
   const { after, before, endClock, end: lastDay } = request.when;
-  const [time, other] = timing.times ?? [];
+  const [time] = timing.times ?? [];
   const start = time?.start ?? after;
   const end = time?.end ?? (lastDay ? undefined : endClock) ?? before;
-  if (other && !time?.end) askWindow(false);
   return start && readTimes([{ start, end }], hintsFor(timing, request))[0];
 }
 
@@ -91,13 +90,20 @@ function firstFromNow(stepMin: number, { pastHour }: Pattern, { from }: Bounds, 
   return ((Math.floor((typedAt / MINUTE - pastHour) / 60) + 1) * 60 + pastHour) * MINUTE;
 }
 
+/** With no end, doses go round the clock or stop at "3 times a day". Shorter steps would wake people. */
+function unboundedDay(stepMin: number, { often }: Pattern): number {
+  if (often?.unit === 'day') return (often.count - 1) * stepMin;
+  return stepMin >= 6 * 60 && DAY_MIN % stepMin === 0 ? DAY_MIN : askWindow(false);
+}
+
 /** A window includes its end. */
-function stepsInWindows(stepMin: number, timing: Timing, { pastHour }: Pattern, request: Request): Start[] {
+function stepsInWindows(stepMin: number, timing: Timing, pattern: Pattern, request: Request): Start[] {
+  const { pastHour } = pattern;
   const { durationMin, runsForMin } = lengthsOf(stepMin, request);
   const windows = timing.times?.map((time) => ({ ...timing, times: [time] })) ?? [timing];
   return windows.flatMap((each) => {
     const window = windowOf(each, request) ?? askWindow(false);
-    const lasts = Math.min(window.durationMin ?? runsForMin ?? askWindow(false), DAY_MIN - 1);
+    const lasts = Math.min(window.durationMin ?? runsForMin ?? unboundedDay(stepMin, pattern), DAY_MIN - 1);
     const wait = pastHour === undefined ? 0 : (pastHour + 60 - (window.minute % 60)) % 60;
     const length = Math.floor((lasts - wait) / stepMin) + 1;
     return Array.from({ length }, (_, index) => ({
@@ -129,9 +135,10 @@ function isLeftOut({ minute }: Start, except: Exclusion[]): boolean {
 export function dailyStarts(timing: Timing, pattern: Pattern, request: Request): Start[] {
   const { stepMin, often } = pattern;
   if (often?.unit === 'day' && !stepMin && !timing.times) askTimesOfDay(often.count, request);
-  const isCounted = stepMin && often?.unit === 'day' && timing.times?.length === often.count;
+  // "Every 12 hours, at 8am and 8pm" lists its own steps.
+  const isListed = (timing.times?.filter(({ end }) => !end).length ?? 0) > 1;
   const starts =
-    stepMin && !isCounted ? stepsInWindows(stepMin, timing, pattern, request) : startsOf(timing, request);
+    stepMin && !isListed ? stepsInWindows(stepMin, timing, pattern, request) : startsOf(timing, request);
   if (often?.unit === 'day' && starts.length !== often.count) askTimesOfDay(often.count, request);
   return starts.filter((start) => !isLeftOut(start, request.when.except ?? []));
 }

@@ -1,6 +1,6 @@
 // Where a series, or a plan of several days, starts and ends.
 import { clause, PLAIN, WEAK } from '../rule.ts';
-import { after, beforeContentWord, isPossessive, not, standsAlone, wordsIn, type Site } from '../site.ts';
+import { after, beforeContentWord, isPossessive, not, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
 import { offset, TODAY } from '../days.ts';
 import { isBetween } from './number.ts';

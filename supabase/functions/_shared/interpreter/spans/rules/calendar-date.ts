@@ -39,6 +39,23 @@ function numeric(digits: string, separator: string): Days | false {
 const punctuated = (digits: string) =>
   numeric(digits, '/') || numeric(digits, '-') || (digits.split('.').length === 3 && numeric(digits, '.'));
 
+function inOrder(digits: string, order: 'day first' | 'month first'): Days | false {
+  const date = numeric(digits, '/');
+  if (!date || date.type !== 'numeric' || Math.max(date.first, date.second) > 12) return false;
+  const { first, second, year } = date;
+  return order === 'day first' ? dateOn(first, second, year) : dateOn(second, first, year);
+}
+
+/** A date nearby has its day at that place: 24/3 shows how to read the 3/2 of "3/2 to 24/3". */
+const isOrderShown = (place: number) => (site: Site) =>
+  firstWord(site).includes('/') &&
+  site.sentence.words
+    .slice(Math.max(0, site.from - 12), site.to + 12)
+    .some(
+      (word) =>
+        !FRACTIONS.has(word) && numeric(word, '/') && isBetween(Number(word.split('/')[place]), 13, 31),
+    );
+
 /** The number is not the start of "5pm" or "5 days". */
 const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site)) && !hasSense(wordAfter(site), 'unit');
 
@@ -94,6 +111,12 @@ const DATES = [
   phrase('date', '<weekday> <dayNumber>', (weekday, day) => both(weekdayOn(weekday), dateOn(day)))
     .as(PLAIN)
     .where(endsInDay),
+  phrase('date', '<digits>', (digits) => inOrder(digits, 'day first'))
+    .as(PLAIN)
+    .where(isOrderShown(0)),
+  phrase('date', '<digits>', (digits) => inOrder(digits, 'month first'))
+    .as(PLAIN)
+    .where(isOrderShown(1)),
   phrase('date', '<digits>', punctuated)
     .as(WEAK)
     .where((site) => FRACTIONS.has(firstWord(site))),

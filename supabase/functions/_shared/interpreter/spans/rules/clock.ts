@@ -5,6 +5,7 @@ import {
   beforeContentWord,
   endsGlued,
   isLabelled,
+  lastWord,
   not,
   standsAlone,
   wordBefore,
@@ -54,6 +55,7 @@ const settled = (clock: Clock, part: DayPart) => inDayPart(clock, part) ?? false
 const isRound = (minutes: number) => [5, 10, 20, 25].includes(minutes);
 const isOneToOne = (...clocks: Clock[]) =>
   clocks.every(({ hour, minute, notation }) => hour === 1 && minute === 0 && notation === 'bare');
+const endsInYear = (site: Site) => isBetween(Number(lastWord(site)), 2001, 2099);
 const isBareHour = ({ start, end }: TimeOfDay) => !end && start.notation === 'bare' && start.minute === 0;
 const afterAt = after('at');
 
@@ -199,7 +201,9 @@ const CLAUSES = [
   clause('time', `${STARTING}? at|by|around|from|~! ${ROUGHLY}? <times> onwards?`, (times) => ({ times })),
   clause('time', 'starting|beginning|starts|no_later_than! <times>', (times) => ({ times })),
   clause('time', `for|on|${ROUGHLY} ${ROUGHLY}? <times>`, (times) => ({ times })),
-  clause('time', `${RUNNING}? until|up_until|through! ${ROUGHLY}? <clock>`, (endClock) => ({ endClock })),
+  clause('time', `${RUNNING}? until|up_until|through! ${ROUGHLY}? <clock>`, (endClock) => ({
+    endClock,
+  })).where(not(endsInYear)),
   clause('time', `${RUNNING} to! <clock>`, (endClock) => ({ endClock })),
   clause('time', `${ENDING}! at|by|around? <clock>`, (endClock) => ({ endClock })),
   clause('time', 'sometime|anytime? after|past|later_than! <clock>', (clock) => ({ after: clock })),

@@ -152,6 +152,11 @@ const LISTS = [
     'the? <nthRun> of|in <period>',
     (days, within) => within.type === 'month' && days.map((day) => ({ type: 'nth', day, within })),
   ).as(PLAIN),
+  phrase(
+    'dateRun',
+    '<weekday> <weekday>',
+    (first, second) => first < second && [weekdayOn(first), weekdayOn(second)],
+  ).as(PLAIN),
   phrase('dates', '<dateRun>', same),
   phrase('dates', `<dateRun> ${AND} on? <dates>`, sharingContext),
   phrase(

@@ -98,6 +98,7 @@ const CLAUSES = [
   clause('length', `it|that? will|should|to last|take|be! for? ${ROUGHLY}? <length> long?`, lasts),
   clause('length', `and last! for? ${ROUGHLY}? <length>`, lasts),
   clause('length', 'for? <length> -? long|in_a_row|straight!', lasts),
+  clause('length', 'for! the next|coming <unit>', lasts),
   clause('length', 'for! the? next|coming|following|first <length>', lasts),
 
   clause(

@@ -22,6 +22,19 @@ function between(from: Days, to: Days): Days | false {
 /** "Friday - 12 March" is one day said twice. */
 const isRange = (from: Days, to: Days) => from.type === to.type || ![from.type, to.type].includes('weekday');
 
+/** The first week of a month is its first seven days, and the last week its last seven. */
+function nthWeek(nth: number, month: Days): Days | false {
+  const from = edge(nth > 0 ? nth * 7 - 6 : nth * 7, month);
+  return (
+    Math.abs(nth) <= 4 &&
+    (month.type !== 'current' || month.plus > 0) && {
+      type: 'coming',
+      length: { count: 6, unit: 'day' },
+      from,
+    }
+  );
+}
+
 const CURRENT = UNITS.flatMap((unit) => {
   const later = (plus: number) => () => current(unit, plus);
   return [
@@ -62,6 +75,7 @@ const PERIODS = [
   phrase('period', 'the? rest|remainder|whole|all of! <period>', same),
   phrase('period', 'all <period>', same),
   phrase('period', 'all week', () => current('week')),
+  phrase('period', 'the? <nth> week of|in! <period>', nthWeek),
   phrase('period', 'all month', () => current('month')),
   phrase('period', 'the? end|start|beginning|middle of! <period>', (period) => isWeek(period) && period),
 
