@@ -17,7 +17,7 @@ test.each([
   ['WEEKLY;BYDAY=MO,TU,WE,TH,FR', 'Every weekday at 7:00 PM'],
   ['WEEKLY;INTERVAL=2;BYDAY=SU', 'Every other Sunday at 7:00 PM, starting 17 January'],
   ['WEEKLY;INTERVAL=3;BYDAY=MO,FR', 'Every 3 weeks on Monday and Friday at 7:00 PM, starting 15 January'],
-  ['WEEKLY;BYDAY=SA;BYMONTH=6,7', 'Every Saturday at 7:00 PM, in June and July'],
+  ['WEEKLY;BYDAY=SA;BYMONTH=6,7', 'Every Saturday at 7:00 PM, in June and July each year'],
   ['WEEKLY;BYMONTH=1,2,3,4,5,6,7,9,10,11,12', 'Every Tuesday at 7:00 PM, except in August'],
   ['MONTHLY', 'Every month on the 12th at 7:00 PM'],
   ['MONTHLY;BYMONTHDAY=15,30', 'Every month on the 15th and 30th at 7:00 PM'],

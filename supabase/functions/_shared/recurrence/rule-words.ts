@@ -72,7 +72,7 @@ function pickedDays({ byDay, byMonthDay, byYearDay, bySetPos }: Rule): string | 
 function monthFilter({ byMonth }: Rule): string {
   if (!byMonth || byMonth.length === MONTHS.length) return '';
   const others = MONTHS.filter((_, index) => !byMonth.includes(index + 1));
-  return others.length <= 3 ? `, except in ${joinWords(others)}` : `, in ${monthNames(byMonth)}`;
+  return others.length <= 3 ? `, except in ${joinWords(others)}` : `, in ${monthNames(byMonth)} each year`;
 }
 
 function plainWeekdays({ freq, interval, byDay = [], weekStart = 0 }: Rule, unit: string): string {
