@@ -1,7 +1,8 @@
 // A conversation with no database: each turn's changes are applied to the context of the next.
 import { conversation, givenFacts, givenItems } from '../../dev/replay/conversation.ts';
+import { undoDeadline } from '../../supabase/functions/_shared/assistant/reply.ts';
 import { createResponder } from '../../supabase/functions/_shared/assistant/respond.ts';
-import { planTurn, undoDeadline, type PlannedTurn } from '../../supabase/functions/_shared/assistant/turn.ts';
+import { planTurn, type PlannedTurn } from '../../supabase/functions/_shared/assistant/turn.ts';
 import { maskSecrets } from '../../supabase/functions/_shared/memory/secrets.ts';
 import type { LastAction } from '../../supabase/functions/_shared/repositories/undo.ts';
 import type { ModelContext } from '../../supabase/functions/_shared/schemas/model.ts';

@@ -1,6 +1,7 @@
 // One chat turn: verify the caller, load, plan, commit.
+import { undoDeadline } from '../_shared/assistant/reply.ts';
 import { createResponder } from '../_shared/assistant/respond.ts';
-import { planRefusal, undoDeadline, type PlannedTurn } from '../_shared/assistant/turn.ts';
+import { planRefusal, type PlannedTurn } from '../_shared/assistant/turn.ts';
 import { connectBackend, type Caller } from '../_shared/http/backend.ts';
 import { endpoint, readBody, type Handler, type HandlerSettings } from '../_shared/http/endpoint.ts';
 import { asksToUndo } from '../_shared/interpreter/index.ts';
