@@ -1,13 +1,24 @@
 // Drives the time grammar alone, and puts its results in words that a table of cases can hold.
 import { textOf, tokenise } from '../../supabase/functions/_shared/interpreter/text/tokenise.ts';
-import { collectWhen, findUnread, mergeWhen, readSpans, resolvePlan } from '../../supabase/functions/_shared/interpreter/when/index.ts';
+import {
+  collectWhen,
+  findUnread,
+  mergeWhen,
+  readSpans,
+  resolvePlan,
+} from '../../supabase/functions/_shared/interpreter/when/index.ts';
 import { nextOccurrences } from '../../supabase/functions/_shared/recurrence/expand.ts';
 import { toSeries } from '../../supabase/functions/_shared/recurrence/series.ts';
 import { formatDay } from '../../supabase/functions/_shared/time/format.ts';
 import { toInstant, toLocal } from '../../supabase/functions/_shared/time/zone.ts';
 
 /** Unless a test says otherwise, it is Tuesday 12 January 2027, 10:00, in London. */
-export function settingAt({ now = '2027-01-12T10:00', typedAt = now, timeZone = 'Europe/London', clock24 = false } = {}) {
+export function settingAt({
+  now = '2027-01-12T10:00',
+  typedAt = now,
+  timeZone = 'Europe/London',
+  clock24 = false,
+} = {}) {
   return { now: toInstant(now, timeZone), typedAt: toInstant(typedAt, timeZone), timeZone, clock24 };
 }
 
@@ -42,10 +53,12 @@ export function plan(turns, options?) {
 export function occurrencesOf({ schedules, timeZone }, count, options?) {
   const setting = settingAt(options);
   const all = schedules.flatMap((schedule) =>
-    nextOccurrences(toSeries(schedule, timeZone ?? setting.timeZone), setting.now, count).map(({ start }) => ({
-      local: toLocal(start, setting.timeZone),
-      durationMin: schedule.durationMin,
-    })),
+    nextOccurrences(toSeries(schedule, timeZone ?? setting.timeZone), setting.now, count).map(
+      ({ start }) => ({
+        local: toLocal(start, setting.timeZone),
+        durationMin: schedule.durationMin,
+      }),
+    ),
   );
   return all.sort((a, b) => a.local.localeCompare(b.local)).slice(0, count);
 }
@@ -68,7 +81,9 @@ export function outcome(turns, options?) {
     formatDay(local, '2027'),
     local.slice(11) + (durationMin ? ` +${durationMin}` : ''),
   ]);
-  const changes = all.map((parts, index) => parts.filter((part) => !all[index - 1]?.includes(part)).join(' '));
+  const changes = all.map((parts, index) =>
+    parts.filter((part) => !all[index - 1]?.includes(part)).join(' '),
+  );
   const shown = changes.slice(0, SHOWN).join(', ');
   if (all.length <= SHOWN) return shown;
   return all.length === ENDLESS ? `${shown}…` : `${shown}… ${all.length} to ${all.at(-1)[0]}`;

@@ -19,7 +19,7 @@ const SHAPES: [Token['kind'], RegExp][] = [
   ['word', /\b(?:b4|2day|2mor+ow?|2mrw?|2nite|2night|l8r)\b|\bw\/[oc]\b|\bw\/(?![rf]\b|th\b)/u],
   ['word', /[ap]\. ?m\b\.?|o['’‘ ]? ?clock\b/u],
   ['digits', /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-(?:\d{4}|\d\d)(?![\d:])|\d{1,3}(?:,000)+/u],
-  ['digits', /\d+(?:[:：]\d+)+|\d\d?;\d\d(?!\d)|\d+(?:\.\d+)+|\d+(?:\/\d+)+|\p{Nd}+|[¼½¾]/u],
+  ['digits', /\p{Nd}+(?:[:：]\p{Nd}+)+|\d\d?;\d\d(?!\d)|\d+(?:\.\d+)+|\d+(?:\/\d+)+|\p{Nd}+|[¼½¾]/u],
   ['word', /\p{L}[\p{L}\p{M}]*(?:['’‘`´]\p{L}+)*/u],
   ['emoji', /(?:\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\u200d|\ufe0f)+/u],
   ['mark', /\.{2,}|-+>|-{2,}|\n|[^\s\p{Cf}]/u],

@@ -156,11 +156,17 @@ function yearlyRules(pattern: Pattern, base: Rule, firstDay?: number): Rule[] {
       months?.slice(0, 1).map((month) => `1 ${MONTHS[month - 1]}`),
     );
 
-  // Positions and short months are counted one month at a time.
-  const keyOf = ({ month, day }: (typeof yearDays)[number]) =>
-    `${day.nth} ${day.of} ${day.of === 'workday' || day.nth > 28 ? month : ''}`;
-  return groupsOf(yearDays, keyOf).flatMap((days) =>
-    nthDayRules({ ...base, byMonth: sorted(days.map(({ month }) => month)) }, [days[0].day]),
+  const eachMonth = groupsOf(yearDays, ({ month }) => month).map((group) => ({
+    month: group[0].month,
+    days: group.map(({ day }) => day),
+  }));
+  // Months with the same days share a rule, but working days and short months are counted one month at a time.
+  const isCountedAlone = ({ nth, of }: NthDay) => of === 'workday' || nth > 28;
+  const alike = groupsOf(eachMonth, ({ month, days }) =>
+    days.some(isCountedAlone) ? month : JSON.stringify(days),
+  );
+  return alike.flatMap((group) =>
+    nthDayRules({ ...base, byMonth: sorted(group.map(({ month }) => month)) }, group[0].days),
   );
 }
 

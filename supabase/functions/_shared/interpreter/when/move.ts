@@ -127,9 +127,12 @@ function newPattern(change: Change): Move {
   const countsFromPresent = when.timings.every(
     ({ days, repeat }) => !days && !repeat?.weekdays && !repeat?.nthDays,
   );
-  const isDaily = timings.every(({ repeat }) => repeat?.every?.unit === 'day' && repeat.every.count === 1);
+  const fixesItsDays = timings.every(
+    ({ repeat: { every, weekdays, nthDays } = {} }) =>
+      every?.count === 1 && (every.unit === 'day' || weekdays || nthDays),
+  );
   const anchor =
-    countsFromPresent && !(isDaily && change.series.rrule) ? dateOn(day, month, year) : undefined;
+    countsFromPresent && !(fixesItsDays && change.series.rrule) ? dateOn(day, month, year) : undefined;
   const schedules = schedulesOf({ ...change, when: { ...when, start: when.start ?? anchor, timings } });
   return { schedules, onwards: onlyLimits(when) ? undefined : onwardsOf(when, calendar) };
 }

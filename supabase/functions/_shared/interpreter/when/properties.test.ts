@@ -94,7 +94,7 @@ const patterns = oneOf(
 );
 const times = oneOf('at 5pm', 'at 07:30', 'from 9 to 11', 'at 8am and 8pm', 'at half past two', '3-4:30pm');
 const starts = oneOf('starting 1 February', 'starting next month', 'beginning on the 20th');
-const ends = oneOf('until 30 June', 'through May', 'for 10 weeks', '12 sessions');
+const ends = oneOf('until 30 June', 'ending 31 May', 'for 10 weeks', '12 sessions');
 const exclusions = oneOf('except in March', 'except 8 to 21 February', 'but not on Fridays');
 
 const resultOf = (clauses, joiner) => {

@@ -46,7 +46,7 @@ const BOUNDS = [
     'bound',
     `${STARTING}! on|from? <period>`,
     (period) => period.type === 'range' && { start: period.from, end: { days: period.to } },
-  ),
+  ).where((site) => !wordsIn(site).some((word) => word === 'until' || word === 'through')),
   clause('bound', `${STARTING}|from! from? tonight`, () => ({ start: TODAY, dayParts: ['night'] })),
   clause('bound', `${STARTING}|from! from? this <dayPart>`, (part) => ({ start: TODAY, dayParts: [part] })),
   clause(

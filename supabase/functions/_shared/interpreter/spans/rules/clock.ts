@@ -160,7 +160,7 @@ const RANGES_AND_LISTS = [
     'range',
     `<clock> ${TO} ${ROUGHLY}? <clock>`,
     (start, end) => !isOneToOne(start, end) && { start, end },
-  ).where(not(namesMinutesTo)),
+  ).where((site) => !namesMinutesTo(site) && !(endsInYear(site) && wordsIn(site).includes('until'))),
   phrase('time', '<clock>', (start) => ({ start })),
   phrase('time', 'from|between!? <range>', same),
   phrase('time', 'between! the_hours_of? <clock> and <clock>', (start, end) => ({ start, end })),

@@ -48,10 +48,11 @@ const countsFromDate = (site: Site) => !isPossessive(site) && !lengthIsTaken(sit
 const namesWeek = (site: Site) =>
   wordAfter(site) === 'of' || (Number(wordAfter(site)) > 0 && wordAfter(site, 2) === 'at');
 
-/** "Friday, 12 March". */
+/** "Friday, 12 March" and "tomorrow, Friday". */
 function saysOneDay(near?: Days, date?: Days): boolean {
   const type = date?.type === 'both' ? date.second.type : date?.type;
-  return !!near && isNearDay(near) && (type === 'date' || type === 'numeric');
+  if (!near || !isNearDay(near)) return false;
+  return type === 'date' || type === 'numeric' || (type === 'weekday' && near.type !== 'weekday');
 }
 
 /** "Friday" and "the 5th" can lie in "next week" or "next month". Other days stay as they are. */
