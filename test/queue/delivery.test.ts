@@ -3,12 +3,11 @@ import { tickRequest } from '../../dev/ticker.ts';
 import { MINUTE } from '../../supabase/functions/_shared/time/local.ts';
 import { newAccount } from '../support/accounts.ts';
 import { functionEnv, sql, stack } from '../support/stack.ts';
+import { check, event, reminder } from './calls.ts';
 import {
   alertLines,
-  check,
   clock,
   env,
-  event,
   forecast,
   londonTime,
   newPhoneUser,
@@ -16,7 +15,6 @@ import {
   plan,
   push,
   pushed,
-  reminder,
   tick,
   tickDyingAt,
   tickHandler,

@@ -6,24 +6,20 @@ import { addDays, dateOf } from '../../supabase/functions/_shared/time/local.ts'
 import { deliver } from '../../supabase/functions/tick/deliver.ts';
 import { befriend } from '../support/accounts.ts';
 import { sql } from '../support/stack.ts';
+import { check, event, reminder, remove, update } from './calls.ts';
 import {
   alertLines,
-  check,
   clock,
   env,
-  event,
   londonTime,
   newPhoneUser,
   pendingTimes,
   plan,
   push,
   pushed,
-  reminder,
-  remove,
   service,
   setClock,
   tick,
-  update,
 } from './world.ts';
 
 const GUITAR = event('Guitar', '2027-01-12T17:00', 'FREQ=WEEKLY;BYDAY=TU');

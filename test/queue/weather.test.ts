@@ -1,18 +1,8 @@
 import { expect, test } from 'vitest';
 import { DRY, WET } from '../fakes/forecast.ts';
 import { functionEnv } from '../support/stack.ts';
-import {
-  alertLines,
-  check,
-  event,
-  forecast,
-  newPhoneUser,
-  plan,
-  push,
-  pushed,
-  reminder,
-  tick,
-} from './world.ts';
+import { check, event, reminder } from './calls.ts';
+import { alertLines, forecast, newPhoneUser, plan, push, pushed, tick } from './world.ts';
 
 const RAIN = 'Rain likely (80%) — take an umbrella';
 const NO_RAIN = 'Dry — no umbrella needed';

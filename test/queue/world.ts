@@ -6,7 +6,6 @@ import { tickRequest } from '../../dev/ticker.ts';
 import { Planner, type PlanCall } from '../../supabase/functions/_shared/planning/planner.ts';
 import { commitChanges } from '../../supabase/functions/_shared/repositories/commit.ts';
 import { loadItems } from '../../supabase/functions/_shared/repositories/items.ts';
-import type { ToolArguments } from '../../supabase/functions/_shared/schemas/tools.ts';
 import { toInstant, toLocal } from '../../supabase/functions/_shared/time/zone.ts';
 import { createTickHandler } from '../../supabase/functions/tick/handler.ts';
 import { startForecastFake, WET } from '../fakes/forecast.ts';
@@ -80,28 +79,6 @@ export async function plan(account: Account, ...calls: PlanCall[]) {
   const active = planner.changes().filter(({ after }) => after.status === 'active');
   return (active.findLast(({ before }) => !before) ?? active.at(-1))?.after.id as string;
 }
-
-const create =
-  (kind: 'event' | 'reminder') =>
-  (title: string, start: string, rrule?: string, location?: string): PlanCall => ({
-    name: 'create_item',
-    args: { kind, category: 'other', title, schedules: [{ start, rrule }], location },
-  });
-export const reminder = create('reminder');
-export const event = create('event');
-
-export const check = (args: Partial<ToolArguments<'add_condition'>> = {}): PlanCall => ({
-  name: 'add_condition',
-  args: { itemId: 'new', rule: 'rain', offsetMin: 60, alwaysAlert: true, ...args },
-});
-export const update = (itemId: string, args: Partial<ToolArguments<'update_item'>>): PlanCall => ({
-  name: 'update_item',
-  args: { itemId, scope: 'all', ...args },
-});
-export const remove = (itemId: string, args: Partial<ToolArguments<'delete_item'>> = {}): PlanCall => ({
-  name: 'delete_item',
-  args: { itemId, scope: 'all', ...args },
-});
 
 export const pushed = () => push.sent.map(({ title, body }) => `${title} · ${body}`);
 

@@ -1,20 +1,8 @@
 import { expect, test } from 'vitest';
 import { addDays, HOUR, MINUTE, weekdayOf } from '../../supabase/functions/_shared/time/local.ts';
 import { sql } from '../support/stack.ts';
-import {
-  check,
-  clock,
-  event,
-  londonTime,
-  newPhoneUser,
-  plan,
-  push,
-  reminder,
-  remove,
-  tick,
-  tickDyingAt,
-  update,
-} from './world.ts';
+import { check, event, reminder, remove, update } from './calls.ts';
+import { clock, londonTime, newPhoneUser, plan, push, tick, tickDyingAt } from './world.ts';
 
 const FIRST_DAY = '2027-01-13';
 const DAYS = 365;

@@ -44,12 +44,7 @@ function LocationQuestion({ onTypeCity }: { onTypeCity: () => void }) {
       text={locate.error ? errorText(locate.error) : 'Weather checks need a rough idea of where you live.'}
       testID="ask-location"
     >
-      <Button
-        compact
-        variant="plain"
-        label="Not now"
-        onPress={() => useAnswered.setState({ location: true })}
-      />
+      <Button compact variant="plain" label="Skip" onPress={() => useAnswered.setState({ location: true })} />
       <Button
         compact
         variant={locate.error ? 'primary' : 'secondary'}

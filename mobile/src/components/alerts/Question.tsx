@@ -35,5 +35,5 @@ export function Question({ icon, title, text, children, testID }: Props) {
 
 const useStyles = themedStyles(({ space }) => ({
   card: { gap: space.sm, margin: space.sm, marginBottom: 0, padding: space.md },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
 }));
