@@ -19,6 +19,8 @@ export interface Reference {
   many?: boolean;
   /** "It", "that meeting": what was last talked about comes first. */
   points?: boolean;
+  /** Days that only the user can put dates to: "those days", "half term". */
+  unknownDays?: string;
   /** The name after "except". */
   except?: string;
   /** Settled by an answer. */
@@ -104,8 +106,6 @@ export interface QuestionRequest extends Pick<ToolArguments<'list_upcoming'>, 'f
   ref: Reference;
   /** One occurrence: "when is…", "when was…", "and after that?". */
   wants?: 'first' | 'latest' | 'following';
-  /** The name is of days that only the user can date: "Easter", "next term". */
-  unknownDays?: boolean;
   /** "What's on…": words that name no item narrow nothing. */
   general?: boolean;
   /** The question's words, when Memory can answer it should no item fit: "when is my anniversary?". */
@@ -137,6 +137,8 @@ export interface InviteRequest {
   type: 'invite';
   ref: Reference;
   friends: string[];
+  /** Earlier words that may say who "her" is. */
+  around?: string;
 }
 
 export interface MemoryRequest {

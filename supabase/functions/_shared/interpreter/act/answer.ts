@@ -9,10 +9,9 @@ import { candidatesFor, findTargets, focusedItems } from '../find/targets.ts';
 import type { QuestionRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { resolvePeriod, says } from '../when/index.ts';
-import { quoted } from '../words/words.ts';
 import { idsOf } from './choose.ts';
 import { remember } from './memory.ts';
-import { askAbout, type Outcome } from './outcome.ts';
+import { askAbout, askForDates, type Outcome } from './outcome.ts';
 
 type Query = ToolArguments<'list_upcoming'>;
 
@@ -71,12 +70,7 @@ function pickedByTime(request: QuestionRequest, scene: Scene): QuestionRequest {
 export function answer(asked: QuestionRequest, scene: Scene): Outcome {
   const request = pickedByTime(asked, scene);
   const { ref, focus, freeSlotMin, wants, recall } = request;
-  if (request.unknownDays) {
-    return askAbout(
-      { question: `Which dates do you mean by ${quoted(ref.name)}?`, slot: 'date', chips: [] },
-      'days',
-    );
-  }
+  if (ref.unknownDays && !ref.when) return askForDates(ref.unknownDays);
   const { value: period, ask } = ref.when ? resolvePeriod(ref.when, scene.setting) : { value: {} };
   if (ask) return askAbout(ask, 'days');
   if (freeSlotMin)

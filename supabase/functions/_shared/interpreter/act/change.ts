@@ -9,7 +9,7 @@ import type { Scene } from '../scene.ts';
 import { says, type Move, type Selection } from '../when/index.ts';
 import { quoted } from '../words/words.ts';
 import { askScope, choosePlan, liveItems, nextOf, referIn, repeats } from './choose.ts';
-import { askAbout, type Outcome } from './outcome.ts';
+import { askAbout, callsOf, type Outcome } from './outcome.ts';
 import { addToPlan, changeSeries } from './series-change.ts';
 import { detailsFor, firstOf, justThis, moveFrom } from './updates.ts';
 
@@ -74,7 +74,7 @@ function changePlan(target: Target, request: ChangeRequest, selection: Selection
 /** "Push everything today back an hour". Null when one of the plans needs a question of its own. */
 function changeAll({ targets, selection }: Search, request: ChangeRequest, scene: Scene): Outcome | null {
   const outcomes = targets.map((target) => changePlan(target, request, selection, scene));
-  return outcomes.every(({ calls }) => calls) ? { calls: outcomes.flatMap(({ calls = [] }) => calls) } : null;
+  return outcomes.every(({ calls }) => calls) ? { calls: callsOf(outcomes) } : null;
 }
 
 const changesAnything = ({ when, title, company, location, kind, longerMin }: ChangeRequest): boolean =>

@@ -8,7 +8,7 @@ import { findTargets, type Found, type Search, type Target } from '../find/targe
 import { meansIt, type ItemRequest, type Reference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { quoted, shortened } from '../words/words.ts';
-import { askAbout, type Choice, type Outcome } from './outcome.ts';
+import { askAbout, askForDates, type Choice, type Outcome } from './outcome.ts';
 
 const MOST_CHOICES = 6;
 const LONGEST_LABEL = 60;
@@ -77,6 +77,7 @@ function notFound(ref: Reference, refer: Refer, scene: Scene): Outcome {
 
 /** With `several`, a reference that means many plans at once is no reason to ask. */
 export function choosePlan(ref: Reference, refer: Refer, scene: Scene, several = false): Chosen {
+  if (ref.unknownDays && !ref.when) return { outcome: askForDates(ref.unknownDays) };
   const { value: search, ask } = findTargets(ref, scene);
   if (ask) return { outcome: askAbout(ask, 'days') };
   const [target] = search.targets;

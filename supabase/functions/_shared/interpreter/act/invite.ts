@@ -15,7 +15,7 @@ const PRONOUN = /^(?:him|her|them(?: both| all)?)$/i;
 function namesFor(name: string, title: string, { friends }: Scene): string[] {
   if (EVERYONE.test(name)) return friends.map(({ username }) => `@${username}`);
   if (!PRONOUN.test(name)) return [name];
-  const inTitle = wordsOf(title);
+  const inTitle = wordsOf(title.replace(/['’]s\b/g, ''));
   const mentions = friends.map(({ displayName }) =>
     displayName
       .split(' ')
@@ -29,7 +29,7 @@ function namesFor(name: string, title: string, { friends }: Scene): string[] {
 }
 
 function inviteTo(itemIds: string[], title: string, request: InviteRequest, scene: Scene): Outcome {
-  const names = request.friends.flatMap((name) => namesFor(name, title, scene));
+  const names = request.friends.flatMap((name) => namesFor(name, `${title} ${request.around ?? ''}`, scene));
   if (names.length > 0) {
     const invite = (friend: string) =>
       itemIds.map((itemId): ToolCall => ({ name: 'invite_friend', args: { itemId, friend } }));

@@ -1,6 +1,7 @@
 import type { ToolCall } from '../../schemas/tools.ts';
 import type { Request } from '../requests.ts';
 import type { Ask, Slot } from '../when/index.ts';
+import { quoted } from '../words/words.ts';
 
 /** A chip, and the request as it stands once that chip is chosen. Null drops the request. */
 export interface Choice {
@@ -26,9 +27,14 @@ export interface Outcome {
   remark?: string;
 }
 
+export const callsOf = (outcomes: Outcome[]): ToolCall[] => outcomes.flatMap(({ calls = [] }) => calls);
+
 export const askAbout = ({ question, chips, slot }: Ask, awaits: 'when' | 'days' = 'when'): Outcome => ({
   question: { text: question, chips, slot, awaits },
 });
+
+export const askForDates = (words: string): Outcome =>
+  askAbout({ question: `Which dates do you mean by ${quoted(words)}?`, slot: 'date', chips: [] }, 'days');
 
 export function askConsent(text: string, yes: string, request: Request, no = 'No, thanks'): Outcome {
   const choices = [

@@ -21,7 +21,7 @@ import {
   soonestFirst,
 } from './choose.ts';
 import { divide } from './divide.ts';
-import { askConsent, type Outcome } from './outcome.ts';
+import { askConsent, callsOf, type Outcome } from './outcome.ts';
 import { justThis } from './updates.ts';
 
 const MOST_LISTED = 6;
@@ -106,7 +106,7 @@ function listAndAsk(request: RemoveRequest, targets: Target[], scene: Scene): Ou
 export function remove(request: RemoveRequest, scene: Scene): Outcome {
   const { ref } = request;
   // "Cancel tomorrow" and "the next three" mean all that they cover.
-  const coversMany = (!ref.name && !ref.sort && ref.when !== undefined) || (ref.next ?? 0) > 1;
+  const coversMany = (!ref.name && !ref.sort && !ref.points && ref.when !== undefined) || (ref.next ?? 0) > 1;
   const chosen = choosePlan(coversMany ? { ...ref, many: true } : ref, referIn(request), scene, true);
   if (chosen.outcome) return chosen.outcome;
 
@@ -114,10 +114,12 @@ export function remove(request: RemoveRequest, scene: Scene): Outcome {
   const { targets, selection } = search;
   const each = targets.length > 1 || !(ref.name || ref.points) ? targets.flatMap(separately) : targets;
   if (each.length > 1 && !request.confirmed) return listAndAsk(request, each, scene);
-  const settled = ref.scope ?? selection.onwards ?? request.confirmed ?? (ref.name && ref.many);
+  // Words that were not understood may have limited it.
+  const settled =
+    !search.loose && (ref.scope ?? selection.onwards ?? request.confirmed ?? (ref.name && ref.many));
   if (repeats(target) && target.occurrences.length === 0 && !settled)
     return askScope(request, target, 'cancel', scene);
 
   const outcomes = targets.map((one) => removalOf(one, request, selection, scene));
-  return outcomes.find(({ remark }) => remark) ?? { calls: outcomes.flatMap(({ calls = [] }) => calls) };
+  return outcomes.find(({ remark }) => remark) ?? { calls: callsOf(outcomes) };
 }

@@ -89,19 +89,31 @@ export function changeSeries(
 ): Outcome {
   const { ref, when } = request;
   const calls: ToolCall[] = [];
-  const made = new Set<string>();
+  const made: { schedule: Schedule; from: Item }[] = [];
+  const endOf = ({ rrule, until, startAt }: Item) =>
+    rrule && !until ? Number.MAX_VALUE : Date.parse(until ?? startAt);
 
-  for (const item of items) {
+  for (const item of items.toSorted((first, second) => endOf(second) - endOf(first))) {
     const { value, ask } = moveSeries(item, request, selection, scene);
     if (ask) return askAbout(ask);
     const { onwards = selection.onwards, kept, ...move } = value;
+    // A new end is no reason to lengthen a part that a later part has taken over from.
+    const isEarlierPart = items.some(({ startAt }) => Date.parse(startAt) > endOf(item));
+    const lastDay = isEarlierPart ? dateOf(toLocal(endOf(item), item.timeZone)) : null;
+    if (lastDay && (move.until === null || (move.until && lastDay <= move.until))) continue;
+
     const newDays = move.schedules && (says(when).day || says(when).repeat) && ref.scope !== 'all';
     const keepsPast = item.rrule && (onwards || ref.scope === 'following' || newDays);
     const which = { itemId: item.id, scope: keepsPast ? 'following' : 'all', occurrence: onwards } as const;
 
-    // Items that come to the same new pattern merge into the first of them.
-    const fresh = move.schedules?.filter(({ start, rrule }) => !made.has(`${start} ${rrule}`));
-    fresh?.forEach(({ start, rrule }) => made.add(`${start} ${rrule}`));
+    // Items that come to the same new pattern merge into the one that runs longest.
+    const isMade = ({ start, rrule }: Schedule) =>
+      made.some(
+        ({ schedule, from }) =>
+          schedule.rrule === rrule && (schedule.start === start || from.rrule !== item.rrule),
+      );
+    const fresh = move.schedules?.filter((schedule) => !isMade(schedule));
+    made.push(...(fresh ?? []).map((schedule) => ({ schedule, from: item })));
     const schedules = fresh && [...fresh, ...(kept ? [kept] : [])];
     if (schedules?.length === 0) calls.push({ name: 'delete_item', args: which });
     else

@@ -64,11 +64,7 @@ const readDays: Reader = ({ words, request, question: { slot }, scene }) => {
   const [first] = readMessage(words, scene, slot);
   const ref = referenceOf(request);
   if (first?.type !== 'change' || !first.bare || !ref) return null;
-  if (request.type === 'question' && request.unknownDays) {
-    return [
-      { ...request, unknownDays: false, wants: undefined, ref: { ...ref, name: '', when: first.when } },
-    ];
-  }
+
   return [withReference(request, { ...ref, when: mergeWhen(ref.when ?? NO_TIME, first.when, slot) })];
 };
 

@@ -58,8 +58,8 @@ function pickFor(text: string, question: Question): number {
 function resumeDraft(text: string, { question, requests }: Draft, scene: Scene): ModelAnswer | null {
   const [request, ...waiting] = requests;
   if (!request) return null;
-  // Whatever leaned on a dropped request goes with it.
-  const independent = waiting.filter((other) => referenceOf(other)?.name !== '');
+  // Whatever may have leaned on a dropped request goes with it.
+  const independent = waiting.filter((other) => !referenceOf(other));
   const picked = pickFor(text, question);
   const choice = question.choices?.[picked];
   if (choice) return run(choice.request ? [choice.request, ...waiting] : [...independent, DROPPED], scene);

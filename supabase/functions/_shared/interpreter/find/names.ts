@@ -9,6 +9,8 @@ export interface NameMatch {
   items: Item[];
   /** False when the name only resembles these items, as "lunch with Tom" does "Lunch with Jess". */
   sure: boolean;
+  /** The name has words that no title explains: "gym during the move". */
+  loose?: boolean;
 }
 
 interface Index {
@@ -95,6 +97,7 @@ function bestOf(scores: [Item, number][]): NameMatch {
   return {
     items: scores.filter(([, score]) => score === best).map(([item]) => item),
     sure: best >= HOLDS_TITLE,
+    loose: best < FITS,
   };
 }
 

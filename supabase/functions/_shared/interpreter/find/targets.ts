@@ -19,7 +19,7 @@ export interface Target {
   occurrences: Found[];
 }
 
-export interface Search extends Pick<NameMatch, 'sure'> {
+export interface Search extends Pick<NameMatch, 'sure' | 'loose'> {
   targets: Target[];
   selection: Selection;
   /** True when the user means every target, and not one of them. */
@@ -83,7 +83,9 @@ export function candidatesFor(ref: Reference, scene: Scene): NameMatch & { toget
   if (!ref.points && !meansIt(ref)) return match;
   const plans = new Set(focusedItems(scene).map(({ planId }) => planId));
   const focused = match.items.filter(({ planId }) => plans.has(planId));
-  return focused.length > 0 ? { ...match, items: focused } : match;
+  // After "dentist at 3, remind me an hour before", "it" is the dentist.
+  const events = scene.focus?.cause === 'listed' ? [] : focused.filter(({ kind }) => kind === 'event');
+  return focused.length > 0 ? { ...match, items: events.length > 0 ? events : focused } : match;
 }
 
 export function fitsSelection({ start }: { start: number }, selection: Selection, timeZone: string): boolean {
@@ -148,7 +150,7 @@ export function findTargets(ref: Reference, scene: Scene): Resolved<Search> {
     ? resolveSelection(ref.when, scene.setting)
     : { value: ANY_TIME };
   if (ask) return { ask };
-  const { items, sure, together = ref.many === true } = candidatesFor(ref, scene);
+  const { items, sure, loose, together = ref.many === true } = candidatesFor(ref, scene);
   const targets = narrow(items, ref, selection, scene);
   const isOver = targets.every(({ occurrences }) => occurrences.every(({ start }) => start < scene.now));
   const later = isOver ? weekOn(ref, selection, scene) : null;
@@ -156,6 +158,7 @@ export function findTargets(ref: Reference, scene: Scene): Resolved<Search> {
   return {
     value: {
       sure,
+      loose,
       together,
       ...(later && ahead.length > 0 ? { targets: ahead, selection: later } : { targets, selection }),
     },

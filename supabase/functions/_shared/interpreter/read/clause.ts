@@ -1,5 +1,6 @@
 import type { Slot } from '../when/index.ts';
-import { ASKING, CORRECTION, NEEDING, trimCourtesy } from '../words/courtesy.ts';
+import { ASKING, CORRECTION, NEEDING, trimCourtesy, trimOpening } from '../words/courtesy.ts';
+import { FROM_NOW_ON, JUST_ONCE } from '../words/fragments.ts';
 import { phrase, without, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 
@@ -27,6 +28,7 @@ export interface Clause {
 }
 
 const CORRECTS = phrase(`${CORRECTION}|instead|no`);
+const SCOPE_FIRST = phrase(`${FROM_NOW_ON}|${JUST_ONCE}|this once|[only] for (this|next) week [only]`);
 const POLITE = phrase(ASKING);
 const NEEDS = phrase(NEEDING);
 
@@ -61,6 +63,11 @@ export function wordsBesides({ words, timing, plain }: Clause, claimed: Words): 
 export function afterCommand(clause: Clause, command: Phrase): Words | null {
   const direct = command.lengthAt(clause.words, 0);
   if (direct > 0) return clause.words.slice(direct);
-  const length = command.lengthAt(clause.plain, 0);
-  return length > 0 ? wordsBesides(clause, clause.plain.slice(0, length)) : null;
+  const scoped = SCOPE_FIRST.lengthAt(clause.words, 0);
+  const inner = scoped > 0 ? trimOpening(clause.words.slice(scoped)) : clause.plain;
+  const length = command.lengthAt(inner, 0);
+  if (length === 0) return null;
+  return scoped > 0
+    ? [...clause.words.slice(0, scoped), ...inner.slice(length)]
+    : wordsBesides(clause, inner.slice(0, length));
 }

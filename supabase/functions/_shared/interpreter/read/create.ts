@@ -8,6 +8,7 @@ import { ALARM, ENTRY, I_AM, REMINDER } from '../words/fragments.ts';
 import { phrase, within, without, type Words } from '../words/phrase.ts';
 import { Timing, whenOf } from '../words/timing.ts';
 import { findQuotation, runsOf } from '../words/words.ts';
+import { suspectWords } from './audit.ts';
 import type { Clause } from './clause.ts';
 import { THE_EVE, withLead } from './lead.ts';
 import { CALLED, opensReminder, readOpening } from './openings.ts';
@@ -65,8 +66,8 @@ export function readCreate(clause: Clause, scene: Scene): CreateRequest {
   const alarm = opening?.makes === 'alarm' || GETTING_UP.covers(tidyTitle(subject, words, true));
   const isReminder = alarm || opening?.makes === 'reminder';
 
-  const { unread } = timing;
   const quoted = quotedIn(subject);
+  const unread = suspectWords(without(subject, quoted), timing, isReminder);
   const quoteMarks = [...quoted.slice(0, 1), ...quoted.slice(-1)];
   const place = findPlace(runsOf(without(subject, [...unread, ...quoted]), words), isReminder);
   const named =

@@ -16,7 +16,7 @@ export const PADDING =
   |like|about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works|(would|will
   |should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no|please|obviously|of course
   |definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only|just|still|also|too|there|time|day|date
-  |starts|start|begins|last|lasts|takes|goes|runs|long|repeat|repeats|repeating|recurring|again|back|forward|up`);
+  |starts|start|begins|last|lasts|takes|goes|runs|long|repeat|repeats|repeating|recurring|again|back|forward|up|after that|thereafter|(it's|it is|that) a (course|class|session|thing)|thing|a bit|a little|slightly`);
 
 const INSTEAD_OF = phrase('not|instead of|rather than|in place of');
 /** "Now" and "one" that are no times: "it's at the pool now", "the evening one". */
@@ -24,6 +24,7 @@ const IDLE_WORD = phrase('now|one');
 const MEANT_AS_TIME =
   phrase(`(from|right) now|(at|to|for|in|by|it|about|around|say|until|half|past|and|every|-) one
   |one (am|pm|o'clock|_ (am|pm)|fifteen|thirty|forty|hour|day|week|month|minute|and|to)`);
+const OLD_ENDS = phrase(',|but');
 const COMPANY = phrase('with _');
 const GO_WITH = phrase('go with');
 
@@ -38,7 +39,7 @@ export interface Details extends Pick<ChangeRequest, 'when' | 'leadMin' | 'locat
 /** "Not Saturday" is an old value only beside a new one of its kind. Otherwise it is an exclusion. */
 function findOld(words: Words): { cut: Words; old: Words } {
   for (const { from, to } of INSTEAD_OF.findAll(words).slice(0, 2)) {
-    const [span] = new Timing(words.slice(to), { expect: 'time' }).spans;
+    const [span] = new Timing(words.slice(to, OLD_ENDS.find(words, to)?.from), { expect: 'time' }).spans;
     if (span?.from !== 0) continue;
     const cut = words.slice(from, to + span.to);
     const others = new Timing(without(words, cut), { expect: 'time' });
@@ -62,7 +63,11 @@ export function readDetails(
   const idle = typed.length > 1 ? IDLE_WORD.wordsIn(MEANT_AS_TIME.cut(typed)) : [];
   const words = without(typed, [...cut, ...idle]);
   const slot = expect ?? (old.length > 0 ? 'time' : undefined);
-  const timing = new Timing(words, { expect: slot, verb, firm: () => slot !== undefined });
+  const timing = new Timing(words, {
+    expect: slot,
+    verb,
+    firm: ({ kind }) => slot !== undefined || kind === 'length',
+  });
   const place = findPlace(runsOf(timing.rest, words), false);
   const rest = GO_WITH.cut(without(timing.rest, place.words));
   const company = findCompany(runsOf(rest, words));

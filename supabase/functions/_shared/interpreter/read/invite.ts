@@ -37,7 +37,7 @@ const WORDINGS: Wording[] = [
     opens: phrase('(ask|see|check) [if|whether]|get|tell'),
     between: phrase(`[(if|whether) (he|she|they)] (to|can|(wants|want|would like) to|wanna) ${COMING}`),
   },
-  { opens: phrase('add|include|bring|loop in|put'), between: phrase('[along] (to|in|on|into)') },
+  { opens: phrase('add|include|bring|loop in|put|get'), between: phrase('[along] (to|in|on|into)') },
   { opens: phrase('ask'), between: phrase('[along] to') },
   { opens: phrase('can|could|let|have'), between: phrase(COMING) },
   { opens: phrase('share'), between: phrase('with'), reversed: true },
@@ -55,7 +55,7 @@ export const namesIn = (words: Words): string[] =>
     .filter((name) => name !== '')
     .slice(0, LIMITS.itemsPerMessage);
 
-const isFriend = (name: string, { friends }: Scene): boolean =>
+export const isFriend = (name: string, { friends }: Scene): boolean =>
   friends.some(({ displayName, username }) =>
     wordsOf(name).every((part) => [...wordsOf(displayName), ...wordsOf(username)].includes(part)),
   );

@@ -1,10 +1,12 @@
 // Two clauses that both read as new items may be one item, two, or an item and its reason.
+import { LIMITS } from '../../schemas/limits.ts';
 import { categoryOf } from '../find/category.ts';
 import { IT, type CreateRequest, type Request } from '../requests.ts';
 import { textOf } from '../text/tokenise.ts';
 import { collectWhen, mergeWhen, says, type When } from '../when/index.ts';
-import { phrase } from '../words/phrase.ts';
+import { phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS } from '../words/timing.ts';
+import { shortened } from '../words/words.ts';
 import { amend } from './amend.ts';
 import type { Clause } from './clause.ts';
 
@@ -18,6 +20,10 @@ type Plan = Said<CreateRequest>;
 
 /** Other calendars have a busy or free status. Brolly's events are all busy. */
 const STATUS = phrase('((show|mark|put) (me|it)|be (marked|shown)) [down] as');
+
+const PRONOUN = phrase('it|him|her|them');
+const SOON = phrase("tomorrow|tomorrow's");
+const NEEDS_DAY = phrase('(every|each) (week|month|year)|weekly|monthly|yearly|annually');
 
 export const EVENT_NOUN = phrase(`[_] (meeting|appointment|lesson|class|practice|interview|party)
   |(lunch|dinner|coffee|drinks|brunch|breakfast|call|date) with`);
@@ -69,6 +75,21 @@ function joinList(first: Plan, second: Plan): Said[] {
   ];
 }
 
+/** "Pick him up" says little at 5pm without "Davis has practice". */
+const titleWithReason = ({ title }: CreateRequest, reason: CreateRequest, words: Words): string =>
+  PRONOUN.occursIn(words) && reason.title
+    ? shortened(`${title} (${reason.title})`, LIMITS.titleLength)
+    : title;
+
+/** "Dad's birthday is 3 March, remind me at 9 to call him", but not "my exam is tomorrow, remind me to study at 7pm". */
+function lendsDay({ clause }: Plan, { request, clause: own }: Plan): boolean {
+  const { day, repeat } = says(request.when);
+  if (day || own.timing.ofKind('fromNow').length > 0) return false;
+  return repeat
+    ? NEEDS_DAY.covers(own.timing.wordsOf('repeat'))
+    : !SOON.occursIn(clause.words) && clause.timing.ofKind('date').length > 0;
+}
+
 export function joinPlans(first: Plan, second: Plan): Said[] {
   const [plan, next] = [first.request, second.request];
   const { link, words } = second.clause;
@@ -85,8 +106,14 @@ export function joinPlans(first: Plan, second: Plan): Said[] {
 
   if (plan.form === 'sentence' && next.form === 'command' && link !== 'and') {
     // "Davis has practice at 5, remind me to fetch him": the sentence is the reason, and may give the time.
-    if (!nextSays.anything) return [{ ...second, request: { ...next, when: plan.when } }];
-    if (!timed) return [second];
+    const task = { ...second, request: { ...next, title: titleWithReason(next, plan, words) } };
+    if (!nextSays.anything) return [{ ...task, request: { ...task.request, when: plan.when } }];
+    if (!timed)
+      return [
+        lendsDay(first, second)
+          ? { ...task, request: { ...task.request, when: mergeWhen(plan.when, next.when) } }
+          : task,
+      ];
   }
   if (isIdea(plan) || isIdea(next)) return [first, second];
   if (next.form === 'sentence' && !nextSays.time && link !== 'and') return [first];

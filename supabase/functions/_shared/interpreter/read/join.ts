@@ -1,5 +1,5 @@
 // People spread one request over several clauses: "I need to pay the invoice tonight, remind me at 7."
-import { isSaved } from '../find/targets.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
 import { meansIt, type ChangeRequest, type ItemRequest, type Reference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
@@ -12,6 +12,7 @@ import { readCreate } from './create.ts';
 import { isIdea, joinPlans, type Said } from './join-plans.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
+import { holdsSignal } from './weather/signals.ts';
 
 /** Gives what two neighbouring clauses come to, or null when it has nothing to say about them. */
 type Rule = (first: Said, second: Said, scene: Scene) => Said[] | null;
@@ -20,6 +21,7 @@ const VERB = phrase('cancel|delete|remove|skip|move|reschedule|change|push|shift
 const LIMITING = phrase(
   "not|no|never|don't|doesn't|won't|isn't|can't|closed|off|away|break|breaks|pause|pauses|skip|skips",
 );
+const IF = phrase('if|unless|in case');
 const HAVING_DONE = phrase(
   "[i|we|i've|we've] [have] [already|just] (went to|been to|did|done|got|bought|paid|think|have)|already",
 );
@@ -34,16 +36,21 @@ const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
   request: { ...request, ref: { ...ref, scope: request.ref.scope ?? ref.scope } },
 });
 
-/** "Yoga every Tuesday at 6pm. There's no class in August." The limit is quoted back, and never lost as chatter. */
-const limitAfterSeries: Rule = (first, second) => {
+/** "Yoga every Tuesday at 6pm. Not in the holidays, though." The limit is quoted back, and never lost as chatter. */
+const limitInAside: Rule = (first, second, scene) => {
   const [{ request }, { clause }] = [first, second];
-  if (request.type !== 'create' || !says(request.when).repeat || !isAside(second.request)) return null;
+  const findsNothing = second.request.type === 'remove' && !isKnown(second.request.ref, scene);
+  if (request.type !== 'create' || isIdea(request) || !(isAside(second.request) || findsNothing)) return null;
   if (clause.timing.says.time || clause.words.length === 0) return null;
   const { unread } = new Timing([...first.clause.words, ...clause.words]);
   const limits =
     unread.some((word) => clause.words.includes(word)) ||
     (clause.timing.says.anything && LIMITING.occursIn(clause.words));
-  return limits ? [{ ...first, request: { ...request, unread: { text: textOf(clause.words) } } }] : null;
+  const isCheck =
+    clause.timing.ofKind('lead').length > 0 || (IF.occursIn(clause.words) && holdsSignal(clause.words));
+  return (limits && says(request.when).repeat) || isCheck
+    ? [{ ...first, request: { ...request, unread: { text: textOf(clause.words) } } }]
+    : null;
 };
 
 /** "Delete the reminder, we went to Costco." */
@@ -59,11 +66,24 @@ const twoPlans: Rule = (first, second, scene) => {
   const later = second.request;
   if (later.type !== 'create') return null;
   // "Our anniversary is 14 June, remind me every year at 9" is one request, and no fact to remember.
-  const isSubject = first.request.type === 'memory' && first.clause.timing.says.day && !later.title;
+  const isSubject =
+    first.request.type === 'memory' &&
+    first.clause.timing.says.day &&
+    later.kind === 'reminder' &&
+    second.clause.link !== 'and' &&
+    !says(later.when).day;
   const earlier = isSubject ? readCreate(first.clause, scene) : first.request;
   return earlier.type === 'create'
     ? joinPlans({ ...first, request: earlier }, { ...second, request: later })
     : null;
+};
+
+/** "Priya's coming too, invite her". */
+const guestBefore: Rule = (first, second, scene) => {
+  const { request } = second;
+  if (request.type !== 'invite' || !isAside(first.request) || request.around) return null;
+  const told = { ...second, request: { ...request, around: textOf(first.clause.words) } };
+  return antecedent(first, told, scene) ?? [first, told];
 };
 
 /** "I have a meeting with Frank on the 1st, can you delete that?" */
@@ -148,9 +168,10 @@ const reasonBeside: Rule = (first, second, scene) => {
 };
 
 const RULES = [
-  limitAfterSeries,
+  limitInAside,
   nameInReason,
   twoPlans,
+  guestBefore,
   antecedent,
   moreAboutIt,
   timeBeforePlan,

@@ -54,7 +54,7 @@ export function withLead(plan: CreateRequest, subject: Words, timing: Timing, sc
     ...plan,
     title,
     when: found.eve ? mergeWhen(whenOf('in the evening'), plan.when) : plan.when,
-    unread: without(timing.unread, [...own, ...(found.eve ? task : [])]).length > 0 ? plan.unread : undefined,
+    unread: timing.unread.some((word) => own.includes(word)) ? undefined : plan.unread,
   };
 
   const refer = (naming: Words) => {

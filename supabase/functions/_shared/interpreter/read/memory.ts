@@ -11,7 +11,7 @@ import type { Clause } from './clause.ts';
 
 const REMEMBERING =
   phrase(`(remember|memorise|memorize|keep in mind|bear in mind|for (future reference|the record|next time)
-  |(you should|so you|to let you) know|know that|[make a|take] note that|note :|(save|store) (this|that) :
+  |(you should|to let you) know|you know ,|know that|[make a|take] note that|note :|(save|store) (this|that) :
   |(add|save) [this] to [my|your] memory) [this] [:|,] [that]`);
 const NOT_FORGETTING = phrase(`(${DO_NOT} forget|fyi) [:|,] [that]`);
 const NO_FACT = phrase(`to|${ME}|when|how|what`);
@@ -20,7 +20,7 @@ const HABIT = '(usually|normally|always|never|often|generally|typically|mostly|r
 const FACT = phrase(`(i|we) {really|also|much|just|do|now|still|generally|usually|actually|definitely}
     ([${DO_NOT} [really]|no longer] (prefer|like|love|enjoy|eat|drink|drive|live)|hate|dislike|avoid|can't (stand|eat)|${HABIT})
   |(i'd|i would) (rather|prefer)|prefer|(i|we) work (from home|remotely|at|for|as|in|nights|best|part|full|#)|(i|we) moved to
-  |${I_AM} [not|no longer|also|now|really] [a|an|more of a] (allergic|intolerant|lactose|gluten|vegetarian|vegan|pescatarian|diabetic|coeliac|celiac
+  |${I_AM} [not|no longer|also|now|really] [more of] [a|an] ((free|available|busy) (before|after|in the|on ~days)|allergic|intolerant|lactose|gluten|vegetarian|vegan|pescatarian|diabetic|coeliac|celiac
     |teetotal|left - handed|(morning|evening|night) person|night owl|early (bird|riser)|based|from|${HABIT}|most _)
   |(my|our) [_] [_] (name|birthday|anniversary|address|postcode|email|number|size|job|age|favourite _|favorite _|fave _) [_] (is|are)
   |(my|our) [_] _ is (called|named|allergic|vegetarian|vegan)|my name's|(i|we) have [a|an|#|two|three] (dog|dogs|cat|cats|kids|children|son|daughter|_ allergy)
@@ -31,7 +31,10 @@ const PERSON_FACT =
 const RULE =
   phrase(`(no|never|${DO_NOT}|avoid) [schedule|book|put|plan|suggest|scheduling|booking] [${ME}|any]
   (meetings|calls|appointments|anything|things|events|plans|early _|late _) [for ${ME}] (before|after|in the|on (weekends|~days))`);
-const LIKES_IT = phrase('(i|we) [really] (like|love|hate) (it|you|that|this)');
+const LIKES_IT = phrase(
+  `(i|we) [really] (like|love|hate) (it|that|this|{_} (you|your)|~days|weekends|my life)`,
+);
+const SIGHING = phrase('ugh|argh|lol|omg|haha');
 const LIKING = phrase("(i|we) [really|much] [don't] (prefer|like|love|hate)");
 const LASTING_DAY = phrase('birthday|anniversary|prefer|person|best');
 
@@ -90,5 +93,7 @@ export function readStatedFact(clause: Clause): MemoryRequest | null {
   if (holdsSecret(textOf(words)) && !timing.says.time) return request('save', words);
   const routine = timing.says.time && timing.says.repeat && !LIKING.opens(words);
   const states = FACT.opens(words) || (PERSON_FACT.opens(words) && !timing.says.anything);
-  return states && !routine && !isOneOff(clause) && !LIKES_IT.opens(words) ? request('save', words) : null;
+  return states && !routine && !isOneOff(clause) && !LIKES_IT.opens(words) && !SIGHING.occursIn(clause.typed)
+    ? request('save', words)
+    : null;
 }

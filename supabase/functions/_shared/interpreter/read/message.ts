@@ -5,18 +5,26 @@ import type { Request } from '../requests.ts';
 import { lastMessage, type Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { says, type Slot } from '../when/index.ts';
-import { phrase, type Words } from '../words/phrase.ts';
+import type { Words } from '../words/phrase.ts';
+import { Timing } from '../words/timing.ts';
 import { quoted } from '../words/words.ts';
+import { followUp } from './follow-up.ts';
 import { EVENT_NOUN, isIdea, type Said } from './join-plans.ts';
 import { joinRequests } from './join.ts';
-import { FOLLOW_UP } from './question-forms.ts';
 import { readClause } from './request.ts';
+import { segmentsOf } from './segments.ts';
 import { splitClauses } from './split.ts';
 import { attachWeather } from './weather/attach.ts';
 import { readWeatherFollowUp } from './weather/follow-up.ts';
 import { liftWeather } from './weather/lift.ts';
 
-const TOO_MANY = `One message can hold up to ${LIMITS.itemsPerMessage} items, so I haven't saved any. Please send them in parts.`;
+const LONGEST_FOLLOW_UP = 12;
+/** Room for every item to have a few commas of its own. */
+const MOST_SEGMENTS = 4 * LIMITS.itemsPerMessage;
+const TOO_MANY: Request = {
+  type: 'remark',
+  text: `One message can hold up to ${LIMITS.itemsPerMessage} items, so I haven't saved any. Please send them in parts.`,
+};
 
 function readParts(words: Words, scene: Scene, expect?: Slot): Said[] {
   const clauses = splitClauses(words, scene, expect).filter(({ link }) => link !== 'reason');
@@ -39,8 +47,7 @@ function essentials(parts: Said[]): Request[] {
   const requests = parts.map(({ request }) => request);
   const real = requests.filter((request) => request.type !== 'talk' && !isIdea(request));
   const sure = real.filter(({ type }) => type !== 'doubt');
-  if (sure.filter(({ type }) => type === 'create').length > LIMITS.itemsPerMessage)
-    return [{ type: 'remark', text: TOO_MANY }];
+  if (sure.filter(({ type }) => type === 'create').length > LIMITS.itemsPerMessage) return [TOO_MANY];
   if (sure.length > 0) return [...sure, ...parts.flatMap(leftOut)];
   if (real.length > 0) return real.slice(0, 1);
 
@@ -52,6 +59,7 @@ function essentials(parts: Said[]): Request[] {
 }
 
 function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
+  if (words.length > MOST_SEGMENTS && segmentsOf(new Timing(words)).length > MOST_SEGMENTS) return [TOO_MANY];
   const weather = liftWeather(words, scene);
   const checked = weather && attachWeather(weather, readParts(weather.rest, scene, expect), scene);
   const requests = essentials(checked ?? readParts(words, scene, expect));
@@ -62,24 +70,12 @@ function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
     : requests;
 }
 
-/** "What about Friday?" asks the last question again for another day. */
-function askedAgain(request: Request, scene: Scene): Request {
-  const isBare =
-    request.type === 'question'
-      ? !request.ref.name && !request.ref.sort
-      : request.type === 'change' && request.bare;
-  const when = request.type === 'change' ? request.when : 'ref' in request ? request.ref.when : undefined;
-  if (!isBare || !when) return request;
-  const [last] = readAlone(lastMessage(scene), scene);
-  return last?.type === 'question'
-    ? { ...last, wants: undefined, ref: { ...last.ref, next: undefined, when } }
-    : request;
-}
-
 /** `expect` is what an open question asked for, when the message may be its answer. */
 export function readMessage(words: Words, scene: Scene, expect?: Slot): Request[] {
-  const check = expect ? null : readWeatherFollowUp(words, scene);
+  const mayFollow = !expect && words.length <= LONGEST_FOLLOW_UP && scene.history.length > 0;
+  const check = mayFollow && readWeatherFollowUp(words, scene);
   if (check) return [check];
   const requests = readAlone(words, scene, expect);
-  return !expect && FOLLOW_UP.opens(words) ? requests.map((request) => askedAgain(request, scene)) : requests;
+  const last = mayFollow && requests[0]?.type !== 'create' && readAlone(lastMessage(scene), scene).at(-1);
+  return last ? requests.map((request) => followUp(request, last, words, scene)) : requests;
 }

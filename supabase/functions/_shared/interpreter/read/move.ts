@@ -19,6 +19,7 @@ const MOVING =
   [[the|it's] [start|starting] (time|date|day|days|length|duration) [and (time|date)] [of|for|on]]`);
 const SURELY_MOVING = phrase('reschedule|postpone|rebook');
 const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
+const NOUN_TOO = phrase('shift|update');
 const EXTENDING = phrase('extend');
 const RENAMING = phrase('change|update|edit|swap|correct');
 const TO = phrase('to');
@@ -48,6 +49,7 @@ function readMoving(clause: Clause, scene: Scene): ChangeRequest | null {
   // Most of these verbs also begin titles: "change the oil on Saturday at 10".
   const { change } = readSides(sides ?? splitAfterName(words, verb), scene, verb);
   const { ref } = change;
+  if (NOUN_TOO.opens(verb) && !ref.name && !ref.sort && !ref.points && !ref.many) return null;
   const sure = sides !== null || SURELY_MOVING.opens(verb) || ABOUT_SCHEDULE.occursIn(words);
   return sure || (ref.name ? isKnown(ref, scene) : scene.focus || ref.points || ref.many) ? change : null;
 }
@@ -57,6 +59,7 @@ const SETTING = phrase('make|set|put|have|do|start');
 const KEEPING = phrase('[only] (keep|continue|run|repeat)');
 const ENDING = phrase('end|finish');
 const DEFINITE = phrase("it|that|this|them|my|the|all|~'s|next ~'s");
+const WE = phrase("we|let's|later|earlier");
 const INDEFINITE = phrase('a|an|up|me|new|another');
 const SETTING_ALARM = phrase('set [my|the] (alarm|reminder)');
 
@@ -76,7 +79,10 @@ function readSetting(clause: Clause, scene: Scene): ChangeRequest | null {
   const plainly =
     limited || clause.corrects || ref.scope || ref.points || ref.when || (ref.name && !day && !time);
   // "Put the dentist on Friday at 3" may be another visit, and "make the dentist Friday at 3" is not.
-  const definite = DEFINITE.opens(naming) && (!day || clause.plain[0]?.normal === 'make');
+  const definite =
+    clause.plain[0]?.normal === 'make'
+      ? DEFINITE.opens(naming) || WE.occursIn(clause.typed)
+      : DEFINITE.opens(naming) && !day;
   return (plainly || definite) && (isKnown(ref, scene) || (!ref.name && !ref.sort && definite))
     ? change
     : null;
@@ -102,6 +108,7 @@ function readReplacement({ words, typed }: Clause, scene: Scene): ChangeRequest 
   return gives && meant && !twoNames ? change : null;
 }
 
+const ARTICLE = phrase('the|my');
 const ADDING = phrase('add');
 
 /** "Add Saturdays to gym". */
@@ -113,8 +120,25 @@ function readAddition({ words }: Clause, scene: Scene): ChangeRequest | null {
   return gives && isSaved(change.ref, scene) ? { ...change, adds: true } : null;
 }
 
+const DIGITS = phrase('#');
+
+/** A note with no verb: "team meeting → 4pm", "gym until the end of March". */
+function readJotting({ words, timing }: Clause, scene: Scene): ChangeRequest | null {
+  const [gap] = [TO, UNTIL].flatMap((word) => word.find(words) ?? []);
+  const naming = words.slice(0, gap?.from);
+  if (!gap || DIGITS.occursIn(naming) || timing.spans.some(({ from }) => from < gap.from)) return null;
+  const ends = UNTIL.lengthAt(words, gap.from) > 0;
+  if (!withinTitle(textOf(ARTICLE.trimStart(naming)), scene.items)) return null;
+  const { change, gives, details } = readSides(
+    { naming, news: words.slice(ends ? gap.from : gap.to) },
+    scene,
+  );
+  return gives && !change.unread && !(ends && details.timing.says.time) ? change : null;
+}
+
 export const readMove = (clause: Clause, scene: Scene): ChangeRequest | null =>
   readMoving(clause, scene) ??
   readSetting(clause, scene) ??
   readReplacement(clause, scene) ??
-  readAddition(clause, scene);
+  readAddition(clause, scene) ??
+  readJotting(clause, scene);

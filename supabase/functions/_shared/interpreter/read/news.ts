@@ -15,11 +15,12 @@ import { readSides, splitAfterName, splitAtTo, TO, type ReadChange, type Sides }
 const MOVED = `[is|are|was|has|have|got] [just|now] [been|being|getting] (moved|moving|moves|rescheduled|changed
   |changing|pushed|postponed|shifted|switched|switching|bumped|delayed|brought)`;
 const WAS_MOVED = phrase(MOVED);
-const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED}`);
+const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED} [me|us]`);
 const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
 const BEING =
   phrase(`(is|are|will be|should be|needs to be|has to be|(is|are) (going to|gonna) be) [now|actually]
-  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes)|now`);
+  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes|will (take|last))|now`);
+const END_OF = phrase('(the|until|through) end of');
 const CONTRACTED = phrase("~'s (at|on|in|now)");
 const THE_LAST = phrase('[my|the|our] (last|final)');
 const ON = phrase('on');
@@ -47,14 +48,17 @@ function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null 
   }
   const free = readScope(words).rest;
   const moved = WAS_MOVED.find(free, 1);
-  const finishing = moved ? null : FINISHING.find(free, 1);
+  const finishing =
+    moved || END_OF.occursIn(free.slice(0, (FINISHING.find(free, 1)?.to ?? 0) + 1))
+      ? null
+      : FINISHING.find(free, 1);
   const found = moved ?? finishing ?? verbIn(free);
   if (!found) return null;
 
   const [before, verb] = [free.slice(0, found.from), free.slice(found.from, found.to)];
   if (finishing) return { naming: before, news: free.slice(found.to - 1), said: true, verb: [] };
   const after = free.slice(found.to);
-  const last = THE_LAST.after(before);
+  const last = new Timing(before).says.anything ? null : THE_LAST.after(before);
   if (last) return { naming: last, news: [...tokenise('until'), ...ON.trimStart(after)], said: true, verb };
 
   // A leading "from next week" belongs with the new pattern.
@@ -79,6 +83,7 @@ export function readNews(clause: Clause, scene: Scene): News | null {
   if (!gives || (details.leftover.length > 0 && !sides.said)) return null;
 
   const changed = sides.said || clause.corrects || SIGN_OF_CHANGE.occursIn(clause.typed);
-  if (!ref.name && !ref.sort) return changed && (ref.when ?? ref.points) ? { change, sure: true } : null;
+  if (!ref.name && !ref.sort)
+    return changed && (ref.when ?? ref.points ?? sides.said) ? { change, sure: true } : null;
   return isKnown(ref, scene) ? { change, sure: changed || isSamePlan(read, scene) } : null;
 }

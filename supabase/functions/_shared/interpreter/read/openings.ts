@@ -18,7 +18,7 @@ const WHICH_REPEATS = `{for (${ME}|myself)|set [up]|scheduled|[that|which|to] [i
 
 const REMINDING = `(${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (reminder|reminders) ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] ${QUALITY} (${REMINDER}|heads [-] up|shout|notice|buzz|memo) ${WHICH_REPEATS}
-  |${DO_NOT} let ${ME} (forget|miss)|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
+  |${DO_NOT} let ${ME} (forget|miss|skip)|(keep|start) (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
   |(be|get) (reminded|notified|alerted|pinged)|[help ${ME}] remember|(make sure|ensure) [that] (i|we) [remember|${DO_NOT} forget]
   |note to self|remind (to|about|of|that|my|the))`;
 /** These are reminders only with a task or a time: "tell me to leave", but not "tell me a joke". */
@@ -42,7 +42,7 @@ const ABSENCE = phrase('out of');
 const LOOSE_OPENING = phrase(`${LOOSE_VERB} [up]`);
 const NO_COMMAND = phrase(`book (club|group|fair|launch|signing|reading|sale|swap|report|review|festival|week)
   |put [the|my] _ (out|away)|put (out|away|up)|make [-] up|set (design|list)|event (planning|planner|setup)
-  |alarm (installation|engineer|service|test|check|company)|(drop|get|start|turn|lock|send|give|throw) (off|out|in)`);
+  |alarm (installation|engineer|service|test|check|company)|(drop|get|start|turn|send|give|throw) (off|out|in)`);
 
 const ON_CALENDAR =
   phrase(`(to|on|in|into|onto) ((my|the|our|your) [work|personal|family|google] ${CALENDAR}|calendar|diary) [app]
@@ -54,6 +54,7 @@ const NO_TRAILING_NOUN = phrase('(smoke|fire|car|burglar|house|the) alarm');
 
 /** Leads from the command to the subject. */
 const CONNECTOR = phrase(`[${ASKING}] [:|,|-] [to|that|[off] about|of|for|regarding|re|as|${CALLED}] [:]`);
+const TO_AS_DIGIT = phrase('2 _ _');
 const BARE_COMMAND_FOLLOWS = phrase(
   `${NUDGE} ${ME} [${WHEN_IT_IS}]|${TELLING} to|tells ${ME} to|wake ${ME} [up]|not [to] forget|[help ${ME}|i need to] remember`,
 );
@@ -71,7 +72,7 @@ const pastConnector = (words: Words): Words => CONNECTOR.after(words) ?? words;
 
 /** "Set a reminder to remind me to…" says the command twice. "Remind me to set an alarm" does not. */
 function taskAfter(words: Words): Words {
-  const task = pastConnector(words);
+  const task = pastConnector(TO_AS_DIGIT.opens(words) ? words.slice(1) : words);
   const inner = BARE_COMMAND_FOLLOWS.after(task);
   return inner ? pastConnector(inner) : task;
 }

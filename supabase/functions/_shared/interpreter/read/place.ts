@@ -17,11 +17,12 @@ const NO_PLACE_BEFORE =
   |sleep|plug|phone|dial|take|put|pay|invest|interested|enrol|enroll|-`);
 const NO_PLACE =
   phrase(`at (least|most|all|once|last|first|some point|(the|that|this|a) [_] (time|moment|latest
-  |earliest|end|start|beginning)|about|around|it|me|him|her|them|risk|ease)`);
+  |earliest|end|start|beginning)|about|around|it|me|him|her|them|risk|ease|time|dawn|daybreak|dusk|sunrise|sunset|bedtime)
+  |in the (meantime|end|future|spring|summer|autumn|fall|winter|world)`);
 
 const VENUE = `(room|rm|office|hall|building|lab|library|park|studio|gym|cafe|café|cafeteria|canteen|centre|center
   |lobby|auditorium|boardroom|theatre|theater|church|square|town|city|pub|bar|restaurant|hotel|lounge|suite)`;
-const INDOORS = phrase(`in [the|my|our] [_] [_] ${VENUE}`);
+const INDOORS = phrase(`in ((the|my|our) _|[_] [_] ${VENUE})`);
 const ONLINE = phrase(
   '(on|via|over) (zoom|[ms|microsoft] teams|skype|google meet|facetime|discord|webex|slack)',
 );
@@ -43,7 +44,11 @@ function isPlace(before: Words, place: Words, name: Words, task: boolean): boole
   if (ONLINE.opens(place)) return true;
   const preposition = place[place.length - name.length - 1]?.normal;
   if (preposition === 'on' || preposition === 'via' || preposition === 'over') return false;
-  if (NO_PLACE_BEFORE.closes(before) && (task || before.length === 1 || preposition === 'in')) return false;
+  if (
+    NO_PLACE_BEFORE.closes(before) &&
+    (task || before.length === 1 || before.at(-2)?.normal === 'to' || preposition === 'in')
+  )
+    return false;
   if (preposition === 'in') return !task && (INDOORS.opens(place) || namesTown(name));
   return name.some(({ kind }) => kind !== 'digits') && (!task || before.length !== 1);
 }

@@ -44,6 +44,7 @@ export const HEADING =
   (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms)|my (day|week|weekend|month|[weekly|daily] plan)
   |upcoming|coming up|[my|the] next|up next`);
 
+export const AM_I_FREE = phrase('free|busy|available');
 export const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 export const ABOUT_EVERYTHING = phrase(`(what|what's|what is|what else is) (on|next|up next|happening|going on
   |coming [up]|planned|scheduled|booked|left|due|there|lined up|in store|first|after|the plan)
@@ -56,7 +57,7 @@ export const ABOUT_ONE =
   |how long (until|before)`);
 export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any");
 export const ABOUT_THE_WORLD =
-  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what can i|should (i|we)
+  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i|should (i|we)
   |(do|did|would|are|were|have) you|your|yourself|the process`);
 export const HOW_IT_LOOKS = phrase("(how|how's) [does|is] [my|the] [_] (look|looking|looks)");
 
@@ -76,7 +77,9 @@ export const FOCUSES: [QuestionRequest['focus'], Phrase][] = [
   ['count', phrase('how many')],
   [
     'availability',
-    phrase("(i|we|be|i'm|calendar|schedule) (free|busy|available|booked|around)|(free|clear|open) ?"),
+    phrase(
+      "(i|we|be|i'm|calendar|schedule) (free|busy|available|booked|around)|(free|clear|open|busy|available) {_} ?",
+    ),
   ],
   ['where', phrase("where|where's|location|address")],
   ['who', phrase("who|who's|accepted|replied|responded")],
@@ -101,7 +104,7 @@ export const OPEN_ENDED = phrase(
 /** The wording of a question, as against the name of what it asks about. */
 export const QUESTION_WORDS =
   phrase(`${TELLING}|${WH}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was
-  |were|will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|times|day|days|date|dates|long|soon|far|many|much|more
+  |were|will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|day|days|date|dates|long|soon|far|many|much|more
   |until|before|left|else|going [on|to]|happening|happen|happens|taking place|coming|lined up|in store|due|doing|look|looks
   |looking|like|shaping|free|busy|available|clear|around|again|still|already|yet|currently|exactly|supposed to|meant to
   |want|need [to]|have to|starting|fall|falls|take place|details|detail|info|information|list|summary|overview|rundown

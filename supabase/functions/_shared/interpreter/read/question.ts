@@ -3,7 +3,6 @@ import { namesItem } from '../find/names.ts';
 import type { QuestionRequest, Reference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
-import { Timing } from '../words/timing.ts';
 import { toWords, withoutMarks } from '../words/words.ts';
 import { wordsBesides, type Clause } from './clause.ts';
 import { readFreeTime } from './free-time.ts';
@@ -18,7 +17,8 @@ const OWN_PERIOD = phrase('(my|the) (day|week|weekend|month)');
 
 function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manner | null {
   if (forms.isQuestion({ words, plain })) return 'outright';
-  if (forms.SHOWING.opens(plain)) return 'show';
+  if (forms.SHOWING.opens(plain) || forms.SHOWING.opens(words)) return 'show';
+  if (questionMark && forms.AM_I_FREE.covers(plain)) return 'outright';
   const isCommand = plain[0]?.normal === 'schedule' && (plain.length > 1 || timing.says.time);
   if (forms.HEADING.opens(words) || (forms.HEADING.opens(plain) && !timing.says.repeat)) {
     return isCommand ? null : 'heading';
@@ -31,6 +31,7 @@ function referenceIn(clause: Clause, scene: Scene): Reference {
   const from = forms.OPEN_ENDED.occursIn(words) ? [] : forms.FROM.wordsIn(words);
   const asking = [
     ...forms.QUESTION_WORDS.wordsIn(plain),
+    ...words.slice(0, forms.SHOWING.lengthAt(words, 0)),
     ...forms.NO_BOUND.wordsIn(timing.wordsOf('bound')),
     ...from,
   ];
@@ -71,13 +72,9 @@ function isAboutSchedule(
   return pointed || manner === 'heading' || (manner === 'show' && onSchedule);
 }
 
-/** "Over Easter", "this term": days that only the user can put dates to. */
-const namesUnknownDays = (name: string): boolean =>
-  ['on', 'in'].some((preposition) => new Timing(toWords(`${preposition} ${name}`)).unread.length > 0);
-
-function wantsOf({ name, many, when }: Reference, plain: Words): QuestionRequest['wants'] {
+function wantsOf({ name, many, when, unknownDays }: Reference, plain: Words): QuestionRequest['wants'] {
   if (forms.LATEST.occursIn(plain) && !when) return 'latest';
-  const single = !many && !when && (name !== '' || forms.ONE_OCCURRENCE.occursIn(plain));
+  const single = !many && !when && !unknownDays && (name !== '' || forms.ONE_OCCURRENCE.occursIn(plain));
   return single || forms.FIRST.occursIn(plain) ? 'first' : undefined;
 }
 
@@ -90,8 +87,7 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
   if (freeTime || !manner) return freeTime;
 
   const ref = referenceIn(clause, scene);
-  const unknownDays =
-    !ref.when && ref.name && namesUnknownDays(ref.name) && !namesItem(ref.name, scene.items);
+
   const question: QuestionRequest = {
     type: 'question',
     // "My next events" asks for more than one.
@@ -102,7 +98,6 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
     focus: forms.FOCUSES.find(([, wording]) => wording.occursIn(typed))?.[0],
     wants: wantsOf(ref, plain),
     general: forms.ABOUT_EVERYTHING.occursIn(words) && !NARROWING.occursIn(plain.slice(2)),
-    unknownDays: unknownDays && !forms.ONE_OCCURRENCE.occursIn(plain) ? true : undefined,
   };
   return isAboutSchedule(manner, question, clause, scene) ? question : null;
 }

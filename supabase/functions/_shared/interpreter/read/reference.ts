@@ -4,12 +4,12 @@ import { withinTitle } from '../find/names.ts';
 import { termsOf } from '../find/terms.ts';
 import type { Reference, Unread } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { textOf } from '../text/tokenise.ts';
+import { textOf, tokenise } from '../text/tokenise.ts';
 import type { Span } from '../when/index.ts';
-import { ALARM, CALENDAR, FROM_NOW_ON, JUST_ONCE, REMINDER } from '../words/fragments.ts';
+import { ALARM, CALENDAR, FROM_NOW_ON, I_AM, JUST_ONCE, REMINDER } from '../words/fragments.ts';
 import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS, Timing } from '../words/timing.ts';
-import { findQuotation, shortened, trimFully } from '../words/words.ts';
+import { findQuotation, shortened, trimFully, withoutMarks } from '../words/words.ts';
 
 const ON_CALENDAR =
   phrase(`[from|off [of]|out of|on|in|to] (my|the|our|this) [whole|entire|work] ${CALENDAR} [app]
@@ -42,6 +42,11 @@ const PLURAL =
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
 const EVERY = phrase('every|each');
 const NEXT = phrase('next|soonest');
+const THOSE_DAYS =
+  phrase(`[on|for|during] ((those|these) (days|dates|weeks|nights|mornings)|(that|the same) (day|week|weekend|month))
+  |(while|when) (${I_AM}|i|we|he's|she's) {_}`);
+const BEFORE_DAYS = phrase('over|during|for|at|on|in|this|next|until|after');
+const LONGEST_SEASON = 3;
 const EXCEPT = phrase('except [for]|apart from|other than|besides|but (not|keep|leave)');
 
 /** Words around a name that are no part of it. */
@@ -49,7 +54,7 @@ const PADDING =
   phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan|plans
   |task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest|same|current
   |scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled|regarding|referencing|that's
-  |i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences|pending|existing|usual|regular|after all|"|'`);
+  |i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences|pending|existing|usual|regular|after all|a (bit|little)|slightly|"|'`);
 const EDGE =
   phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
   |do|me|up|with|there|any|so|but`);
@@ -72,7 +77,7 @@ function timingOf(words: Words, scene: Scene, verb?: Words): Timing {
     from >= 0 &&
     from + 2 <= words.length &&
     !EDGE.occursIn(words.slice(from, from + 2).filter(({ normal }) => normal !== 'with')) &&
-    withinTitle(textOf(words, from, from + 2), scene.items);
+    withinTitle(textOf(words, from, from + 2).replace(/['’]s$/, ''), scene.items);
   const quotation = findQuotation(words);
   const spare = timing.spans.flatMap(({ from, to }) => [
     ...(quotation && from > quotation.from && to < quotation.to ? words.slice(from, to) : []),
@@ -83,9 +88,10 @@ function timingOf(words: Words, scene: Scene, verb?: Words): Timing {
 }
 
 /** "The next three": how many, and the words that say so. */
-function readNext({ words, rest, latent }: Timing): { next?: number; count: Words } {
+function readNext({ words, rest, spans, latent }: Timing): { next?: number; count: Words } {
   const [word] = NEXT.wordsIn(rest);
-  if (!word) return { count: [] };
+  // "The next 3 Saturdays" is all one span.
+  if (!word) return { next: spans.find(({ said }) => said.count)?.said.count, count: [] };
   const number = latent.find(({ kind, from }) => kind === 'number' && words[from - 1] === word);
   const next = Math.min(Math.max(Math.round(number?.amount ?? 1), 1), LIMITS.occurrencesAhead);
   return { next, count: within(words, number ? [number] : []) };
@@ -97,8 +103,23 @@ function nameOf(words: Words): string {
   return termsOf(name).all.length > 0 ? name : '';
 }
 
+/** The time grammar knows which words name seasons and movable feasts, and reports them after "on" or "in". */
+function unknownDaysIn(words: Words, scene: Scene): Words {
+  const those = THOSE_DAYS.wordsIn(words);
+  const start = BEFORE_DAYS.findAll(words).at(-1);
+  const tail = withoutMarks(words.slice(start?.to ?? words.length));
+  if (those.length > 0 || tail.length === 0 || tail.length > LONGEST_SEASON) return those;
+  const isSeason = ['on', 'in'].some(
+    (word) => new Timing([...tokenise(word), ...tail]).unread.length > tail.length,
+  );
+  return isSeason && !withinTitle(textOf(tail), scene.items)
+    ? words.slice(start?.from).filter(({ kind }) => kind !== 'mark')
+    : [];
+}
+
 export function readReference(words: Words, scene: Scene, verb?: Words): { ref: Reference; unread?: Unread } {
-  const { scope, rest } = readScope(ON_CALENDAR.cut(words));
+  const vague = unknownDaysIn(words, scene);
+  const { scope, rest } = readScope(ON_CALENDAR.cut(without(words, vague)));
   const timing = timingOf(rest, scene, verb);
   const { next, count } = readNext(timing);
   const [naming = [], kept] = EXCEPT.split(without(timing.rest, count));
@@ -109,10 +130,13 @@ export function readReference(words: Words, scene: Scene, verb?: Words): { ref: 
     name: nameOf(naming),
     sort: SORTS.find(([, wording]) => wording.occursIn(naming))?.[0],
     when: timing.says.anything ? timing.when : undefined,
-    scope: scope ?? (timing.says.repeat || EVERY.opens(naming) ? 'following' : undefined),
+    scope: scope ?? (!next && (timing.says.repeat || EVERY.opens(naming)) ? 'following' : undefined),
     next,
-    many: PLURAL.occursIn(NOT_A_SCOPE.cut(without(words, within(rest, timing.spans)))) || undefined,
+    many:
+      PLURAL.occursIn(NOT_A_SCOPE.cut(without(words, [...vague, ...within(rest, timing.spans)]))) ||
+      undefined,
     points: POINTER.opens(EDGE.trimStart(naming)) || POINTER.opens(naming) || undefined,
+    unknownDays: textOf(vague) || undefined,
     except: except || undefined,
   };
   return { ref, unread: unread.length > 0 ? { text: textOf(unread) } : undefined };

@@ -30,7 +30,7 @@ const WORDINGS: Wording[] = [
   },
   {
     opens: phrase(
-      `(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to) (${NUDGE}|wake) ${ME} [up]`,
+      `(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to|${DO_NOT} bother) (${NUDGE}|reminding|wake|waking) ${ME} [up]`,
     ),
     sure: true,
     implies: { sort: 'reminder' },
@@ -80,7 +80,7 @@ const WORDINGS: Wording[] = [
   {
     holds:
       phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}|(is|are|~'s) off
-      |(isn't|aren't|[is|are] (not|no longer)) (happening|on|running|going ahead|needed)|fell through`),
+      |(isn't|aren't|[is|are] (not|no longer)) (happening|on|running|going ahead|needed)|fell through|bailed on|pulled out of`),
   },
 ];
 
@@ -121,8 +121,10 @@ export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
       scene,
       without(clause.words, words),
     );
-    const known = ref.name ? isKnown(ref, scene) : !wording.needsName || ref.points;
-    if (!wording.sure && !known && !ABOUT_SCHEDULE.occursIn(words)) continue;
+    const known = ref.name
+      ? isKnown(ref, scene)
+      : !wording.needsName || ref.points || (ref.sort && !ref.many);
+    if (!wording.sure && !known && (wording.needsName || !ABOUT_SCHEDULE.occursIn(words))) continue;
 
     const { scope, sort, many } = wording.implies ?? {};
     const wholeCalendar =

@@ -2,6 +2,7 @@
 import { formatDayTime } from '../../time/format.ts';
 import { toLocal } from '../../time/zone.ts';
 import { factsAbout } from '../find/facts.ts';
+import { isSaved } from '../find/targets.ts';
 import type { CreateRequest, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
@@ -18,17 +19,25 @@ import { readNews } from './news.ts';
 import { opensEvent, opensReminder } from './openings.ts';
 import { holdsQuestion, isQuestion } from './question-forms.ts';
 import { readQuestion } from './question.ts';
+import { readReference } from './reference.ts';
 import { readRemove, readRestore, wantsGone } from './remove.ts';
 import { readSnooze } from './snooze.ts';
-import { forbids, planLikeness, readSmallTalk } from './talk.ts';
+import { isPast, planLikeness } from './stories.ts';
+import { forbids, readSmallTalk } from './talk.ts';
 
 const OFF_TOPIC: Request = { type: 'talk', about: 'off_topic' };
 
 const ABOUT_ME = phrase("i|my|me|i'm|our");
+const MY_DETAIL = phrase("(what's|what is|what are|who's|who is) my");
 const THE_TIME = phrase(
   "(what (time|day|date) is it|(what's|what is) (the (time|date)|today's date)) [today|[right] now]",
 );
 const ANSWERING_INVITE = phrase('accept|decline|reject (the|my)');
+/** A statement with one of these may be about a saved item, in a wording that no reader knows. */
+const SOUNDS_CHANGED =
+  phrase(`moved|rescheduled|pushed|postponed|changed|switched|swapped|bumped|delayed|cancelled|instead
+  |can only (do|make)|running (late|behind)|new time`);
+const INSTEAD = phrase('instead');
 const SUGGESTING = phrase('(how|what) about');
 /** "Remind me when my haircut is" asks, and these do not. */
 const REMINDING_WHEN = phrase(
@@ -53,10 +62,14 @@ function readAsked(clause: Clause, scene: Scene): Request | null {
   if (!asks) return question ?? (holdsQuestion(plain) && !opensEvent(plain) ? OFF_TOPIC : null);
 
   const text = textOf(words);
-  const remembered = ABOUT_ME.occursIn(words) && !timing.says.day && factsAbout(text, scene.facts).length > 0;
-  if (!remembered) return question ?? OFF_TOPIC;
-  if (!question) return { type: 'memory', action: 'recall', text };
-  return question.ref.name ? { ...question, recall: text } : question;
+  const remembered =
+    ABOUT_ME.occursIn(words) &&
+    !timing.says.day &&
+    !timing.says.time &&
+    factsAbout(text, scene.facts).length > 0;
+  if (!question)
+    return remembered || MY_DETAIL.opens(words) ? { type: 'memory', action: 'recall', text } : OFF_TOPIC;
+  return remembered && question.ref.name ? { ...question, recall: text } : question;
 }
 
 function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Request {
@@ -64,6 +77,12 @@ function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Reque
   const news = readNews(clause, scene);
   if (news) return news.sure ? news.change : { type: 'doubt', text, plan, change: news.change };
   const likeness = planLikeness(clause);
+  if (likeness !== 'talk' && clause.timing.says.time && SOUNDS_CHANGED.occursIn(clause.typed)) {
+    const { ref } = readReference(clause.plain, scene);
+    const change =
+      ref.name && isSaved(ref, scene) ? ({ type: 'change', ref, when: plan.when } as const) : undefined;
+    if (change || !INSTEAD.occursIn(clause.typed)) return { type: 'doubt', text, plan, change };
+  }
   if (likeness === 'doubtful' && clause.timing.says.time) return { type: 'doubt', text, plan };
   return likeness === 'plan' ? plan : OFF_TOPIC;
 }
@@ -77,7 +96,8 @@ function readOrder(clause: Clause, scene: Scene): Request {
   const other = readStatedFact(clause) ?? readRemove(clause, scene);
   if (other) return other;
   const plan = readCreate(clause, scene);
-  return plan.form === 'command' ? plan : (readCorrection(clause) ?? readStatement(plan, clause, scene));
+  const correction = isPast(clause) && !clause.corrects ? null : readCorrection(clause);
+  return plan.form === 'command' ? plan : (correction ?? readStatement(plan, clause, scene));
 }
 
 export function readClause(clause: Clause, scene: Scene): Request[] {

@@ -20,13 +20,17 @@ const ABBREVIATION = phrase(
 const LINKS: [Link, Phrase][] = [
   [
     'reason',
+    phrase(`because|(cause|since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|he's|she|she's|they|they're)
+      |(cause|since) (the|my) ~'s|otherwise|or (else|i'll|we'll|they'll|it'll)`),
+  ],
+  ['and', phrase('and|then|also|plus|but|+')],
+  // People often run two sentences together: "the rent is due remind me at 9".
+  [
+    'pause',
     phrase(
-      "because|cause (i|it's|i'm)|(since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|she|they)|otherwise|or else",
+      `[please] (${NUDGE} ${ME}|(can|could) you|invite)|actually|no wait|it will be|so|before (they|it)`,
     ),
   ],
-  ['and', phrase('and|then|also|plus|but|so|+')],
-  // People often run two sentences together: "the rent is due remind me at 9".
-  ['pause', phrase(`[please] (${NUDGE} ${ME}|(can|could) you|invite)|actually|no wait|it will be`)],
 ];
 const NO_BREAK_AFTER = phrase(
   "to|that|will|you|please|don't|not|just|also|and|then|but|so|an|the|said|can|i",

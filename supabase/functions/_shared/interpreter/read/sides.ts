@@ -24,6 +24,8 @@ export const TO = phrase('[back|forward|up|over|out] (to|until|for|into) [be]');
 const PLAIN_TO = phrase('to');
 const FROM = phrase('from');
 const AT_OR_IN = phrase('at|in');
+const DELAYING = phrase('push|postpone|delay|defer|bump|shift|move|slide');
+const FOR = phrase('for');
 const ARTICLE = phrase('the|my');
 const PARTICLE = phrase('back|forward|up|over|out|going|running|only|start|starts|last|repeat|be');
 const ONE_WEEK = phrase('(this|next) week');
@@ -69,7 +71,12 @@ export function splitAfterName(words: Words, verb?: Words): Sides {
   if (!firstOfName) return { naming: [], news: words };
   const span = timing.spans.find(({ from }) => from > words.indexOf(firstOfName));
   const start = Math.min(span?.from ?? words.length, AT_OR_IN.find(words, 1)?.from ?? words.length);
-  return { naming: words.slice(0, start), news: words.slice(start) };
+  // "Push it a week" is a shift, and no length.
+  const by = span?.kind === 'length' && DELAYING.covers(verb ?? []) ? tokenise('by') : [];
+  return {
+    naming: words.slice(0, start),
+    news: [...by, ...(by.length > 0 ? FOR.trimStart(words.slice(start)) : words.slice(start))],
+  };
 }
 
 /** On a series, the week in "guitar is at 6 next week" picks the occurrence and is no new date. */

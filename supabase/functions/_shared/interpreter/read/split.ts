@@ -4,10 +4,11 @@ import type { Scene } from '../scene.ts';
 import { textOf, type Token } from '../text/tokenise.ts';
 import type { Slot, SpanKind } from '../when/index.ts';
 import { ASKING, CORRECTION, NEEDING, trimCourtesy } from '../words/courtesy.ts';
-import { DO_NOT, SCHEDULE_NOUN } from '../words/fragments.ts';
+import { DO_NOT, I_AM, I_WILL, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS, Timing } from '../words/timing.ts';
 import { withoutMarks } from '../words/words.ts';
+import { NUMBERED } from './audit.ts';
 import { clauseOf, type Clause } from './clause.ts';
 import { PADDING } from './details.ts';
 import { splitInvite } from './invite.ts';
@@ -16,9 +17,12 @@ import { opensEvent, opensReminder, readOpening } from './openings.ts';
 import { isQuestion } from './question-forms.ts';
 import { readScope } from './reference.ts';
 import { segmentsOf, type Segment } from './segments.ts';
+import { asClock } from './sides.ts';
+import { isSpeech } from './stories.ts';
 import { NEVER_MIND } from './talk.ts';
+import { PLAN_STATEMENT } from './title.ts';
 
-const EDITING =
+export const EDITING =
   phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone
   |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget`);
 const SHOWING = phrase('show|list|tell me|let me');
@@ -33,9 +37,12 @@ const ASKS_OUTRIGHT = phrase(`{and|also|then|plus} (${ASKING}|also)`);
 const CORRECTING = phrase(`{no|oh|,} ${CORRECTION}`);
 const CARRIES_ON = phrase('with|at|in|on|for|to|from|about|only|just|except|not|instead');
 const LIMITING = phrase('except|unless|not|only|if|apart');
+const JUST_A_LIMIT = phrase(`{${I_AM}|${I_WILL} be|it|it's|there's|they're}`);
+const ENDS_IN_HOUR = phrase('_ {_} #');
 const ADJUNCT = phrase('at|in|with');
 const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const TO = phrase('to');
+const HAS_PLAN = phrase(PLAN_STATEMENT);
 const WITH = phrase('with');
 
 /** A title runs on over at most this many "and"s and commas to reach its date. */
@@ -49,6 +56,9 @@ interface Shape extends Segment {
   empty: boolean;
   hasTime: boolean;
   hasDay: boolean;
+  repeats: boolean;
+  /** "No class in August", "first one on 2 February". */
+  limits: boolean;
   /** It ends on its date or time, so nothing more of its title can follow. */
   closed: boolean;
 }
@@ -64,6 +74,8 @@ function shapeOf(segments: Segment[], kinds: Map<Token | undefined, SpanKind>): 
     empty: withoutMarks(words).length === 0,
     hasTime: has(['time', 'fromNow']),
     hasDay: has(DAY_KINDS),
+    repeats: has(['repeat']),
+    limits: has(['exclusion', 'bound']),
     closed: kinds.has(words.at(-1)),
   };
 }
@@ -107,6 +119,21 @@ function beginsAside(open: Shape, next: Shape, scene: Scene): boolean {
   return next.link === 'pause' && !isGuest && !CARRIES_ON.opens(next.plain) && hasSubject(next);
 }
 
+/** "It's me again, gym tomorrow at 7", "no tennis on Saturday, the courts are closed". */
+function partsFromSpeech(open: Shape, next: Shape): boolean {
+  const isTimed = ({ hasTime, hasDay, limits }: Shape) => hasTime || hasDay || limits;
+  if (next.link !== 'pause' || isTimed(open) === isTimed(next) || CARRIES_ON.opens(next.plain)) return false;
+  if (isTimed(open))
+    return open.closed && hasSubject(open) && isSpeech(next.plain) && !LIMITING.opens(next.plain);
+  return (
+    isSpeech(open.plain) &&
+    hasSubject(next) &&
+    !readOpening(open.plain, false) &&
+    !HAS_PLAN.opens(open.plain) &&
+    !WITH.occursIn(open.plain)
+  );
+}
+
 function beginsClause(
   open: Shape,
   next: Shape,
@@ -114,7 +141,7 @@ function beginsClause(
   answering: boolean,
   scene: Scene,
 ): boolean {
-  if (open.empty) return false;
+  if (open.empty || (open.repeats && next.limits && JUST_A_LIMIT.covers(next.plain))) return false;
   if (next.link !== 'pause' && next.link !== 'and') return true;
   if (CORRECTING.opens(next.words)) return open.closed;
   // "Tomorrow, cancel the gym" and "from now on, …" are one request.
@@ -126,7 +153,8 @@ function beginsClause(
     beginsCommand(open, next, scene) ||
     (SENTENCE.opens(next.words) && (answering || hasSubject(open))) ||
     beginsPlan(open, open.closed ? reach() : next) ||
-    beginsAside(open, next, scene)
+    beginsAside(open, next, scene) ||
+    partsFromSpeech(open, next)
   );
 }
 
@@ -143,8 +171,23 @@ function kindsOf(timing: Timing, segments: Segment[]): Map<Token | undefined, Sp
   );
 }
 
+/** In a list of plans, "standup 9:30, client call 11, yoga 6pm", a bare number is a time like the others. */
+function withListedHours(timing: Timing, expect?: Slot): Timing {
+  if (timing.ofKind('time').length < 2) return timing;
+  const hours = segmentsOf(timing).flatMap(({ words }) => {
+    const item = trimCourtesy(words);
+    return ENDS_IN_HOUR.covers(item) &&
+      !NUMBERED.closes(item) &&
+      item.every((word) => timing.rest.includes(word))
+      ? item.slice(-1)
+      : [];
+  });
+  const spelledOut = timing.words.flatMap((word) => (hours.includes(word) ? asClock([word]) : [word]));
+  return hours.length > 0 ? new Timing(spelledOut, { expect }) : timing;
+}
+
 export function splitClauses(words: Words, scene: Scene, expect?: Slot): Clause[] {
-  const timing = new Timing(words, { expect });
+  const timing = withListedHours(new Timing(words, { expect }), expect);
   const segments = segmentsOf(timing);
   const kinds = kindsOf(timing, segments);
   const shapes = segments.length > 1 ? segments.map((segment) => shapeOf([segment], kinds)) : [];

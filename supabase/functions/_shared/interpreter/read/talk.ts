@@ -1,7 +1,7 @@
-// Tells small talk, stories and opinions from plans.
+// Reads greetings, thanks and the other things that people say and that ask for nothing.
 import type { SmallTalk } from '../../schemas/model.ts';
 import { GREETING, THANKS } from '../words/courtesy.ts';
-import { DO_NOT, I_AM, ME, WEEKDAY } from '../words/fragments.ts';
+import { DO_NOT, I_AM, ME } from '../words/fragments.ts';
 import { phrase, type Phrase } from '../words/phrase.ts';
 import type { Clause } from './clause.ts';
 
@@ -10,7 +10,7 @@ export const NEVER_MIND = `(never mind|nevermind|nvm|nm|forget [about] (it|that)
 
 /** Each is said whole, or opens the clause when it ends in a word that only small talk has. */
 const WHOLE: [SmallTalk, Phrase][] = [
-  ['dropped', phrase(NEVER_MIND)],
+  ['dropped', phrase(`${NEVER_MIND}|don't`)],
   [
     'help',
     phrase(`help [${ME}]|i need [some] help|options|commands|menu|examples|${I_AM} (lost|confused|stuck)`),
@@ -68,39 +68,3 @@ const FORBIDDING =
 
 /** "Don't cancel the dentist" asks for nothing to be done. */
 export const forbids = ({ plain }: Clause): boolean => FORBIDDING.opens(plain);
-
-const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed|took|ran|felt
-  |fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to|got (up|home|back|in))`;
-const PAST = phrase(`${PAST_VERB}|yesterday|ago|last (night|time|year)
-  |(i|we|he|she|they) [just|already|finally|only] (~ed|left|made|won|lost|drove)`);
-const LAST_DAY = phrase(`last (${WEEKDAY}|weekend|week)`);
-const LAST_OF = phrase('last _ (of|in)');
-/** These are past in form and still tell of a plan. */
-const NOT_PAST =
-  phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned|signed|agreed|promised|invited)
-  |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started`);
-
-const REMARK =
-  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|i (wish|hope|hate|love|miss|wonder|feel|bet)|feels|seems
-  |imagine|what if|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|already|sucks|ridiculous|insane|crazy
-  |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
-    (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
-    |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)
-  |(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
-const NEGATION =
-  phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
-  |haven't|nothing|nobody`);
-const OPENS_NEGATED = phrase('no|not|never|if');
-const HEDGE = phrase(
-  `maybe|might|perhaps|possibly|thinking (of|about)|considering|not sure|(i|we) (could|may)`,
-);
-const FUTURE = phrase("tomorrow|tomorrow's|tonight|next|this coming|will|going to");
-
-/** How surely a clause with no command states a plan. */
-export function planLikeness({ words, plain, timing }: Clause): 'plan' | 'doubtful' | 'talk' {
-  const past =
-    PAST.occursIn(NOT_PAST.cut(words)) || (LAST_DAY.occursIn(LAST_OF.cut(words)) && !timing.says.repeat);
-  if (past) return FUTURE.occursIn(words) && timing.says.time ? 'doubtful' : 'talk';
-  if (REMARK.occursIn(words) || NEGATION.occursIn(plain) || OPENS_NEGATED.opens(plain)) return 'talk';
-  return HEDGE.occursIn(plain) ? 'doubtful' : 'plan';
-}

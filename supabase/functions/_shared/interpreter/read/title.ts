@@ -5,7 +5,14 @@ import { textOf } from '../text/tokenise.ts';
 import { NEEDING } from '../words/courtesy.ts';
 import { FROM_NOW_ON, I_AM, I_HAVE, I_WANT, I_WILL } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
-import { runsOf, shortened, trimFully, trimPunctuation } from '../words/words.ts';
+import {
+  isPunctuation,
+  runsOf,
+  shortened,
+  trimFully,
+  trimPunctuation,
+  withoutMarks,
+} from '../words/words.ts';
 
 const FUTURE = `(${I_WILL}|${I_AM} (going to|gonna|planning to|supposed to|meant to|due to)|(i|we) (plan to|should))`;
 const HAVING = `(${I_HAVE}|(${FUTURE} [be]|${I_AM}) (have|having|got)|have [got]|having|got|there's|there (is|are|will be))`;
@@ -18,7 +25,7 @@ const LEAD_IN =
   phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
   |${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]|is|are|will be|a|an|the|my|our|and|then|to|about
   |that|only|but|also|please|for|${FROM_NOW_ON}|(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like
-  |turns out|just (found out|heard)|expecting`);
+  |turns out|fyi|just (found out|heard)|expecting|[almost] forgot`);
 
 const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's|starts|start
   |starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating|recurring|lasts|lasting
@@ -30,6 +37,10 @@ const EVENT_HANGING = phrase(
 const HANGING =
   phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
   |please|again|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
+const AFTERTHOUGHT =
+  phrase(`${I_AM}|${I_WILL} be|there's|they're|it|works|(would|should|will) (work|do)|after that|thereafter|ideally
+  |(is|would be|sounds) (fine|good|great|best|perfect|okay)|i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish`);
+const JOINING = phrase('with|for|to|about|at|in|on|from|and');
 const TASK_END = phrase('for|at|from|by|of');
 /** "Do that" and "get it done" lose their sense without the last word. */
 const NO_SUBJECT = phrase(
@@ -48,7 +59,16 @@ export function tidyTitle(words: Words, whole: Words, task: boolean): Words {
   const trimRun = (run: Words): Words =>
     trimFully(run, (rest) => (task ? TASK_END : EVENT_HANGING).trimEnd(HANGING.trimEnd(rest)));
   const opened = trimFully(words, (rest) => LEAD_IN.after(rest) ?? rest);
-  const title = trimPunctuation(runsOf(opened, whole).flatMap(trimRun));
+  const [first = [], ...later] = runsOf(opened, whole);
+  // "…, 10pm works" and "…, I'm [away on the 26th]" leave nothing of substance behind.
+  const additions = later
+    .filter((run) => withoutMarks(AFTERTHOUGHT.cut(run)).length > 0)
+    .map((run) => {
+      const kept = trimRun(run);
+      const isApart = kept.length > 0 && run.slice(0, 1).some(isPunctuation) && !JOINING.opens(kept);
+      return isApart ? [...run.slice(0, 1), ...kept] : kept;
+    });
+  const title = trimPunctuation([...trimRun(first), ...additions.flat()]);
   const empty = NO_SUBJECT.covers(title) || title.every(({ kind }) => kind === 'mark');
   return empty ? [] : title;
 }

@@ -7,13 +7,13 @@ export const GREETING = `((hi|hey|heyy|hello|hiya|heya|howdy|yo|hola|greetings) 
   |good (morning|afternoon|evening|day)|(morning|afternoon|evening) (!|,))`;
 export const THANKS = `([many] thanks [a lot|so much|a million|again|in advance]|thank you [so much|very much]
   |thankyou|tysm|tia|cheers|ta|much appreciated)`;
-export const CORRECTION = `(actually|wait|sorry|oops|whoops|my (bad|mistake)|on second (thought|thoughts)|correction
+export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (bad|mistake)|on second (thought|thoughts)|correction
   |change of (plan|plans)|hang on|hold on|i (meant|mean|said) [to say])`;
 
 /** People call any assistant by the name of the one they are used to. */
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
-const INTERJECTION = `(okay|oh|ooh|ah|um|umm|uh|er|erm|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
+const INTERJECTION = `(okay|oh|ooh|ah|um|umm|uh|er|erm|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way|heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}
   |yes|sure|alright|anyway|lol|haha|omg|ugh|argh|wow|yay|one more thing|before i forget|quick (one|question)
   |(well|right|great|cool|perfect|nice|awesome|good|fine|now|no|listen|look|first|finally|k) (,|!|.|-)
   |no (wait|sorry|actually|no))`;

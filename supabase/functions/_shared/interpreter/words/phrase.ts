@@ -8,7 +8,9 @@ import type { Token } from '../text/tokenise.ts';
 export type Words = readonly Token[];
 
 /** Gives every index at which a match that begins at `at` can end. */
-type Matcher = (words: Words, at: number) => number[];
+type Matcher = (words: Words, at: number) => Ends;
+type Ends = readonly number[];
+const NO_MATCH: Ends = [];
 
 /** Keeps a search linear however often a message repeats one word. */
 const MOST_REPEATS = 12;
@@ -24,11 +26,11 @@ function oneWord(symbol: string): Matcher {
   };
   return (words, at) => {
     const word = words[at];
-    return word && fits(word) ? [at + 1] : [];
+    return word && fits(word) ? [at + 1] : NO_MATCH;
   };
 }
 
-function advance(matcher: Matcher, words: Words, starts: number[]): number[] {
+function advance(matcher: Matcher, words: Words, starts: Ends): Ends {
   if (starts.length > 1) return [...new Set(starts.flatMap((at) => matcher(words, at)))];
   return starts[0] === undefined ? starts : matcher(words, starts[0]);
 }
@@ -36,7 +38,7 @@ function advance(matcher: Matcher, words: Words, starts: number[]): number[] {
 function upTo(times: number, matcher: Matcher): Matcher {
   return (words, at) => {
     const ends = [at];
-    for (let round = 0, latest = [at]; round < times && latest.length > 0; round += 1) {
+    for (let round = 0, latest: Ends = [at]; round < times && latest.length > 0; round += 1) {
       latest = advance(matcher, words, latest);
       ends.push(...latest);
     }
@@ -58,7 +60,16 @@ function parseSequence(symbols: string[]): Matcher {
     else if (symbol === '{') steps.push(upTo(MOST_REPEATS, parseChoice(symbols)));
     else steps.push(oneWord(symbol));
   }
-  return (words, at) => steps.reduce((ends, step) => advance(step, words, ends), [at]);
+  const [first, ...rest] = steps;
+  if (first && rest.length === 0) return first;
+  return (words, at) => {
+    let ends = first ? first(words, at) : [at];
+    for (const step of rest) {
+      if (ends.length === 0) break;
+      ends = advance(step, words, ends);
+    }
+    return ends;
+  };
 }
 
 /** Alternatives are filed under their first word, so a long list costs one look-up. */
@@ -71,11 +82,14 @@ function parseChoice(symbols: string[]): Matcher {
     if (isLiteral(first)) byFirstWord.set(first, [...(byFirstWord.get(first) ?? []), sequence]);
     else others.push(sequence);
   } while (symbols.pop() === '|');
+  for (const options of byFirstWord.values()) options.push(...others);
 
   return (words, at) => {
-    const ends: number[] = [];
-    for (const option of byFirstWord.get(words[at]?.normal ?? '') ?? []) ends.push(...option(words, at));
-    for (const option of others) ends.push(...option(words, at));
+    let ends = NO_MATCH;
+    for (const option of byFirstWord.get(words[at]?.normal ?? '') ?? others) {
+      const more = option(words, at);
+      if (more.length > 0) ends = ends.length > 0 ? [...ends, ...more] : more;
+    }
     return ends;
   };
 }
@@ -89,14 +103,15 @@ export class Phrase {
   }
 
   /** Compiles on first use, so that a cold start pays only for the phrases that its message meets. */
-  private ends(words: Words, at: number): number[] {
+  private ends(words: Words, at: number): Ends {
     this.matcher ??= parseChoice((this.template.match(/[()[\]{}|]|[^\s()[\]{}|]+/g) ?? []).reverse());
     return this.matcher(words, at);
   }
 
   /** The length of the longest match that begins at `at`, or 0. */
   lengthAt(words: Words, at: number): number {
-    return Math.max(at, ...this.ends(words, at)) - at;
+    const ends = this.ends(words, at);
+    return ends.length > 0 ? Math.max(...ends) - at : 0;
   }
 
   opens(words: Words): boolean {
@@ -178,6 +193,7 @@ export const within = (words: Words, stretches: Stretch[]): Words =>
   stretches.flatMap(({ from, to }) => words.slice(from, to));
 
 export function without(words: Words, unwanted: Words): Words {
+  if (unwanted.length === 0) return words;
   const gone = new Set(unwanted);
   return words.filter((word) => !gone.has(word));
 }

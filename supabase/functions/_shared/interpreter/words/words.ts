@@ -32,7 +32,8 @@ const SLIPS = formsOf({
   anything: 'anythin anyting anythng',
   appointments: 'appoints',
   please: 'pleae plese pleas plase pleease',
-  okay: 'kk okk oki',
+  okay: 'k kk okk oki',
+  with: 'w',
   yes: 'yeah yep yup yea yeh yh aye',
   no: 'nope nah naw',
   actually: 'actualy acutally',
@@ -45,9 +46,14 @@ const COMMAND_WORDS = [
 const LOOKALIKES = wordSet(`rewind remand remainder remained reminding colander cancer chancel deplete whether
   leather feather heather melting incite event evens scheduling rescheduling`);
 
-function respelled(token: Token): Token {
+function respelled(token: Token, index: number, all: Words): Token {
   const { kind, normal } = token;
-  if (kind !== 'word' || LOOKALIKES.has(normal) || COMMAND_WORDS.some((word) => normal.startsWith(word))) {
+  if (
+    kind !== 'word' ||
+    touches(all[index - 1], token) ||
+    LOOKALIKES.has(normal) ||
+    COMMAND_WORDS.some((word) => normal.startsWith(word))
+  ) {
     return token;
   }
   return { ...token, normal: SLIPS.get(normal) ?? nearestWord(normal, COMMAND_WORDS) ?? normal };

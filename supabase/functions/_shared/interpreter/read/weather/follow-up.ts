@@ -8,7 +8,6 @@ import { readReference } from '../reference.ts';
 import { liftWeather, type LiftedWeather } from './lift.ts';
 import { temperatureAt } from './signals.ts';
 
-const LONGEST_FOLLOW_UP = 12;
 const LAST_HOUR = 12;
 const THE_SAME = phrase('[do|add] ([the] same [thing|check]|that|ditto|likewise) (for|to|with|before)');
 const CHANGING = phrase(
@@ -32,8 +31,7 @@ function changedValue(value: Words, { wishes, rest }: LiftedWeather, scene: Scen
 }
 
 export function readWeatherFollowUp(typed: Words, scene: Scene): WeatherRequest | null {
-  const last =
-    typed.length <= LONGEST_FOLLOW_UP && scene.focus ? liftWeather(lastMessage(scene), scene) : null;
+  const last = scene.focus && liftWeather(lastMessage(scene), scene);
   if (!last) return null;
   const words = trimCourtesy(typed);
   const other = THE_SAME.after(words);

@@ -10,7 +10,7 @@ const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|would|be|going|gonn
   |expected|due|supposed|meant|set|about|temperature|temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get
   |getting|turns|rises|climbs|stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
   |predict|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
-const TAIL = `{outside|out [there]|[is|are] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
+const TAIL = `{outside|out [there]|[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
   |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily}`;
 const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications|heads [-] up|watch|thing|one
   |threshold|limit|reminder)`;
@@ -34,12 +34,19 @@ export interface Form {
   reports?: boolean;
 }
 
-const IF = `[but] [only] [${CHECK} [and see|to see]|see|find out] (if|when|whenever|whether|unless|in case|in the event)`;
+const IF = `[but] [only] [${CHECK} [and see|to see]|see|find out] (if|when|whenever|whether|unless|in case|in the event|should|provided|as long as)`;
 export const IF_FORM: Form = {
-  wording: phrase(`${IF} {${GLUE}} ${SIGNALS} ${TAIL}`),
+  wording: phrase(`${IF} {${GLUE}} ${SIGNALS} ${TAIL}|${SIGNAL} permitting`),
   action: 'add',
   alwaysAlert: false,
 };
+
+/** Any words may stand between "if" and a signal that can only be about weather. */
+export const LOOSE_IF = phrase(`${IF} [_] [_] [_] [_] [_] [_] ${SIGNALS} ${TAIL}`);
+/** With a lead in the message, a signal needs no wording at all: "will I need a raincoat? check 20 minutes before". */
+export const WITH_LEAD = phrase(
+  `[${CHECK}|see|find out|${NOTIFY}] {${GLUE}|do|am|how|how's|what's} ${SIGNALS} ${TAIL} {there|is|will be|like|?}`,
+);
 
 /** Where several fit, the longest wins. */
 export const FORMS: Form[] = [
@@ -72,7 +79,7 @@ export const FORMS: Form[] = [
   { wording: phrase(`${CHECK} ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: true },
   {
     wording: phrase(
-      `[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}|(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN}`,
+      `[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}|(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`,
     ),
     action: 'add',
   },
@@ -82,6 +89,4 @@ export const FORMS: Form[] = [
 export const FOLLOW_UP = phrase(
   `{${CHANGE}|it|that|this|to|for|the|just|only|no|,|also|and|add|what about|${GLUE}} ${SIGNALS} [${NOUN}]`,
 );
-export const LOOSE_OPENING = phrase(`${CHECK}|see|find out|${NOTIFY} (how|what|what's|the|of)|is it|will it`);
-export const BARE_SIGNALS = phrase(`${ARTICLES} ${SIGNALS}`);
 export const BARE_REMOVAL = phrase(`${REMOVE} ${ARTICLES} ${SIGNAL}`);

@@ -1,21 +1,14 @@
 // Finds the wordings that ask for a check, in an outline of the message where each weather word is one token.
 import { withinTitle } from '../../find/names.ts';
 import type { Scene } from '../../scene.ts';
+import { isContentWord } from '../../spans/site.ts';
 import { textOf, type Token } from '../../text/tokenise.ts';
 import { trimCourtesy } from '../../words/courtesy.ts';
-import { ME } from '../../words/fragments.ts';
-import { phrase, without, type Words } from '../../words/phrase.ts';
+import { ME, NUDGE } from '../../words/fragments.ts';
+import { phrase, without, type Phrase, type Words } from '../../words/phrase.ts';
 import { Timing } from '../../words/timing.ts';
-import {
-  BARE_REMOVAL,
-  BARE_SIGNALS,
-  FOLLOW_UP,
-  FORMS,
-  IF_FORM,
-  LOOSE_OPENING,
-  SIGNAL,
-  type Form,
-} from './forms.ts';
+import { runsOf } from '../../words/words.ts';
+import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, SIGNAL, WITH_LEAD, type Form } from './forms.ts';
 import type { Signal } from './signals.ts';
 
 export interface Lead {
@@ -39,7 +32,12 @@ export interface Mention {
 }
 
 export const PAUSE = phrase(',|.|;|!|?|+|and|also|plus');
-const REMINDING_TO = phrase(`remind ${ME} {_} to`);
+const REMINDING_TO = phrase(`remind ${ME} {_} to [ask [_]]`);
+const CHECKING = phrase('check');
+const NUDGING = phrase(`${NUDGE} ${ME} {_} (to|about|that)|reminder`);
+const ONLY_WEATHER =
+  phrase(`rain|rains|raining|rainy|rainfall|snow|snows|snowing|snowy|snowed|frost|frosty|icy|drizzle|drizzling|weather
+  |forecast|[_] [_] [-] _ (°|degrees|c|f)`);
 const ADDING = phrase('also|and|add|too|as well|plus|what about');
 /** The other signals are about weather only after "if", "check for" or the like: "lunch with Storm". */
 const PLAINLY_WEATHER = phrase(
@@ -85,30 +83,52 @@ function inForms(outline: Outline, scene: Scene): Mention[] {
     const onwards = fromSignal(said, outline);
     if (!form || length === 0 || (form.reports && !PLAINLY_WEATHER.opens(onwards))) continue;
 
-    // "Remind me to check the weather" is a task of the user's own, and "Snow tubing" may be a title.
-    const isTask = form !== IF_FORM && REMINDING_TO.closes(tokens.slice(0, from));
+    // "Remind me to check the weather at 8" is a task of the user's own, and "Snow tubing" may be a title.
+    const before = tokens.slice(0, from);
+    const reminding = before.slice(REMINDING_TO.trimEnd(before).length);
+    const isTask =
+      reminding.length > 0 &&
+      (!CHECKING.opens(said) ||
+        new Timing([...reminding, ...(PAUSE.split(tokens.slice(from))[0] ?? [])]).says.anything);
     const isTitle = onwards.length > 1 && withinTitle(textOf(onwards, 0, 2), scene.items);
-    if (!isTask && !isTitle) mentions.push({ form, tokens: said });
+    if (!isTask && !isTitle) mentions.push({ form, tokens: [...reminding, ...said] });
     from += length - 1;
   }
   return mentions;
 }
 
-/** A weather word and a lead between two pauses ask for a check, however it is put: "…, forecast 3 hours before". */
-function besideLeads(outline: Outline, found: Mention[]): Mention[] {
-  const { words, tokens, signals, leads } = outline;
-  const claimed = new Set(found.flatMap((mention) => mention.tokens));
-  return PAUSE.split(words).flatMap((part) => {
-    const lead = leads.find((each) => each.words.every((word) => part.includes(word)));
-    const [from, to] = [part[0]?.start ?? 0, lead?.words[0]?.start ?? 0];
-    const before = trimCourtesy(tokens.filter(({ start }) => start >= from && start < to));
-    const isFree = before.some((token) => signals.has(token)) && !before.some((token) => claimed.has(token));
-    const asks =
-      isFree &&
-      (BARE_SIGNALS.covers(before) || LOOSE_OPENING.opens(before)) &&
-      !new Timing(before).says.anything;
-    return asks ? [{ form: { action: 'add' } as const, tokens: before }] : [];
-  });
+/** Wordings that no form lists. A signal with a noun after it describes that noun: "snow boots", "ice fishing". */
+function looseMentions(outline: Outline, found: Mention[]): Mention[] {
+  const { words, signals, leads } = outline;
+  const free = runsOf(
+    without(
+      outline.tokens,
+      found.flatMap(({ tokens }) => tokens),
+    ),
+    outline.tokens,
+  );
+  const matches = (wording: Phrase) =>
+    free.flatMap((run) => wording.findAll(run).map(({ from, to }) => run.slice(from, to)));
+  const endsThought = (tokens: Words) => {
+    const last = signals.get(tokens.findLast((token) => signals.has(token)));
+    return (
+      !signals.has(tokens.at(-1)) ||
+      !isContentWord(words[last?.to ?? 0]) ||
+      new Timing(words.slice(last?.to)).spans[0]?.from === 0
+    );
+  };
+  const opensThought = (tokens: Words) =>
+    !signals.has(tokens[0]) || !isContentWord(words[(signals.get(tokens[0])?.from ?? 0) - 1]);
+  const isUntimed = (tokens: Words) => !new Timing(tokens).says.anything;
+
+  const ifs = matches(LOOSE_IF).filter(
+    (tokens) => ONLY_WEATHER.opens(fromSignal(tokens, outline)) && endsThought(tokens) && isUntimed(tokens),
+  );
+  if (ifs.length > 0) return ifs.map((tokens) => ({ form: IF_FORM, tokens }));
+  if (leads.length <= found.length || NUDGING.occursIn(words)) return [];
+  return matches(WITH_LEAD)
+    .filter((tokens) => opensThought(tokens) && endsThought(tokens) && isUntimed(tokens))
+    .map((tokens) => ({ form: { action: 'add' }, tokens }));
 }
 
 /** Weather words alone are about the check last talked of: "snow instead", "never mind the weather". */
@@ -127,6 +147,6 @@ function onTheirOwn(outline: Outline, scene: Scene): Mention[] {
 
 export function findMentions(outline: Outline, scene: Scene): Mention[] {
   const worded = inForms(outline, scene);
-  const mentions = [...worded, ...besideLeads(outline, worded)];
+  const mentions = [...worded, ...looseMentions(outline, worded)];
   return mentions.length > 0 ? mentions : onTheirOwn(outline, scene);
 }

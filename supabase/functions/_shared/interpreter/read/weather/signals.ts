@@ -20,7 +20,7 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [
     { rule: 'rain' },
     phrase(`(wet|rainy|bad) weather|rain|rains|raining|rainy|rainfall|wet|drizzle|drizzling|showers|pour|pouring|pours|downpour
-      |precipitation|storm|storms|stormy|thunderstorm|thunderstorms|chucking it down|(an|my|the|a) (umbrella|brolly|raincoat)|umbrella`),
+      |precipitation|storm|storms|stormy|thunderstorm|thunderstorms|chucking it down|(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella|brolly (check|alert|warning)`),
   ],
   [{ rule: 'rain', alwaysAlert: true }, phrase('dry')],
   [{ rule: 'snow' }, phrase('snow|snows|snowing|snowy|snowed|snowfall|sleet|blizzard|flurries')],
@@ -122,3 +122,5 @@ export function findSignals(words: Words, units: Units): Signal[] {
   }
   return signals;
 }
+
+export const holdsSignal = (words: Words): boolean => findSignals(words, 'C').length > 0;

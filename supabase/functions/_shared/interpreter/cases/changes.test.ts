@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+import { chatInMemory } from '../../../../../test/support/chat-in-memory.ts';
+import { BUSY_WEEK, gistOf, rowsOf } from '../../../../../test/support/gist.ts';
+
+const TABLES = {
+  moving: `
+push lunch back an hour
+  Event “Lunch with Omar”: Fri 15 Jan at 1:30 PM
+bring the dentist forward 30 mins
+  Event “Dentist”: Thu 14 Jan at 9:00 AM
+move the dentist from 9:30 to 11
+  Event “Dentist”: Thu 14 Jan at 11:00 AM
+move my flight to Lisbon to 4pm
+  Event “Flight to Lisbon”: Thu 28 Jan at 4:00 PM
+the dentist rang, they've moved me to 11:15
+  Event “Dentist”: Thu 14 Jan at 11:15 AM
+lunch is at 1 not 12:30
+  Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
+move the dentist to 11 and lunch to 1
+  Event “Dentist”: Thu 14 Jan at 11:00 AM. Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
+the dentist is on monday at 3
+  Asks [Move it] [Add another]
+`,
+  'one occurrence, or all': `
+cancel guitar
+  Asks [Just this one (Tue 12 Jan)] [From now on] [All of them]
+no guitar on the 19th
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, not Tue 19 Jan
+move guitar to Mondays from next week
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, until 12 January + Every Monday at 5:00 PM
+check the weather 10 min before guitar » invite sam » move guitar to Mondays from next week
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, until 12 January + Every Monday at 5:00 PM; Check for rain 10 minutes before; invites Sam Lee
+move gym to 8
+  Asks [Just this one (Wed 13 Jan)] [From now on] [All of them]
+move gym to 8 on friday
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, Fri 15 Jan moved to Fri 15 Jan at 8:00 AM
+guitar's at 6 next week
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, Tue 19 Jan moved to Tue 19 Jan at 6:00 PM
+from now on move guitar to 6
+  Event “Guitar lesson”: Every Tuesday at 6:00 PM
+move gym from fridays to saturdays
+  Event “Gym”: Every Saturday at 7:00 AM + Every Monday and Wednesday at 7:00 AM
+no more gym on fridays
+  Event “Gym”: Every Monday and Wednesday at 7:00 AM
+add thursdays to gym
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM + Every Thursday at 7:00 AM
+skip tennis the next 3 saturdays
+  Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan, not Sat 23 Jan, not Sat 30 Jan
+my last guitar lesson is on feb 23
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, until 23 February
+stop reminding me to pay rent
+  Reminder “Pay rent” is gone
+skip guitar on the 19th and 26th » guitar is back on for the 19th
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, not Tue 26 Jan
+`,
+  'other fields': `
+rename flight to Lisbon to Lisbon trip
+  Event “Flight to Lisbon” is gone. Event “Lisbon trip”: Thu 28 Jan at 2:10 PM
+lunch with Omar is at Wagamama now
+  Event “Lunch with Omar”: Fri 15 Jan at 12:30 PM; at Wagamama
+make the dentist 45 minutes
+  Event “Dentist”: Thu 14 Jan at 9:30 AM; 45 minutes
+extend lunch by half an hour
+  Event “Lunch with Omar”: Fri 15 Jan at 12:30 PM; 1 hour 30 minutes
+snooze the bank reminder 30 min
+  Reminder “Call the bank”: Tue 12 Jan at 2:30 PM
+`,
+  removing: `
+lunch got cancelled
+  Event “Lunch with Omar” is gone
+I can't make tennis this saturday, the courts are closed
+  Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan
+delete my 2pm
+  Reminder “Call the bank” is gone
+already called the bank, you can delete that
+  Reminder “Call the bank” is gone
+I'm away next week, skip guitar
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, not Tue 19 Jan
+clear friday
+  Asks [Yes, remove them] [No, keep them]
+clear friday » yep
+  Event “Lunch with Omar” is gone. Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
+cancel everything on friday except lunch
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
+`,
+  'a doubtful reference removes nothing': `
+cancel lunch with Tom
+  Asks [Lunch with Omar, Fri 15 Jan at 12:30 PM]
+delete the dentist reminder
+  Asks [Dentist, Thu 14 Jan at 9:30 AM]
+cancel the massage and move it to friday
+  Nothing changes
+cancel gym those days
+  Asks
+skip gym during the move
+  Asks [Just this one (Wed 13 Jan)] [From now on] [All of them]
+cancel lunch and add dinner with Omar on friday
+  Asks [6:00 PM] [7:00 PM] [8:00 PM] [9:00 PM]
+no plans today
+  Nothing changes
+`,
+};
+
+describe.each(Object.entries(TABLES))('%s', (_, table) => {
+  it.each(rowsOf(table))('%s', async (conversation, gist) => {
+    expect(await gistOf(conversation)).toBe(gist);
+  });
+});
+undefined;

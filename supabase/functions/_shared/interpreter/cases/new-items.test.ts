@@ -1,0 +1,130 @@
+import { describe, expect, it } from 'vitest';
+import { chatInMemory } from '../../../../../test/support/chat-in-memory.ts';
+import { gistOf, rowsOf } from '../../../../../test/support/gist.ts';
+
+const TABLES = {
+  'titles, kinds and places': `
+pop a pottery class in for wednesday at 7pm at the old mill
+  Event “Pottery class”: Wed 13 Jan at 7:00 PM; at Old mill
+I've got a viewing tomorrow at 11 in Bristol
+  Event “Viewing”: Wed 13 Jan at 11:00 AM; at Bristol
+friday is team drinks at 5:30pm
+  Event “Team drinks”: Fri 15 Jan at 5:30 PM
+book club thursday 7pm
+  Event “Book club”: Thu 14 Jan at 7:00 PM
+review with Ana tomorrow at 2 on Zoom
+  Event “Review with Ana”: Wed 13 Jan at 2:00 PM; at Zoom
+put "Friday Night Lights" on for monday at 9pm
+  Event “Friday Night Lights”: Mon 18 Jan at 9:00 PM
+create an event called Stocktake on saturday from 2 to 4
+  Event “Stocktake”: Sat 16 Jan at 2:00 PM; 2 hours
+don't let me forget the parcel tomorrow at 9
+  Reminder “Parcel”: Wed 13 Jan at 9:00 AM
+can I get a nudge every weekday at 3pm to stand up
+  Reminder “Stand up”: Every weekday at 3:00 PM
+remind me to meditate for 10 minutes at 4pm
+  Reminder “Meditate for 10 minutes”: Tue 12 Jan at 4:00 PM
+remind me to look at the boiler at 5pm
+  Reminder “Look at the boiler”: Tue 12 Jan at 5:00 PM
+remind me to schedule a service tomorrow at 9
+  Reminder “Schedule a service”: Wed 13 Jan at 9:00 AM
+wake me up at 6:30
+  Reminder “Alarm”: Wed 13 Jan at 6:30 AM
+set a timer for 10 minutes
+  Reminder “Alarm”: Tue 12 Jan at 10:10 AM
+`,
+  'verbs that begin a title, and no command': `
+change the oil sunday at 10
+  Event “Change the oil”: Sun 17 Jan at 10:00 AM
+drop off the keys tomorrow 8:15am
+  Event “Drop off the keys”: Wed 13 Jan at 8:15 AM
+check the oven in 10 minutes
+  Event “Check the oven”: Tue 12 Jan at 10:10 AM
+shift monday 9 to 5
+  Event “Shift”: Mon 18 Jan at 9:00 AM; 8 hours
+remind me to cancel the gym tomorrow at 9
+  Reminder “Cancel the gym”: Wed 13 Jan at 9:00 AM
+`,
+  'reasons and asides stay out of the title': `
+remind me at 9pm to pack because I fly tomorrow
+  Reminder “Pack”: Tue 12 Jan at 9:00 PM
+I started a new job, standup is every weekday at 9:15
+  Event “Standup”: Every weekday at 9:15 AM
+remind me to renew my passport monday 10am, been putting it off for ages
+  Reminder “Renew my passport”: Mon 18 Jan at 10:00 AM
+sorry to bother you but could you add coffee with Kim friday at 3
+  Event “Coffee with Kim”: Fri 15 Jan at 3:00 PM
+`,
+  'one request over several clauses': `
+I have to return the drill by 4pm tomorrow; can you remind me?
+  Reminder “Return the drill”: Wed 13 Jan at 4:00 PM
+Add a quiz on sunday at 7pm. It will be at The Crown and last 2 hours.
+  Event “Quiz”: Sun 17 Jan at 7:00 PM; 2 hours; at The Crown
+vet tomorrow at 3, no wait 4
+  Event “Vet”: Wed 13 Jan at 4:00 PM
+bin day is thursday so remind me every wednesday at 8pm to put them out
+  Reminder “Put them out (Bin day)”: Every Wednesday at 8:00 PM
+dad's birthday is march 3, remind me every year at 9am to call him
+  Reminder “Call him (Dad's birthday)”: Every year on the 3rd of March at 9:00 AM
+`,
+  'several requests in one message': `
+vet tomorrow at 10 and dinner with Sam and Jo friday at 7
+  Event “Vet”: Wed 13 Jan at 10:00 AM. Event “Dinner with Sam and Jo”: Fri 15 Jan at 7:00 PM
+tomorrow: standup 9:30, client call 11, yoga 6pm
+  Event “Standup”: Wed 13 Jan at 9:30 AM. Event “Client call”: Wed 13 Jan at 11:00 AM. Event “Yoga”: Wed 13 Jan at 6:00 PM
+remind me at 6pm to start dinner, then at 7pm to call gran
+  Reminder “Start dinner”: Tue 12 Jan at 6:00 PM. Reminder “Call gran”: Tue 12 Jan at 7:00 PM
+remind me at 3 to ring the shop and cancel my order
+  Reminder “Ring the shop and cancel my order”: Tue 12 Jan at 3:00 PM
+physio friday 3pm, remind me 30 min before and check the weather
+  Event “Physio”: Fri 15 Jan at 3:00 PM; Check for rain 1 hour before. Reminder “Physio in 30 minutes”: Fri 15 Jan at 2:30 PM
+optician tomorrow, and remind me at 5pm to call mum
+  Reminder “Call mum”: Tue 12 Jan at 5:00 PM. Asks [8:00 AM] [9:00 AM] [10:00 AM] [11:00 AM]
+`,
+  'reminders before something': `
+remind me 30 minutes before the dentist
+  Reminder “Dentist in 30 minutes”: Thu 14 Jan at 9:00 AM
+ping me an hour before every guitar lesson to tune up
+  Reminder “Tune up”: Every Tuesday at 4:00 PM
+remind me 3 hours before my flight to Lisbon to book a taxi
+  Reminder “Book a taxi”: Thu 28 Jan at 11:10 AM
+remind me to pack the day before my flight at 6pm
+  Reminder “Pack”: Wed 27 Jan at 6:00 PM
+remind me the night before my flight to pack » 8
+  Reminder “Pack”: Wed 27 Jan at 8:00 PM
+`,
+  'words that are not understood block the write': `
+ballet every monday 4pm except school holidays
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+ballet every monday 4pm. Not during the holidays though.
+  Asks [Go ahead without that] [Never mind]
+standup tomorrow 9:30 and client call 11
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+`,
+};
+
+describe.each(Object.entries(TABLES))('%s', (_, table) => {
+  it.each(rowsOf(table))('%s', async (conversation, gist) => {
+    expect(await gistOf(conversation)).toBe(gist);
+  });
+});
+
+it.each([
+  ['cello lesson friday 5pm', 'lesson'],
+  ['eye test friday 5pm', 'appointment'],
+  ['bowling friday 5pm', 'event'],
+  ['remind me to ring the doctor friday 5pm', 'other'],
+])('files “%s” under %s', async (text, category) => {
+  const { changes } = await chatInMemory().say(text);
+  expect(changes.items.map(({ after }) => after.category)).toEqual([category]);
+});
+
+it('makes 20 items from one message, and none from a message with more', async () => {
+  const list = (count) =>
+    Array.from({ length: count }, (_, day) => `rehearsal on feb ${day + 1} at 5pm`).join('\n');
+  expect((await chatInMemory().say(list(20))).changes.items).toHaveLength(20);
+
+  const { reply, changes } = await chatInMemory().say(list(21));
+  expect(reply).toContain('up to 20 items');
+  expect(changes.items ?? []).toEqual([]);
+});

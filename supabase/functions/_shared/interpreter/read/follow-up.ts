@@ -1,0 +1,45 @@
+// Short messages that mean something only after the one before: "what about Friday?", "and Priya", "never mind".
+import { IT, referenceOf, type Request } from '../requests.ts';
+import type { Scene } from '../scene.ts';
+import { trimCourtesy } from '../words/courtesy.ts';
+import { phrase, type Words } from '../words/phrase.ts';
+import { isFriend, namesIn } from './invite.ts';
+
+type FollowUp = (request: Request, last: Request, words: Words, scene: Scene) => Request | null;
+
+const WHAT_ABOUT = phrase('(what|how) about|and');
+const KEEPING = phrase('leave|keep|worry|matter');
+
+const askedAgain: FollowUp = (request, last, words) => {
+  if (last.type !== 'question' || !WHAT_ABOUT.opens(words)) return null;
+  const ref = referenceOf(request);
+  const when =
+    request.type === 'change' && request.bare ? request.when : request.type === 'question' && ref?.when;
+  return when && !ref?.name && !ref?.sort
+    ? { ...last, wants: undefined, ref: { ...last.ref, next: undefined, when } }
+    : null;
+};
+
+const invitedToo: FollowUp = (request, last, words, scene) => {
+  const friends = namesIn(WHAT_ABOUT.trimStart(trimCourtesy(words)));
+  const known = friends.length > 0 && friends.every((name) => isFriend(name, scene));
+  return last.type === 'invite' && request.type === 'talk' && known
+    ? { type: 'invite', ref: IT, friends }
+    : null;
+};
+
+/** Second thoughts take back what was just saved. With nothing to take back, they must not sound as if they had. */
+const takenBack: FollowUp = (request, last, words, { focus }) => {
+  if (request.type !== 'talk' || request.about !== 'dropped' || KEEPING.occursIn(words)) return null;
+  if (last.type === 'memory' && last.action === 'save') return { ...last, action: 'forget' };
+  if (last.type === 'create' && focus?.cause === 'created')
+    return { type: 'remove', ref: { ...IT, scope: 'all' } };
+  const changed = ['change', 'remove', 'weather', 'invite'].includes(last.type);
+  return changed ? { type: 'remark', text: 'To take back the last change, say “undo”.' } : null;
+};
+
+export function followUp(request: Request, last: Request, words: Words, scene: Scene): Request {
+  // After a question, the last message has not been carried out.
+  const rules = scene.question ? [askedAgain] : [askedAgain, invitedToo, takenBack];
+  return rules.map((rule) => rule(request, last, words, scene)).find(Boolean) ?? request;
+}

@@ -1,0 +1,62 @@
+// Tells stories and opinions from plans, when no command says which they are.
+import { I_AM, WEEKDAY } from '../words/fragments.ts';
+import { phrase, type Words } from '../words/phrase.ts';
+import type { Clause } from './clause.ts';
+
+const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed|took|ran|felt
+  |fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to|been up|got (up|home|back|in))`;
+const PAST =
+  phrase(`${PAST_VERB}|yesterday|ago|# [more] (days|sleeps|weeks) (until|to go)|last (night|time|year)
+  |(i|we|he|she|they) [just|already|finally|only|almost|nearly] (~ed|left|made|won|lost|drove)`);
+const LAST_DAY = phrase(`last (${WEEKDAY}|weekend|week)`);
+const LAST_OF = phrase('last _ (of|in)');
+/** These are past in form and still tell of a plan. */
+const NOT_PAST =
+  phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned|signed|agreed|promised|invited)
+  |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started`);
+
+const REMARK =
+  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|i (wish|hope|hate|love|miss|wonder|feel|bet)|feels|seems
+  |imagine|what if|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|insane|crazy
+  |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
+    (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
+    |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)
+  |(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
+const NEGATION =
+  phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
+  |haven't|nothing|nobody`);
+const OPENS_NEGATED = phrase('no|not|never|if');
+const HEDGE = phrase(
+  `maybe|might|perhaps|possibly|thinking (of|about)|considering|not sure|(i|we) (could|may)`,
+);
+const FUTURE = phrase("tomorrow|tomorrow's|tonight|next|this coming|will|going to");
+
+/** "Traffic at 5pm is a nightmare" says what something is like, where "the plumber is coming" does not. */
+const DESCRIBING = phrase('_ (is|are) _');
+const PLACING =
+  phrase(`(is|are) {always|usually|now|also|only|still|actually} (~ing|~ed|at|in|on|with|for|from|to|due|over|here|back|home
+  |away|off|out|open|up|set|held|when|gonna|and|but|so)|(that|which|who|when|if|what) [_] (is|are)`);
+const OPENS_DESCRIBING = phrase('(is|are) (a|an|so|such|no|like|way|just)');
+
+const SPEECH =
+  phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|me|it|it's|it'll|he|he's|she|she's|they|they're|they've
+  |that's|there's|is|are|was|were|been|has|had|will|can't|won't|don't|isn't|~'s ~ing|thing|things|news|again|treat|rang|called|texted`);
+
+/** True for words that read as something said, and not as the name of something. */
+export const isSpeech = (words: Words): boolean => SPEECH.occursIn(words);
+
+export function isPast({ words, timing }: Clause): boolean {
+  return PAST.occursIn(NOT_PAST.cut(words)) || (LAST_DAY.occursIn(LAST_OF.cut(words)) && !timing.says.repeat);
+}
+
+/** How surely a clause with no command states a plan. */
+export function planLikeness(clause: Clause): 'plan' | 'doubtful' | 'talk' {
+  const { words, plain, timing } = clause;
+  const isAhead = FUTURE.occursIn(words) && timing.says.time;
+  if (isPast(clause)) return isAhead ? 'doubtful' : 'talk';
+  if (REMARK.occursIn(words) || NEGATION.occursIn(plain) || OPENS_NEGATED.opens(plain)) return 'talk';
+  if (DESCRIBING.occursIn(PLACING.cut(plain)) || (OPENS_DESCRIBING.opens(plain) && !timing.says.day)) {
+    return timing.says.day && timing.says.time ? 'doubtful' : 'talk';
+  }
+  return HEDGE.occursIn(plain) ? 'doubtful' : 'plan';
+}
