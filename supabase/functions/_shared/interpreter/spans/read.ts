@@ -1,46 +1,18 @@
 import { textOf, type Token } from '../text/tokenise.ts';
 import { isSchedule, linkBetween, reminderParts, type Candidate } from './candidate.ts';
-import { findClauses, grammarOf, type Clause } from './chart.ts';
+import { findClauses, type Clause } from './chart.ts';
 import { dateOn } from './days.ts';
+import { GRAMMAR } from './grammar.ts';
 import { isName } from './names.ts';
 import { findPlaceZones } from './place-zones.ts';
 import { WEAK } from './rule.ts';
-import { BOUND_RULES } from './rules/bound.ts';
-import { CALENDAR_DATE_RULES } from './rules/calendar-date.ts';
-import { CLOCK_RULES } from './rules/clock.ts';
-import { DATE_RULES } from './rules/date.ts';
-import { DAY_PART_RULES } from './rules/day-part.ts';
-import { DAY_SET_RULES } from './rules/day-set.ts';
-import { EXCLUSION_RULES } from './rules/exclusion.ts';
-import { HOLIDAY_RULES } from './rules/holiday.ts';
-import { LENGTH_RULES } from './rules/length.ts';
-import { isBetween, NUMBER_RULES } from './rules/number.ts';
-import { PERIOD_RULES } from './rules/period.ts';
-import { REPETITION_RULES } from './rules/repetition.ts';
-import { ZONE_RULES } from './rules/zone.ts';
+import { isBetween } from './rules/number.ts';
 import { selectClauses } from './select.ts';
 import type { Span } from './span.ts';
 import { supportWeakSpans } from './support.ts';
 import { leaveToTitle } from './title-words.ts';
 import type { Slot } from './values.ts';
 import { sentenceOf } from './words.ts';
-
-/** Of two clauses that explain the same words equally well, the earlier family wins. */
-const GRAMMAR = grammarOf([
-  ...REPETITION_RULES,
-  ...CLOCK_RULES,
-  ...DATE_RULES,
-  ...CALENDAR_DATE_RULES,
-  ...HOLIDAY_RULES,
-  ...LENGTH_RULES,
-  ...PERIOD_RULES,
-  ...BOUND_RULES,
-  ...EXCLUSION_RULES,
-  ...DAY_PART_RULES,
-  ...DAY_SET_RULES,
-  ...ZONE_RULES,
-  ...NUMBER_RULES,
-]);
 
 const ASKS_FOR_DAY: (Slot | undefined)[] = ['date', 'days', 'start', 'end', 'exclusion'];
 const ASKS_ABOUT_SERIES: (Slot | undefined)[] = ['days', 'end', 'exclusion'];

@@ -1,5 +1,6 @@
 // Gathers spans into one When, whatever their order, and pairs days with their times.
 import { periodAround } from '../spans/days.ts';
+import { ONE_DAY, ONE_YEAR } from '../spans/repeats.ts';
 import type { Span } from '../spans/span.ts';
 import type { Ask, DayPart, Days, Details, Repeat, Said, Slot, TimeOfDay, Timing } from '../spans/values.ts';
 import { defined, isSame } from './lists.ts';
@@ -19,7 +20,7 @@ const SLOTS: Partial<Record<keyof Details, Slot>> = {
 /** A second value for a slot that is filled. */
 function clash(slot: Slot, first: Span, second: Span): Ask {
   const chips = [first.text, second.text].map((text) => text.slice(0, 200));
-  return { slot, question: `I read both "${chips[0]}" and "${chips[1]}". Which should I use?`, chips };
+  return { slot, question: `I read both “${chips[0]}” and “${chips[1]}”. Which should I use?`, chips };
 }
 
 const concat = <Item>(first?: Item[], second?: Item[]) =>
@@ -43,10 +44,8 @@ function bothRepeats(first: Repeat, second: Repeat, link: Span['link']): Repeat 
     [first, second],
     [second, first],
   ] as const) {
-    if (isSame(one.every, { count: 1, unit: 'year' }))
-      return { ...merged, every: other.every, everyYear: true };
-    if (isSame(one.every, { count: 1, unit: 'day' }) && other.weekdays)
-      return { ...merged, every: other.every };
+    if (isSame(one.every, ONE_YEAR)) return { ...merged, every: other.every, everyYear: true };
+    if (isSame(one.every, ONE_DAY) && other.weekdays) return { ...merged, every: other.every };
     if (one.weekdays && one.every?.count === 1 && !other.weekdays && other.every?.unit === 'week')
       return { ...merged, every: other.every };
   }

@@ -115,12 +115,13 @@ const deniesNearbyDay = ({ word, at, repeats, narrowsNearby }: Leftover) =>
   ((DENIES_NEXT.has(word) && narrowsNearby(1)) ||
     (DENIES_LAST.has(word) && ['is', 'are', 'a'].includes(at(-1)) && narrowsNearby(-1)));
 
-/** "The first week of each month", "3 weeks out of 4". */
+/** "The first week of each month", "3 weeks out of 4", "2 earlies 2 lates 4 off". */
 function countsPeriods(leftover: Leftover): boolean {
-  const { word, at, repeats } = leftover;
+  const { word, at, kindAt, repeats } = leftover;
   const counts =
     isNumberAt(leftover, 0) || word === 'last' || hasSense(word, 'ordinal') || hasSense(word, 'spelled');
   const distance = ORDINAL_ENDINGS.has(at(1)) ? 2 : 1;
+  if (counts && at(1) === 'off') return !isNounAt(leftover, 2) && kindAt(-1) !== 'mark';
   return repeats && counts && PERIODS.has(at(distance)) && !isNounAt(leftover, distance + 1);
 }
 

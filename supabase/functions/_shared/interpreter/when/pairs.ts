@@ -1,11 +1,12 @@
 // Which times go with which days, in "Mondays at 5 and Thursdays at 6:30" and its many other orders.
+import { DAILY } from '../spans/repeats.ts';
 import type { Span } from '../spans/span.ts';
 import type { Said } from '../spans/values.ts';
 import { ALL_WEEKDAYS } from './day-rules.ts';
 import { isSame } from './lists.ts';
 import { asWeekdays } from './pattern.ts';
 
-const isDaily = ({ said }: Span) => isSame(said.repeat, { every: { count: 1, unit: 'day' } });
+const isDaily = ({ said }: Span) => isSame(said.repeat, DAILY);
 const hasTimes = ({ said }: Span) => !!said.times;
 const namesDays = ({ kind, said }: Span) =>
   !!(said.repeat?.weekdays ?? said.repeat?.nthDays) ||
@@ -18,30 +19,35 @@ const saying = (span: Span, said: Said, link = span.link): Span => ({
   link,
 });
 
-/** Both name whole days of the same sort, where "Friday … 12 March" would name one day twice. */
+/** They name different days, where "Friday … 12 March" would name one day twice. */
 const areRivals = (first: Span, second: Span) =>
-  (!!weekdaysOf(first) || isDaily(first)) === !!weekdaysOf(second) ||
-  (!!first.said.repeat === !!second.said.repeat && !!first.said.repeat);
+  !!first.said.repeat || !weekdaysOf(first) === !weekdaysOf(second);
 
-/** A list between two partners belongs half to each: "weekdays at [7 and 9] on weekends". */
-function splitSharedList(span: Span, before?: Span, after?: Span, afterThat?: Span): Span[] {
-  if (!before || after?.link !== 'beside' || after.from !== span.to) return [span];
-  const { times = [], days = [], repeat } = span.said;
-  const isTaken =
-    afterThat?.link === 'beside' &&
-    hasTimes(afterThat) === hasTimes(span) &&
-    (hasTimes(afterThat) || namesDays(afterThat));
-  if (isTaken) return [span];
-  if (times.length > 1 && namesDays(before) && namesDays(after) && areRivals(before, after)) {
-    return [saying(span, { times: times.slice(0, -1) }), saying(span, { times: times.slice(-1) }, 'and')];
+/** The last item of a list, as a span apart from the others. */
+function lastApart<Item>(span: Span, items: Item[], saidOf: (items: Item[]) => Said): Span[] {
+  if (items.length < 2) return [span];
+  return [saying(span, saidOf(items.slice(0, -1))), saying(span, saidOf(items.slice(-1)), 'and')];
+}
+
+/** A list between two partners belongs partly to each: "weekdays at [7 and 9] on weekends". */
+function splitSharedList(span: Span, index: number, spans: Span[]): Span[] {
+  const [before, after, afterThat] = [spans[index - 1], spans[index + 1], spans[index + 2]];
+  if (!before || after?.from !== span.to) return [span];
+  const hasOtherPartner =
+    afterThat?.link === 'beside' && (hasTimes(span) ? hasTimes(afterThat) : namesDays(afterThat));
+  if (hasOtherPartner) return [span];
+
+  const { times, days, repeat } = span.said;
+  if (times) {
+    const isShared = namesDays(before) && namesDays(after) && areRivals(before, after);
+    return isShared ? lastApart(span, times, (some) => ({ times: some })) : [span];
   }
-  if (!hasTimes(before) || !hasTimes(after) || span.link !== 'beside' || before.to !== span.from)
-    return [span];
-  if (days.length > 1)
-    return [saying(span, { days: days.slice(0, -1) }), saying(span, { days: days.slice(-1) }, 'and')];
-  const { weekdays = [] } = repeat ?? {};
-  if (weekdays.length !== 2) return [span];
-  return weekdays.map((weekday) => saying(span, { repeat: { ...repeat, weekdays: [weekday] } }, 'and'));
+  if (!hasTimes(before) || !hasTimes(after) || before.to !== span.from) return [span];
+  if (days) return lastApart(span, days, (some) => ({ days: some }));
+  const isPair = repeat?.weekdays?.length === 2;
+  return isPair
+    ? lastApart(span, repeat.weekdays ?? [], (weekdays) => ({ repeat: { ...repeat, weekdays } }))
+    : [span];
 }
 
 /** A group closes once it has days and times, if the spans that are left can fill another. */
@@ -94,9 +100,9 @@ function withoutOverridden(group: Span[], later: Span[][]): Span[] {
   });
 }
 
-/** What a group takes over from the first: its days, or the "every other" of "every other Monday … and Thursday". */
+/** What a group takes over from earlier ones: its days, or the "every other" of "every other Monday … and Thursday". */
 function inherited(group: Span[], groups: Span[][]): Span[] {
-  const others = groups.filter((other) => other !== group).flat();
+  const others = groups.slice(0, groups.indexOf(group)).flat();
   if (!group.some((span) => namesDays(span) || isDaily(span))) {
     const source = others.find((span) => namesDays(span) || isDaily(span));
     return source ? [saying(source, { dayParts: undefined })] : [];
@@ -112,11 +118,10 @@ export function pairUp(spans: Span[]): Span[][] {
   const isOwned = (span: Span) => hasDays(span) || hasTimes(span);
   const shared = spans.filter((span) => !isOwned(span));
   const owned = spans.filter(isOwned);
-  const split = owned.flatMap((span, index) =>
-    splitSharedList(span, owned[index - 1], owned[index + 1], owned[index + 2]),
-  );
+
   const plain = inGroups(owned);
-  const groups = plain.length > 1 && plain.every((group) => group.length === 2) ? plain : inGroups(split);
+  const pairsEvenly = plain.length > 1 && plain.every((group) => group.length === 2);
+  const groups = pairsEvenly ? plain : inGroups(owned.flatMap(splitSharedList));
 
   // Other words between two one-time groups mean that the second is about something else: "…returning Friday at 5".
   const repeats = spans.some(({ said }) => said.repeat);

@@ -4,6 +4,7 @@ import type { Schedule } from '../../schemas/tools.ts';
 import { DAY, midnightOf, MINUTE } from '../../time/local.ts';
 import { instantToWall } from '../../time/zone.ts';
 import { dateOn, range, TODAY } from '../spans/days.ts';
+import { DAILY, ONE_WEEK } from '../spans/repeats.ts';
 import type { Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';
@@ -14,9 +15,6 @@ import { asWeekdays } from './pattern.ts';
 import { seriesSchedules, tooManyRules, type RepeatingTiming } from './series.ts';
 import type { Request } from './starts.ts';
 import type { Plan, Resolved, Setting, Subject, When } from './types.ts';
-
-const DAILY: Repeat = { every: { count: 1, unit: 'day' } };
-const WEEKLY: Repeat = { every: { count: 1, unit: 'week' } };
 
 /** The user's own zone where the name can mean it: IST is Irish time in Dublin. */
 export const zoneNamed = ({ zones = [] }: When, own: string): string | undefined =>
@@ -43,7 +41,7 @@ function impliedRepeat(
     ? lasting.unit === 'day' || (lasting.unit === 'week' && lasting.count === 1)
     : end?.days.type === 'weekday';
   if (isShort) return hasHours ? DAILY : askIfDaily();
-  return asWeekdays(days) ? WEEKLY : {};
+  return asWeekdays(days) ? { every: ONE_WEEK } : {};
 }
 
 /** For a plan that happens once, "starting Monday" and "Monday to Wednesday" name its day. */

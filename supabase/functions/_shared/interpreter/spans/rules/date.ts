@@ -162,7 +162,7 @@ const LISTS = [
   phrase('dates', `<dateRun> ${AND} on? <dates>`, sharingContext),
   phrase(
     'dates',
-    '<dateRun> , on? <dates>',
+    '<dateRun> , <dates>',
     (first, rest) => !saysOneDay(first[0], rest[0]) && sharingContext(first, rest),
   ).as(FIRST_PART),
 ];

@@ -56,7 +56,7 @@ export const EXCLUSION_RULES = [
     'exclusions',
     '<excluded> , <exclusions>',
     (first, rest) => !!first.days && !!rest[0]?.days && [first, ...rest],
-  ),
+  ).where((site) => !wordsIn(site).includes('on', 1)),
   clause('repeat', 'but|except! at? <time> on|at <weekdays>', (time, weekdays) => ({
     repeat: { weekdays },
     times: [time],
