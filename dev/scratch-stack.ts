@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { ROOT, SCRATCH } from './paths.ts';
 import { DEFAULT_PORT, LocalSupabase, type Stack } from './stack.ts';
 
-export const SCRATCH_PORT = Number(process.env.BROLLY_TEST_PORT ?? 54421);
+/** Below the range that the system hands to outgoing connections, so it is never taken by chance. */
+export const SCRATCH_PORT = Number(process.env.BROLLY_TEST_PORT ?? 24321);
 export const STACK_FOLDER = join(SCRATCH, `stack-${SCRATCH_PORT}`);
 const STATUS_FILE = join(STACK_FOLDER, 'stack.json');
 

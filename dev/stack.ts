@@ -82,6 +82,8 @@ export class LocalSupabase {
     const folder = join(this.workdir, 'supabase/functions');
     const names = readdirSync(folder).filter((name) => existsSync(join(folder, name, 'index.ts')));
     await Promise.all(names.map((name) => answering(`${reported.API_URL}/functions/v1/${name}`)));
+    // The emulator fails its first database requests when they arrive together, so one goes ahead.
+    await fetch(`${reported.API_URL}/rest/v1/personas`, { headers: { apikey: reported.SECRET_KEY } });
 
     const log = /^Log\b.*: (.+)$/m.exec(this.run('status'))?.[1];
     return {

@@ -1,6 +1,6 @@
 // `npm run -s replay`: reads conversations as JSON lines, and prints the state after each as a JSON line.
 import { text } from 'node:stream/consumers';
-import { clientFor, connect } from '../accounts.ts';
+import { connect } from '../accounts.ts';
 import { scratchSupabase, startScratchStack } from '../scratch-stack.ts';
 import { conversation } from './conversation.ts';
 import { replay } from './replay.ts';
@@ -10,8 +10,6 @@ const AT_ONCE = 8;
 const lines = (await text(process.stdin)).split('\n').filter((line) => line.trim());
 const stack = await startScratchStack();
 const sql = connect(stack);
-// The emulator can fail its very first database requests when they arrive together, so one goes ahead.
-await clientFor(stack).rpc('username_free', { p_username: 'replay' }).throwOnError();
 
 // The workers share one iterator, so each line goes to one of them.
 const waiting = lines.values();
