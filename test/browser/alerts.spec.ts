@@ -8,6 +8,7 @@ import { functionEnv, sql, stack } from '../support/stack.ts';
 import { chat, systemLine } from './chat-steps.ts';
 import { button, field, openAs, openTab, saveShot } from './support.ts';
 
+/** Call it on a loaded screen: a part that mounts just as the scheme changes can get ahead of the rest. */
 async function reviewLook(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -46,6 +47,7 @@ test('a weather alert arrives in Chat by itself, and its banner opens the item',
 test('both first-run questions can be refused, and are not asked again', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openAs(page, await newAccount({ home: false }), { firstRun: true });
+  await expect(page.getByTestId('empty-chat')).toBeVisible();
   await expect(page.getByTestId('ask-notifications')).toBeVisible();
   await reviewLook(page, 'first-run-notifications');
   await button(page, 'Not now').click();
