@@ -53,7 +53,7 @@ test('both first-run questions can be refused, and are not asked again', async (
   await button(page, 'Not now').click();
   await expect(page.getByTestId('ask-location')).toBeVisible();
   await reviewLook(page, 'first-run-location');
-  await button(page, 'Skip').click();
+  await button(page, 'Not now').click();
 
   await page.reload();
   await expect(page.getByTestId('in-app-only')).toContainText('reminders will appear only in-app');

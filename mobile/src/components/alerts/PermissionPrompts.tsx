@@ -22,9 +22,9 @@ function NotificationQuestion() {
       icon="notifications"
       title="Get reminders on time"
       text="Allow notifications, so that Brolly can reach you while you do other things."
+      onRefuse={finish}
       testID="ask-notifications"
     >
-      <Button compact variant="plain" label="Not now" onPress={finish} />
       <Button
         compact
         label="Allow notifications"
@@ -42,9 +42,9 @@ function LocationQuestion({ onTypeCity }: { onTypeCity: () => void }) {
       icon="location"
       title="Know when to take an umbrella"
       text={locate.error ? errorText(locate.error) : 'Weather checks need a rough idea of where you live.'}
+      onRefuse={() => useAnswered.setState({ location: true })}
       testID="ask-location"
     >
-      <Button compact variant="plain" label="Skip" onPress={() => useAnswered.setState({ location: true })} />
       <Button
         compact
         variant={locate.error ? 'primary' : 'secondary'}

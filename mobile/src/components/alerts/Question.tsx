@@ -1,19 +1,20 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { themedStyles } from '../../theme';
-import { Card, Row, type IconName } from '../ui';
+import { Card, Columns, IconButton, Row, type IconName } from '../ui';
 
 interface Props {
   icon: IconName;
   title: string;
   text: string;
+  onRefuse: () => void;
   /** The answers, as compact buttons. */
   children: ReactNode;
   testID: string;
 }
 
 /** A first-run question above the chat. It steps aside for the keyboard, which leaves little room on a small phone. */
-export function Question({ icon, title, text, children, testID }: Props) {
+export function Question({ icon, title, text, onRefuse, children, testID }: Props) {
   const styles = useStyles();
   const [typing, setTyping] = useState(false);
   useEffect(() => {
@@ -27,13 +28,17 @@ export function Question({ icon, title, text, children, testID }: Props) {
   if (typing) return null;
   return (
     <Card style={styles.card} aria-live="polite" testID={testID}>
-      <Row icon={icon} title={title} subtitle={text} />
-      <View style={styles.answers}>{children}</View>
+      <Row
+        icon={icon}
+        title={title}
+        subtitle={text}
+        trailing={<IconButton icon="close" label="Not now" onPress={onRefuse} />}
+      />
+      <Columns>{children}</Columns>
     </Card>
   );
 }
 
 const useStyles = themedStyles(({ space }) => ({
   card: { gap: space.sm, margin: space.sm, marginBottom: 0, padding: space.md },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
 }));
