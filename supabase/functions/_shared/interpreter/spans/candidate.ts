@@ -12,7 +12,7 @@ export interface Candidate extends Clause {
 }
 
 const LINKS = new Map<string, Span['link']>();
-for (const word of wordSet(', ; : - ( ) / . but')) LINKS.set(word, 'beside');
+for (const word of wordSet(", ; : - ( ) / . but when it's is")) LINKS.set(word, 'beside');
 for (const word of wordSet('and + plus then also again')) LINKS.set(word, 'and');
 for (const word of wordSet('no sorry actually wait oops i mean meant make it that rather'))
   LINKS.set(word, 'instead');

@@ -112,8 +112,9 @@ function supportsDate(candidate: Candidate, around: Surroundings): boolean {
   if (isOwned(candidate)) return false;
   if (around.expect && !measures(candidate)) return true;
   if (around.schedule.some(({ kind }) => kind === 'date')) return false;
-  if (words.includes('the')) return true;
-  if (day.type === 'date' && day.month) return words[0] !== 'for' && !!justAfter(candidate);
+  if (words.includes('the')) return candidate.from === 0 || !!justBefore(candidate);
+  if (day.type === 'date' && day.month)
+    return words[0] !== 'for' && candidate.from < around.taskStart && !!justAfter(candidate);
   return (
     !measures(candidate) && (isBeside(candidate, () => true) || (day.type === 'date' && words.length > 1))
   );

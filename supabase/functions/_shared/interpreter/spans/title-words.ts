@@ -93,10 +93,13 @@ const isReportedDay: TitleRule = (candidate, { upFront, repeats }) =>
 
 /** "Sunday lunch on the 14th", "Christmas Eve rehearsal tomorrow" */
 const namesTheOccasion: TitleRule = (candidate, { others }) => {
-  const type = onlyDay(candidate)?.type;
+  const type = onlyDay(candidate)?.type ?? '';
   const hasDigits = wordsIn(candidate).some((word) => Number(word) > 0);
   return (
-    (type === 'weekday' || type === 'date') && !hasDigits && isAdjective(candidate) && others.some(settlesDay)
+    ['weekday', 'date', 'nth'].includes(type) &&
+    !hasDigits &&
+    isAdjective(candidate) &&
+    others.some(settlesDay)
   );
 };
 

@@ -15,9 +15,10 @@ export interface Token {
 /** The first shape that fits wins. Repeats are bounded so that no message makes the scan quadratic. */
 const SHAPES: [Token['kind'], RegExp][] = [
   ['address', /(?:https?:\/\/|www\.)\S+|[\w.+-]{1,64}@[a-z][\w-]*(?:\.[a-z]+)+/u],
+  ['address', /[a-z]{2,40}\.(?:com|org|net|io)\b/u],
   ['address', /(?<!\w)@(?!(?:noon|midday|midnight|\d+(?:[ap]m?|ish)?)\b)\w{3,}/u],
   ['word', /\b(?:b4|2day|2mor+ow?|2mrw?|2nite|2night|l8r)\b|\bw\/[oc]\b|\bw\/(?![rf]\b|th\b)/u],
-  ['word', /[ap]\. ?m\b\.?|o['’‘ ]? ?clock\b/u],
+  ['word', /[ap]\. ?m\b\.?|(?<=\w )[ap] m\b(?![/&'’-])|o['’‘ ]? ?clock\b/u],
   ['digits', /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?-\d\d?-(?:\d{4}|\d\d)(?![\d:])|\d{1,3}(?:,000)+/u],
   ['digits', /\p{Nd}+(?:[:：]\p{Nd}+)+|\d\d?;\d\d(?!\d)|\d+(?:\.\d+)+|\d+(?:\/\d+)+|\p{Nd}+|[¼½¾]/u],
   ['word', /\p{L}[\p{L}\p{M}]*(?:['’‘`´]\p{L}+)*/u],

@@ -20,6 +20,11 @@ export function findUnread(
   for (const { from, to } of [...schedule, ...spans.filter(({ kind }) => kind === 'time')])
     words.fill('', from, to);
 
+  // So have the words that link two spans: "except Wednesdays, when it's at 10".
+  for (const [index, { link, from }] of schedule.entries()) {
+    if (link) words.fill('', schedule[index - 1]?.to ?? from, from);
+  }
+
   const endingAt = new Map(schedule.map((span) => [span.to, span]));
   const startingAt = new Map(schedule.map((span) => [span.from, span]));
   const repeats = schedule.some(({ said }) => impliesRepeat(said));

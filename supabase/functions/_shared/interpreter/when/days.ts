@@ -2,6 +2,7 @@
 import { FIRST_YEAR, LAST_YEAR } from '../../recurrence/days.ts';
 import { joinWords, MONTHS, ordinal, WEEKDAYS } from '../../time/format.ts';
 import { DAY, daysInMonth, midnightOf } from '../../time/local.ts';
+import type { DaysOf } from '../spans/days.ts';
 import type { Days, Slot } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import {
@@ -19,7 +20,7 @@ import {
   type Run,
 } from './calendar.ts';
 
-type Of<Type extends Days['type']> = Extract<Days, { type: Type }>;
+const OPEN_YEAR = 1;
 
 interface View {
   calendar: Calendar;
@@ -40,7 +41,7 @@ function nextWeekday(weekday: number, { calendar: { today }, otherwise }: View):
   return thisWeeks > today && otherwise ? thisWeeks : thisWeeks + 7 * DAY;
 }
 
-function namedWeekday({ weekday, which }: Of<'weekday'>, view: View): number {
+function namedWeekday({ weekday, which }: DaysOf<'weekday'>, view: View): number {
   const { today } = view.calendar;
   if (which === 'next') return nextWeekday(weekday, view);
   if (which === 'last') return weekdayFrom(today - 7 * DAY, weekday);
@@ -55,7 +56,7 @@ function noSuchDate(day: number, month: number, year: number, { slot, calendar }
   return ask(slot, `${MONTHS[month - 1]} ${year} has no ${ordinal(day)}. Which day do you mean?`, chips);
 }
 
-function nextSuchDate({ day, month, year }: Omit<Of<'date'>, 'type'>, view: View): number {
+function nextSuchDate({ day, month, year }: Omit<DaysOf<'date'>, 'type'>, view: View): number {
   const start = partsOf(view.from);
   const lastDay = month && year ? daysInMonth(year, month) : longestMonth(month ?? 1);
   if (day < 1 || day > lastDay) {
@@ -70,7 +71,7 @@ function nextSuchDate({ day, month, year }: Omit<Of<'date'>, 'type'>, view: View
 }
 
 /** 3/4 has two meanings. 25/12 and 12/25 have one. */
-function numericDate({ first, second, year }: Of<'numeric'>, view: View): number {
+function numericDate({ first, second, year }: DaysOf<'numeric'>, view: View): number {
   const dayFirst = first > 12 || (second <= 12 && view.otherwise);
   return nextSuchDate(
     dayFirst ? { day: first, month: second, year } : { day: second, month: first, year },
@@ -83,7 +84,7 @@ function weekendOf(day: number): Run {
   return { from: to - DAY, to };
 }
 
-function currentPeriod({ unit, plus: later }: Of<'current'>, today: number): Run {
+function currentPeriod({ unit, plus: later }: DaysOf<'current'>, today: number): Run {
   const { year, month } = partsOf(today);
   if (unit === 'year') return monthsFrom(year + later, 1, 12);
   if (unit === 'quarter') return monthsFrom(year, month - ((month - 1) % 3) + later * 3, 3);
@@ -91,17 +92,17 @@ function currentPeriod({ unit, plus: later }: Of<'current'>, today: number): Run
   return (unit === 'week' ? weekOf : weekendOf)(today + later * 7 * DAY);
 }
 
-function nthDay({ day, within }: Of<'nth'>, view: View): number {
+function nthDay({ day, within }: DaysOf<'nth'>, view: View): number {
   const period = runOf(within, view);
   const found = nthDayOf(period, day) ?? ask(view.slot, 'There is no such day then. Which day do you mean?');
-  const comesAgain = within.type === 'month' && !within.year;
+  const comesAgain = within.type === 'month' && !within.year && !within.last;
   return found < view.from && comesAgain
     ? nthDay({ type: 'nth', day, within }, { ...view, from: period.to + DAY })
     : found;
 }
 
 /** "1 to 20 August", said on the 12th, is the stretch under way and not next year's. */
-function rangeOfDays(days: Of<'range'>, view: View): Run {
+function rangeOfDays(days: DaysOf<'range'>, view: View): Run {
   const startingFrom = (earliest: number): Run => {
     const { from } = runOf(days.from, { ...view, from: earliest });
     return { from, to: runOf(days.to, { ...view, from }).to };
@@ -117,8 +118,6 @@ function rangeOfDays(days: Of<'range'>, view: View): Run {
     ? coming
     : ask(view.slot, 'Those days end before they begin. Which days do you mean?');
 }
-
-const OPEN_YEAR = 1;
 
 /** How much a description leaves open: nothing, the year, the month or the week. */
 export function openness(days: Days): number {
@@ -142,7 +141,7 @@ function contradiction(open: Days, found: Run, fixed: Run, { slot, calendar }: V
 }
 
 /** The more open description is looked for inside the other: "Friday" in "next week", or in "12 March". */
-function sameDay({ first, second, corrected }: Of<'both'>, view: View): Run {
+function sameDay({ first, second, corrected }: DaysOf<'both'>, view: View): Run {
   const firstIsOpen =
     openness(first) > openness(second) || (openness(first) === openness(second) && second.type === 'month');
   const [open, other] = firstIsOpen ? [first, second] : [second, first];

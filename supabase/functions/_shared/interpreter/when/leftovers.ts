@@ -122,7 +122,13 @@ function countsPeriods(leftover: Leftover): boolean {
     isNumberAt(leftover, 0) || word === 'last' || hasSense(word, 'ordinal') || hasSense(word, 'spelled');
   const distance = ORDINAL_ENDINGS.has(at(1)) ? 2 : 1;
   if (counts && at(1) === 'off') return !isNounAt(leftover, 2) && kindAt(-1) !== 'mark';
-  return repeats && counts && PERIODS.has(at(distance)) && !isNounAt(leftover, distance + 1);
+  if (word === 'weeks' && kindAt(1) === 'digits') return repeats;
+  const isShare =
+    ['in', 'out'].includes(at(distance + 1)) &&
+    [2, 3].some(
+      (ahead) => isNumberAt(leftover, distance + ahead) || hasSense(at(distance + ahead), 'spelled'),
+    );
+  return (repeats || isShare) && counts && PERIODS.has(at(distance)) && !isNounAt(leftover, distance + 1);
 }
 
 /** "From mid March", "…, August is off". */

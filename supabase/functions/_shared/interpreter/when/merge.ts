@@ -191,6 +191,11 @@ export function mergeWhen(draft: When, said: When, slot?: Slot): When {
   const [timing = {}] = answered;
   const [first = {}] = draft.timings;
 
+  // "7am or 7pm?" was about the end when no start is open: "Friday 5pm until Sunday at 7".
+  const isAboutEnd = slot === 'meridiem' && !first.times?.some(({ start }) => isBare(start));
+  const [end] = (isAboutEnd && draft.endClock && settledBy([{ start: draft.endClock }], timing)) || [];
+  if (end) return { ...draft, endClock: end.start };
+
   let timings = mergedTimings(draft.timings, timing, slot);
   if (answered.length > 1) timings = answered.map((each) => mergedTiming(first, each));
   if (answer.fromNowMin !== undefined && !first.repeat) timings = answered;

@@ -8,12 +8,12 @@ import { DAILY, ONE_WEEK } from '../spans/repeats.ts';
 import type { Repeat, Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';
-import { clockAt } from './hours.ts';
+import { clockAt, DAY_MIN, readHour } from './hours.ts';
 import { groupsOf } from './lists.ts';
 import { instantIn, oneTimeSchedules, scheduleFromNow } from './once.ts';
 import { asWeekdays } from './pattern.ts';
 import { seriesSchedules, tooManyRules, type RepeatingTiming } from './series.ts';
-import type { Request } from './starts.ts';
+import { startsOf, type Request } from './starts.ts';
 import type { Plan, Resolved, Setting, Subject, When } from './types.ts';
 
 /** The user's own zone where the name can mean it: IST is Irish time in Dublin. */
@@ -83,11 +83,36 @@ export function schedulesOf(request: Request): Schedule[] {
   return schedules.length > LIMITS.itemsPerMessage ? tooManyRules() : schedules;
 }
 
+/** In "every other weekend from Friday 6pm to Sunday 6pm", Sunday ends each occurrence and not the series. */
+function withStayOfDays(request: Request): Request {
+  const {
+    timings: [timing = {}, other],
+    start,
+    end,
+    endClock,
+    ...details
+  } = request.when;
+  const named = start ? [start] : timing.days;
+  const [first, second] = (named ? asWeekdays(named) : timing.repeat?.weekdays) ?? [];
+  const [last] = (end && asWeekdays([end.days])) ?? [];
+  const isWeekly = timing.repeat?.weekdays ?? timing.repeat?.every?.unit === 'week';
+  if (!isWeekly || other || !endClock || first === undefined || second !== undefined || last === undefined)
+    return request;
+
+  const [{ minute = 0 } = {}] = startsOf(timing, request);
+  const lengthMin =
+    ((last - first + 7) % 7) * DAY_MIN +
+    readHour(endClock, { clock24: request.calendar.style.clock24 }) -
+    minute;
+  const timings = [{ ...timing, days: undefined, repeat: { ...timing.repeat, weekdays: [first] } }];
+  return { ...request, when: { ...details, lengthMin, timings } };
+}
+
 function planSchedules(setting: Setting, request: Request): Schedule[] {
   const { fromNowMin, shift, timings } = request.when;
   // "Remind me an hour later"
   const minutes = fromNowMin ?? (shift?.unit === 'minute' && shift.count > 0 ? shift.count : undefined);
-  if (minutes === undefined) return schedulesOf(request);
+  if (minutes === undefined) return schedulesOf(withStayOfDays(request));
   if (timings.some(({ repeat }) => repeat)) return schedulesOf(startingFromNow(minutes, setting, request));
   const saysMore = timings.some(({ days, times }) => times || days?.some(({ type }) => type !== 'today'));
   if (saysMore && minutes === 0) return schedulesOf(startingFromNow(minutes, setting, request));

@@ -12,6 +12,7 @@ import { hintsFor, startsOf, type Request } from './starts.ts';
 import { steadyStrand, type Strand } from './strands.ts';
 
 const LONGEST_STEP_MIN = 10_000;
+const SHORTEST_ROUTINE_MIN = 4 * 60;
 const USUAL_HOURS = [
   [8, 20],
   [9, 21],
@@ -45,6 +46,18 @@ function lengthsOf(stepMin: number, { when: { lengthMin } }: Request) {
   return lengthMin && lengthMin < stepMin ? { durationMin: lengthMin } : { runsForMin: lengthMin };
 }
 
+/** With no day named, "hourly from 9 to 5" is a routine. "Every 10 minutes from 5 to 6" may well not be. */
+function isDailyWindow(
+  { minute, durationMin = 0 }: Start,
+  { to }: Bounds,
+  { when, calendar }: Request,
+): boolean {
+  if (durationMin >= SHORTEST_ROUTINE_MIN || to < Infinity || when.lasting) return true;
+  if (when.endClock) return false;
+  const isOver = (minute + durationMin) * MINUTE <= calendar.now % DAY;
+  return ask('days', 'Is that every day, or just on one day?', ['Every day', isOver ? 'Tomorrow' : 'Today']);
+}
+
 /** Steps that are not laid out afresh each day. Undefined when they are. */
 export function steadySteps(
   stepMin: number,
@@ -58,7 +71,8 @@ export function steadySteps(
   const { durationMin, runsForMin } = lengthsOf(stepMin, request);
   const isOneDay = bounds.from !== undefined && bounds.to - bounds.from < DAY;
   const picksDays = repeatsByDay(pattern) || pattern.months || when.except?.some(({ days }) => !days);
-  if (picksDays || (window?.durationMin && !isOneDay) || (timing.times?.length ?? 0) > 1) return undefined;
+  if (picksDays || (timing.times?.length ?? 0) > 1) return undefined;
+  if (window?.durationMin && !isOneDay && isDailyWindow(window, bounds, request)) return undefined;
 
   const first = window
     ? firstAt(window.minute, bounds, request)

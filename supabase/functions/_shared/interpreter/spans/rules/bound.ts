@@ -1,4 +1,5 @@
 // Where a series, or a plan of several days, starts and ends.
+import { DAILY } from '../repeats.ts';
 import { clause, PLAIN, WEAK } from '../rule.ts';
 import { after, beforeContentWord, isPossessive, not, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
@@ -72,6 +73,7 @@ const BOUNDS = [
   clause('bound', 'with? the? last|final! <word> is|being|will_be|:? on? <date>', (_, date) => through(date))
     .inSeries()
     .where(opensClause),
+  clause('bound', 'next|first! on|due|is|due_on <date>', startsOn).inSeries(),
   clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) })).where(
     not(isPossessive),
   ),
@@ -121,12 +123,11 @@ const BOUNDS = [
   clause('repeat', 'for|on? the? next|coming|for! <number> <pluralWeekdays>', countedDays),
   clause('repeat', 'for|on? <number> consecutive|straight! <pluralWeekdays>', countedDays),
   clause('repeat', 'for? <number> <pluralWeekdays> in_a_row|running!', countedDays),
-  clause(
-    'repeat',
-    'for! the? next? <number> <pluralDayPart>',
-    (count, part) =>
-      part !== 'night' && { repeat: { every: { count: 1, unit: 'day' } }, dayParts: [part], count },
-  ),
+  clause('repeat', 'for|for_the_next|the_next! <number> <pluralDayPart>', (count, part) => ({
+    repeat: DAILY,
+    dayParts: [part],
+    count,
+  })).where((site) => wordsIn(site).includes('next') || !wordsIn(site).includes('nights')),
 ];
 
 const LATER_DAY = [

@@ -91,6 +91,11 @@ const PARTS = [
     measuresNothing,
   ),
   phrase('year', "' <digits>", (digits) => digits.length === 2 && 2000 + Number(digits)),
+  phrase(
+    'year',
+    'twenty|two_thousand|two_thousand_and <spelled>',
+    (year) => isBetween(year, 20, 99) && 2000 + year,
+  ),
   phrase('dayNumber', 'the? <ordinal>', (day) => day <= LARGEST_DAY && day),
   phrase('dayNumber', 'the? <number>', (day) => isBetween(day, 1, LARGEST_DAY) && day).where(
     (site) => measuresNothing(site) && !isLabelled(site),

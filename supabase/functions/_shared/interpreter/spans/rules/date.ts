@@ -158,6 +158,8 @@ const LISTS = [
     '<weekday> <weekday>',
     (first, second) => first < second && [weekdayOn(first), weekdayOn(second)],
   ).as(PLAIN),
+  phrase('dateRun', '<date> and the? day_after|next_day|following_day', (date) => [date, offset(date, 1)]),
+  phrase('dateRun', '<date> and the week_after|following_week|one_after', (date) => [date, offset(date, 7)]),
   phrase('dates', '<dateRun>', same),
   phrase('dates', `<dateRun> ${AND} on? <dates>`, sharingContext),
   phrase(

@@ -12,7 +12,7 @@ const WORKDAYS = 'weekdays|workdays|week_days|work_days|working_days|business_da
 
 const TIMETABLE_CODES: [string, number[]][] = [
   ['mwf', [0, 2, 4]],
-  ['tth|tuth|tuthu', [1, 3]],
+  ['tr|tth|tuth|tuthu', [1, 3]],
   ['mtwtf|mtwthf|mtwrf', WORKING_DAYS],
   ['mtwth|mtwr', [0, 1, 2, 3]],
   ['mw', [0, 2]],

@@ -1,6 +1,16 @@
 import { countOf, formatMinutes } from '../../../time/format.ts';
 import { clause, phrase, WEAK } from '../rule.ts';
-import { after, endsGlued, not, saidEarlier, standsAlone, wordSet, type Site } from '../site.ts';
+import {
+  after,
+  endsGlued,
+  lastWord,
+  not,
+  saidEarlier,
+  standsAlone,
+  wordAfter,
+  wordSet,
+  type Site,
+} from '../site.ts';
 import type { Length, Said } from '../values.ts';
 
 const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
@@ -13,7 +23,11 @@ export const MOVING = wordSet(
 const afterTimer = after('reminder', 'alarm', 'timer', 'alert');
 const TOWARDS_EARLIER = wordSet('bring brought pull pulled prepone preponed earlier sooner advance up');
 const TOWARDS_LATER = wordSet('push pushed postpone postponed delay delayed');
+const ME = wordSet('me');
 const FORWARD = wordSet('forward forwards ahead');
+
+const startsRange = (site: Site) =>
+  ['-', 'to', 'until'].includes(wordAfter(site)) && site.sentence.tokens[site.to + 1]?.kind === 'digits';
 
 const minutes = (count: number): Length => ({ count, unit: 'minute' });
 
@@ -76,7 +90,7 @@ const LENGTHS = [
     'length',
     '<number> h|hour|hours <number>',
     (hours, rest) => rest % 5 === 0 && rest < 60 && minutes(hours * 60 + rest),
-  ).where(standsAlone),
+  ).where((site) => standsAlone(site) && !startsRange(site)),
 ];
 
 const CLAUSES = [
@@ -86,11 +100,12 @@ const CLAUSES = [
   clause('fromNow', 'right_now|straight_away|right_away|starting_now|starting_from_now|beginning_now', () =>
     fromNow(minutes(0)),
   ),
+  // "Remind me in 10"
   clause(
     'fromNow',
     'in! <number>',
     (count) => count % 5 === 0 && count > 0 && count <= 90 && fromNow(minutes(count)),
-  ).where((site) => after('me')(site) && standsAlone(site)),
+  ).where((site) => standsAlone(site) && saidEarlier(site, ME)),
   clause('fromNow', 'now', () => fromNow(minutes(0))).as(WEAK),
 
   clause('length', '<length>', lasts).as(WEAK),
@@ -99,7 +114,9 @@ const CLAUSES = [
   clause('length', `and last! for? ${ROUGHLY}? <length>`, lasts),
   clause('length', 'for? <length> -? long|in_a_row|straight!', lasts),
   clause('length', 'for! the next|coming <unit>', lasts),
-  clause('length', 'for! the? next|coming|following|first <length>', lasts),
+  clause('length', 'for! the? next|coming|following|first <length>', lasts).where(
+    (site) => lastWord(site) !== 'nights',
+  ),
 
   clause(
     'lead',

@@ -3,7 +3,16 @@ import { ordinal } from '../../../time/format.ts';
 import { dateOn, THIS_MONTH } from '../days.ts';
 import { EVERY, ONE_MONTH, ONE_YEAR } from '../repeats.ts';
 import { clause, phrase, PLAIN } from '../rule.ts';
-import { firstWord, lastWord, not, standsAlone, wordsIn, type Site } from '../site.ts';
+import {
+  countsSomething,
+  firstWord,
+  lastWord,
+  not,
+  standsAlone,
+  wordAfter,
+  wordsIn,
+  type Site,
+} from '../site.ts';
 import type { Ask, Days, Length, NthDay, Repeat, Said } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -64,7 +73,7 @@ const MONTHLY = [
   phrase('repeat', `${EVERY}? <nthDays> of|in! the|a? month`, (nthDays) => ({ nthDays })),
   phrase('repeat', `${EVERY}? <nthDays> of|in? every|each|the! quarter`, quarterly),
   phrase('repeat', `${EVERY}! <nthDays>`, (nthDays) => !isEverySecond(nthDays) && { nthDays }).where(
-    not(countsDays),
+    (site) => !countsDays(site) && !countsSomething(site) && wordAfter(site) !== 'weekend',
   ),
   phrase(
     'repeat',

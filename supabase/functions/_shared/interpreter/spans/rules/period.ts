@@ -137,6 +137,9 @@ const WHOLE = wordSet('all whole entire rest remainder throughout');
 const SOMETIME = 'sometime|some_time|anytime|later|early|late|only|just';
 
 const CLAUSES = [
+  clause('length', 'the next! <length>', (lasting) => lasting.unit === 'day' && { lasting }).where(
+    (site) => after('me')(site) && !wordsIn(site).includes('nights'),
+  ),
   clause('period', 'for|throughout? <period>', (period) => ({ days: [period], throughout: true }))
     .as(ANCHORED)
     .where((site) => wordsIn(site).some((word) => WHOLE.has(word))),

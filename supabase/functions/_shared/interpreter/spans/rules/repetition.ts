@@ -28,7 +28,7 @@ const WEEKLY = [
   phrase('repeat', `${EVERY}! <weekdays>`, (weekdays) => everyWeeks(1, weekdays)),
   phrase('repeat', `${EVERY_OTHER}! weekday|workday`, () => ({ every: { count: 2, unit: 'workday' } })),
   phrase('repeat', `${EVERY_OTHER}! <weekdays>`, (weekdays) => everyWeeks(2, weekdays)),
-  phrase('repeat', `${EVERY}! second|2_nd weekend`, () => everyWeeks(2, WEEKEND)),
+  phrase('repeat', `${EVERY}! <ordinal> weekend`, (count) => count > 1 && everyWeeks(count, WEEKEND)),
   phrase('repeat', `${EVERY}! second|2_nd <weekdays>`, (weekdays) => ({ weekdays, everySecond: true })),
   phrase(
     'repeat',
