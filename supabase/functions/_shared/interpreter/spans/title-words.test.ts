@@ -5,6 +5,7 @@ describe('words of time that belong to the title', () => {
   test.each([
     ['buy 2 stamps tomorrow at 10', 'buy 2 stamps', 'Wed 13 Jan 10:00'],
     ['tea with April on Friday at 4', 'tea with April', 'Fri 15 Jan 16:00'],
+    ['pay the 2nd instalment at 5', 'pay the 2nd instalment', 'Tue 12 Jan 17:00'],
     ['buy sun cream at 5pm', 'buy sun cream', 'Tue 12 Jan 17:00'],
     ['take 1/2 tablet at 9pm', 'take 1/2 tablet', 'Tue 12 Jan 21:00'],
     ["Ali's 30th Saturday 8pm", "Ali's 30th", 'Sat 16 Jan 20:00'],

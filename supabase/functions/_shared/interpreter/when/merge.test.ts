@@ -31,6 +31,7 @@ describe('an answer fills the open question', () => {
 describe('an answer changes something else too', () => {
   test.each([
     [['Saturday at 8', "pm, and it's Sunday not Saturday"], 'Sun 17 Jan 20:00'],
+    [['Monday or Friday', '3pm'], 'date? Monday / Friday'],
     [['this weekend at 3', 'Monday'], 'Mon 18 Jan 15:00'],
     [['on Friday', '4pm, every week'], 'Fri 15 Jan 16:00, Fri 22 Jan, Fri 29 Jan, Fri 5 Feb…'],
     [['every day', '7am but only on weekdays'], 'Wed 13 Jan 07:00, Thu 14 Jan, Fri 15 Jan, Mon 18 Jan…'],

@@ -1,9 +1,10 @@
 // Lays an answer or a correction over the draft that it belongs to.
-import { inDayPart } from '../spans/day-parts.ts';
-import type { Clock, Days, Details, Repeat, Slot, TimeOfDay, Timing } from '../spans/values.ts';
+import { both, isPlainWeekday, type DaysOf } from '../spans/days.ts';
+import type { Days, Details, Repeat, Slot, TimeOfDay, Timing } from '../spans/values.ts';
 import { openness } from './days.ts';
-import { clockAt, isBare, minuteOf, nearestReading, readingsOf } from './hours.ts';
+import { isBare } from './hours.ts';
 import { defined } from './lists.ts';
+import { mergedTimes, readingPicked } from './merge-times.ts';
 import { asWeekdays } from './pattern.ts';
 import type { When } from './types.ts';
 
@@ -11,31 +12,29 @@ const PERIODS: Days['type'][] = ['current', 'around', 'month', 'year', 'coming',
 
 const isPeriod = (days: Days) => PERIODS.includes(days.type);
 
-/** "Wednesday" after "next week" is in that week, and "the 30th" after "April 31" is in April. */
-function answeredDay(draft: Days, answer: Days): Days {
-  const within = (first: Days): Days => ({
-    type: 'both',
-    first,
-    second: answer,
-    corrected: first.type !== 'numeric',
-  });
-  const date =
-    draft.type === 'both' ? [draft.first, draft.second].find((part) => part.type !== 'weekday') : draft;
-  const isPlainWeekday = answer.type === 'weekday' && !answer.which;
+/** "The 30th" after "April 31" is in April. "The 1st" is more likely in May. */
+function amendedDate(date: DaysOf<'date'>, answer: Days): Days | undefined {
+  if (answer.type === 'month') return { ...date, month: answer.month };
+  if (answer.type === 'year') return { ...date, year: answer.year };
+  const isNearbyDay = answer.type === 'date' && !answer.month && Math.abs(answer.day - date.day) < 20;
+  return isNearbyDay ? { ...date, day: answer.day } : undefined;
+}
 
-  if (date?.type === 'date' && date.month) {
-    if (answer.type === 'date' && !answer.month && Math.abs(answer.day - date.day) < 20)
-      return { ...date, day: answer.day };
-    if (answer.type === 'month') return { ...date, month: answer.month };
-    if (answer.type === 'year') return { ...date, year: answer.year };
-  }
-  if (isPlainWeekday && draft.type === 'both' && date && !isPeriod(date))
-    return within({ type: 'around', unit: 'week', date });
-  if (date && isPeriod(date) && (isPlainWeekday || (answer.type === 'date' && !answer.year)))
-    return within(date);
-  return isPeriod(answer) && !isPeriod(draft) && openness(draft) > 0 && answer.type !== 'range'
-    ? within(draft)
-    : answer;
+function answeredDay(draft: Days, answer: Days): Days {
+  const within = (first: Days): Days => ({ type: 'both', first, second: answer, corrected: true });
+  const parts = draft.type === 'both' ? [draft.first, draft.second] : [];
+  const date = parts.find(({ type }) => type !== 'weekday') ?? draft;
+  const amended = date.type === 'date' && date.month && amendedDate(date, answer);
+  if (amended) return amended;
+
+  // "Wednesday" after "next week"
+  if (isPeriod(date))
+    return isPlainWeekday(answer) || (answer.type === 'date' && !answer.year) ? within(date) : answer;
+  // "Friday" after "Friday 11 March", which is a Thursday
+  if (isPlainWeekday(answer) && date !== draft) return within({ type: 'around', unit: 'week', date });
+  // "April" after "3/4", and "this week" after "next Friday"
+  if (!isPeriod(answer) || answer.type === 'range' || openness(draft) === 0) return answer;
+  return draft.type === 'numeric' ? both(draft, answer) : within(draft);
 }
 
 function mergedDays(draft: Timing, answer: Timing): Days[] | undefined {
@@ -48,74 +47,21 @@ function mergedDays(draft: Timing, answer: Timing): Days[] | undefined {
 function mergedRepeat(draft: Repeat | undefined, answer: Repeat | undefined): Repeat | undefined {
   if (!draft || !answer) return answer ?? draft;
   const { weekdays, nthDays, everySecond, often, every, ...kept } = draft;
-  const perDay = often?.unit === 'day' ? often : undefined;
-  if (answer.weekdays)
-    return defined({
-      ...kept,
-      often: perDay,
-      every: every?.unit === 'week' || (every?.unit === 'month' && !nthDays) ? every : undefined,
-      ...answer,
-    });
-  if (answer.nthDays)
-    return defined({
-      ...kept,
-      often: perDay,
-      every: every?.unit === 'month' || every?.unit === 'year' ? every : undefined,
-      ...answer,
-    });
-  const changesUnit =
-    answer.every && answer.every.unit !== (every?.unit ?? (nthDays ? 'month' : 'week')) && !everySecond;
-  return changesUnit ? { ...kept, ...answer } : { ...draft, ...answer };
-}
-
-/** "7pm" in answer to "7am or 7pm?" settles that clock and keeps its end and the other times. */
-function settledBy(times: TimeOfDay[], answer: Timing): TimeOfDay[] | undefined {
-  const [time, other] = answer.times ?? [];
-  const [part] = answer.dayParts ?? [];
-  if (!time && part && times.length === 1) {
-    return times.map((each) => ({
-      ...each,
-      start: inDayPart({ ...each.start, notation: 'bare' }, part) ?? each.start,
-    }));
+  const unit = every?.unit ?? (nthDays ? 'month' : 'week');
+  if (!answer.weekdays && !answer.nthDays) {
+    const changesUnit = answer.every && answer.every.unit !== unit && !everySecond;
+    return { ...(changesUnit ? kept : draft), ...answer };
   }
-  const settle = (start: Clock) => {
-    if (!time) return part && inDayPart(start, part);
-    return (
-      !other &&
-      !time.end &&
-      !isBare(time.start) &&
-      readingsOf(start).includes(minuteOf(time.start)) &&
-      time.start
-    );
-  };
-  const index = times.findIndex(({ start }) => isBare(start) && settle(start));
-  const open = times[index];
-  return open && times.with(index, { ...open, start: settle(open.start) || open.start });
-}
-
-/** A bare hour that corrects a settled one is the reading nearest to it. */
-function nearDraft(time: TimeOfDay, [old]: TimeOfDay[] = []): TimeOfDay {
-  const nearest =
-    old && !isBare(old.start) && isBare(time.start) && !time.end
-      ? nearestReading(time.start, minuteOf(old.start))
-      : undefined;
-  return nearest === undefined ? time : { start: clockAt(nearest) };
-}
-
-function mergedTimes(draft: Timing, answer: Timing, slot?: Slot): Pick<Timing, 'times' | 'dayParts'> {
-  const saysHalf = !answer.times && answer.dayParts?.every((part) => part === 'am' || part === 'pm');
-  const settled = (slot === 'meridiem' || saysHalf) && draft.times && settledBy(draft.times, answer);
-  if (settled) return { times: settled };
-  if (!answer.times) {
-    const stillFits =
-      !answer.dayParts ||
-      draft.times?.every(({ start }) => answer.dayParts?.some((part) => inDayPart(start, part)));
-    return { times: stillFits ? draft.times : undefined, dayParts: answer.dayParts ?? draft.dayParts };
-  }
-  const isCorrection = slot !== 'time' && !answer.dayParts;
-  const times = isCorrection ? answer.times.map((time) => nearDraft(time, draft.times)) : answer.times;
-  const stillHolds = times.every(({ start }) => draft.dayParts?.some((part) => inDayPart(start, part)));
-  return { times, dayParts: answer.dayParts ?? (stillHolds ? draft.dayParts : undefined) };
+  // New days keep the interval that they fit: "every other week" and then "Fridays".
+  const fits = answer.weekdays
+    ? unit === 'week' || (unit === 'month' && !nthDays)
+    : unit === 'month' || unit === 'year';
+  return defined({
+    ...kept,
+    often: often?.unit === 'day' ? often : undefined,
+    every: fits ? every : undefined,
+    ...answer,
+  });
 }
 
 /** For a series, "Thursday" is its weekday. For one day in June, "the first Friday" is that day. */
@@ -134,24 +80,50 @@ function mergedTiming(draft: Timing, said: Timing, slot?: Slot): Timing {
   return defined({ days: mergedDays(draft, answer), repeat, ...mergedTimes(draft, answer, slot) });
 }
 
-/** With several timings, an answer about an hour is for those that it fits. */
-function mergedTimings(drafts: Timing[], answer: Timing, slot?: Slot): Timing[] {
-  const isAsked = ({ times }: Timing) => {
-    if (slot === 'time') return !times;
-    const isOpen = times?.some(({ start }) => isBare(start) && start.hour >= 6 && start.hour <= 8);
-    return slot === 'meridiem' && !!times && !!isOpen && !!settledBy(times, answer);
-  };
-  const asked =
-    slot === 'date' && answer.days ? [drafts.find(hasOpenDay) ?? drafts[0]] : drafts.filter(isAsked);
+const isUnclear = (days: Days) =>
+  isPeriod(days) || days.type === 'numeric' || (days.type === 'weekday' && days.which === 'next');
+
+/** Of several timings, those that the question was about. */
+function askedAbout(drafts: Timing[], answer: Timing, slot?: Slot): Timing[] {
+  if (slot === 'time') return drafts.filter(({ times }) => !times);
+  if (slot === 'date' && answer.days)
+    return [...drafts.filter(({ days }) => days?.some(isUnclear)), ...drafts].slice(0, 1);
+  const isAnswered = ({ start }: TimeOfDay) =>
+    isBare(start) && start.hour >= 6 && start.hour <= 8 && readingPicked(start, answer);
+  return slot === 'meridiem' ? drafts.filter(({ times }) => times?.some(isAnswered)) : [];
+}
+
+function mergedTimings(
+  { timings: drafts }: When,
+  { timings: answers, fromNowMin }: When,
+  slot?: Slot,
+): Timing[] {
+  const [first = {}] = drafts;
+  const [answer = {}] = answers;
+  if (fromNowMin !== undefined && !first.repeat) return answers;
+  if (answers.length > 1) return answers.map((each) => mergedTiming(first, each));
+  const asked = askedAbout(drafts, answer, slot);
   return drafts.map((draft) =>
     asked.length === 0 || asked.includes(draft) ? mergedTiming(draft, answer, slot) : draft,
   );
 }
 
-const hasOpenDay = ({ days = [] }: Timing) =>
-  days.some(
-    (day) => isPeriod(day) || day.type === 'numeric' || (day.type === 'weekday' && day.which === 'next'),
-  );
+/** "3pm" does not answer "Monday or Tuesday?", so that doubt stays. */
+function speaksTo(slot: Slot, answer: When): boolean {
+  const [{ times, days, repeat } = {}] = answer.timings;
+  const said: Record<Slot, unknown> = {
+    time: times ?? answer.fromNowMin ?? answer.shift ?? answer.endClock ?? answer.after ?? answer.before,
+    meridiem: times,
+    date: days ?? repeat,
+    days: days ?? repeat ?? answer.count,
+    start: answer.start,
+    end: answer.count ?? answer.lasting ?? answer.end,
+    exclusion: answer.except,
+    length: answer.lengthMin ?? answer.endClock ?? times,
+    zone: answer.zones,
+  };
+  return said[slot] !== undefined;
+}
 
 /** A bare date answers the question that was asked: "When should it end?" – "5 June". */
 function inAskedSlot(answer: When, slot?: Slot): When {
@@ -165,11 +137,12 @@ function inAskedSlot(answer: When, slot?: Slot): When {
 }
 
 /** The draft's details, less those that the answer supersedes. */
-function keptDetails({ timings, doubt, ...draft }: When, answer: When, slot?: Slot): Details {
+function keptDetails({ timings, ...draft }: When, answer: When, slot?: Slot): Details {
   const kept: Details = draft;
   const [{ times, days } = {}] = answer.timings;
   const drop = (...keys: (keyof Details)[]) => keys.forEach((key) => (kept[key] = undefined));
 
+  if (kept.doubt && speaksTo(kept.doubt.slot, answer)) drop('doubt');
   if (times || days) drop('fromNowMin', 'shift');
   if (times) drop('after', 'before');
   if (times?.some(({ end }) => end)) drop('lengthMin', 'endClock');
@@ -187,17 +160,16 @@ function keptDetails({ timings, doubt, ...draft }: When, answer: When, slot?: Sl
 
 export function mergeWhen(draft: When, said: When, slot?: Slot): When {
   const answer = inAskedSlot(said, slot);
-  const { timings: answered, except, ...details } = answer;
-  const [timing = {}] = answered;
-  const [first = {}] = draft.timings;
+  const { timings, except, ...details } = answer;
 
   // "7am or 7pm?" was about the end when no start is open: "Friday 5pm until Sunday at 7".
-  const isAboutEnd = slot === 'meridiem' && !first.times?.some(({ start }) => isBare(start));
-  const [end] = (isAboutEnd && draft.endClock && settledBy([{ start: draft.endClock }], timing)) || [];
-  if (end) return { ...draft, endClock: end.start };
-
-  let timings = mergedTimings(draft.timings, timing, slot);
-  if (answered.length > 1) timings = answered.map((each) => mergedTiming(first, each));
-  if (answer.fromNowMin !== undefined && !first.repeat) timings = answered;
-  return defined({ ...keptDetails(draft, answer, slot), ...details, timings });
+  const isStartOpen = draft.timings.some(({ times }) => times?.some(({ start }) => isBare(start)));
+  const endClock =
+    slot === 'meridiem' && !isStartOpen && draft.endClock && readingPicked(draft.endClock, timings[0] ?? {});
+  if (endClock) return { ...draft, endClock };
+  return defined({
+    ...keptDetails(draft, answer, slot),
+    ...details,
+    timings: mergedTimings(draft, answer, slot),
+  });
 }

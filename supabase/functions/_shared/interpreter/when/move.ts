@@ -24,6 +24,7 @@ import {
 import { findDays, findRun, inCalendar } from './days.ts';
 import { clockAt, minutesUntil } from './hours.ts';
 import { defined } from './lists.ts';
+import { saysOnlyHalf } from './merge-times.ts';
 import { dayAhead, instantIn, stillAhead } from './once.ts';
 import { asWeekdays, repeatsByDay } from './pattern.ts';
 import { checkDoubt, schedulesOf, zoneNamed } from './plan.ts';
@@ -192,9 +193,9 @@ function newMoment(timing: Timing, change: Change): Move {
   }
   const saysTime = timing.times ?? timing.dayParts ?? when.after ?? when.before;
   // "PM" alone keeps the hour.
-  const saysHalf = timing.dayParts?.every((part) => part === 'am' || part === 'pm');
   const times =
-    timing.times ?? (saysHalf ? [{ start: { ...clockAt(near), notation: 'bare' as const } }] : undefined);
+    timing.times ??
+    (saysOnlyHalf(timing) ? [{ start: { ...clockAt(near), notation: 'bare' as const } }] : undefined);
   const [start, otherStart] = saysTime ? startsOf({ ...timing, times }, change) : [];
   if (otherStart) ask('time', 'Which one time should it be?');
 

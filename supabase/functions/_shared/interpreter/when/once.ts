@@ -8,13 +8,13 @@ import type { Days, Timing } from '../spans/values.ts';
 import { ask } from './ask.ts';
 import { daysOf, dayWords, isOneDay, type Calendar, type Run } from './calendar.ts';
 import { findDays, findRun, inCalendar } from './days.ts';
-import { DAY_MIN, readHour, type Start } from './hours.ts';
+import { DAY_MIN, minutesUntil, readHour, type Start } from './hours.ts';
 import { checkedLength, startsOf, type Request } from './starts.ts';
 import type { Setting } from './types.ts';
 
 const DAY_CHIPS = 7;
 
-export function askWhichDay({ from, to }: Run, calendar: Calendar): never {
+function askWhichDay({ from, to }: Run, calendar: Calendar): never {
   const ahead = { from: Math.max(from, midnightOf(calendar.now)), to };
   return ask(
     'date',
@@ -102,7 +102,9 @@ export function scheduleFromNow(minutes: number, setting: Setting, { when, calen
   const at = instantIn(minutes, setting);
   const wall = instantToWall(at, calendar.timeZone);
   if (at <= setting.now) stillAhead(wall, calendar);
-  const durationMin = checkedLength(when.lengthMin);
+  const durationMin = checkedLength(
+    when.lengthMin ?? (when.endClock && minutesUntil(when.endClock, (wall % DAY) / MINUTE)),
+  );
   // In the hour that a clock change repeats, only an instant can name the second pass.
   const start = wallToInstant(wall, calendar.timeZone) === at ? localOf(wall) : isoOf(at);
   return { start, ...(durationMin && { durationMin }) };

@@ -1,6 +1,7 @@
 // Days and hours that a question asks about, or that name occurrences.
 import { DAY, localOf, midnightOf, MINUTE, timeAtMinute } from '../../time/local.ts';
-import type { DayPart, Timing } from '../spans/values.ts';
+import { DAY_PART_HOURS } from '../spans/day-parts.ts';
+import type { Timing } from '../spans/values.ts';
 import { resolved } from './ask.ts';
 import { lastDayOf } from './bounds.ts';
 import {
@@ -15,25 +16,13 @@ import {
   type Run,
 } from './calendar.ts';
 import { findDays, findRun, inCalendar } from './days.ts';
-import { DAY_MIN, isBare, readHour, readingsOf, readTimes, type Hints } from './hours.ts';
+import { isBare, readHour, readingsOf, readTimes, type Hints } from './hours.ts';
 import { defined } from './lists.ts';
-import { limitedHours, type HoursOfDay } from './starts.ts';
+import { hoursBetween, limitedHours, type HoursOfDay } from './starts.ts';
 import type { Period, Resolved, Selection, Setting, When } from './types.ts';
 
-const WHOLE_DAY: HoursOfDay = { from: '00:00', to: '23:59' };
 /** How far "what do I have on Mondays" looks. */
 const WEEKDAYS_AHEAD = 27 * DAY;
-
-const ASKED_HOURS: Record<DayPart, HoursOfDay> = {
-  am: { from: '00:00', to: '12:00' },
-  pm: { from: '12:00', to: '23:59' },
-  morning: { from: '00:00', to: '12:00' },
-  lunchtime: { from: '11:30', to: '14:30' },
-  afternoon: { from: '12:00', to: '18:00' },
-  evening: { from: '17:00', to: '23:59' },
-  night: { from: '17:00', to: '23:59' },
-  later: WHOLE_DAY,
-};
 
 const weekdaysIn = ({ timings }: When) => timings.flatMap(({ repeat }) => repeat?.weekdays ?? []);
 
@@ -50,24 +39,13 @@ function runsOf(when: When, calendar: Calendar): Run[] {
   return [{ from, to: Math.max(from, inCalendar(plus(from, when.lasting), 'end') - DAY) }];
 }
 
-const hoursFrom = (minute: number, minutes: number): HoursOfDay => ({
-  from: timeAtMinute(Math.min(minute, DAY_MIN - 2)),
-  to: timeAtMinute(Math.min(minute + minutes, DAY_MIN - 1)),
-});
-
 /** "In the afternoon", "after 3", "before noon". */
 function partOfDay(when: When): HoursOfDay | undefined {
   const parts = when.timings.flatMap(({ dayParts = [] }) => dayParts).filter((part) => part !== 'later');
   const before = when.before ?? (when.end ? undefined : when.endClock);
   if (parts.length === 0 && !when.after && !before) return undefined;
-  const hours = parts.map((part) => ASKED_HOURS[part]);
-  const from = hours.map((part) => part.from).sort()[0] ?? WHOLE_DAY.from;
-  const to =
-    hours
-      .map((part) => part.to)
-      .sort()
-      .at(-1) ?? WHOLE_DAY.to;
-  return limitedHours({ ...when, before }, { from, to });
+  const hours = parts.length > 0 ? parts.flatMap((part) => DAY_PART_HOURS[part].asked) : [0, 24];
+  return limitedHours({ ...when, before }, [Math.min(...hours), Math.max(...hours)]);
 }
 
 /** "At 3" is that one minute, and "from 2 to 4" those two hours. */
@@ -83,7 +61,7 @@ function askedTimes(when: When, hints: Hints): HoursOfDay | undefined {
   const to = Math.max(
     ...starts.map(({ minute, durationMin }) => minute + (durationMin ?? (when.lengthMin || 1))),
   );
-  return hoursFrom(from, to - from);
+  return hoursBetween(from, to);
 }
 
 /** "In the next 2 hours". */

@@ -33,6 +33,7 @@ const rules = fc.oneof(
     byHour: fc.constantFrom([9, 11, 13, 15, 17], [10, 11, 12, 13, 14, 15]),
     byDay: maybe(weekdays),
   }),
+  ruleOf('DAILY', 1, { byHour: fc.constant([9, 10, 11]), byMinute: fc.constant([0, 30]) }),
   ruleOf('HOURLY', 12, {}),
   ruleOf('WEEKLY', 4, { byDay: weekdays }),
   ruleOf('WEEKLY', 1, { byDay: weekdays, byMonth: months }),

@@ -4,10 +4,11 @@ import { LIMITS } from '../../schemas/limits.ts';
 import type { LocalTime } from '../../schemas/time.ts';
 import { formatMinutes, formatTime } from '../../time/format.ts';
 import { minuteOfDay, timeAtMinute } from '../../time/local.ts';
-import type { Clock, DayPart, Timing } from '../spans/values.ts';
+import { DAY_PART_HOURS, type Hours } from '../spans/day-parts.ts';
+import type { Clock, Timing } from '../spans/values.ts';
 import { ask } from './ask.ts';
 import type { Calendar } from './calendar.ts';
-import { isBare, minuteOf, minutesUntil, readTimes, type Hints, type Start } from './hours.ts';
+import { DAY_MIN, isBare, minuteOf, minutesUntil, readTimes, type Hints, type Start } from './hours.ts';
 import type { Subject, When } from './types.ts';
 
 const CHIPS = 4;
@@ -26,27 +27,19 @@ export interface Request {
   near?: number;
 }
 
-const SUGGESTED_HOURS: Record<DayPart, HoursOfDay> = {
-  am: { from: '07:00', to: '12:00' },
-  pm: { from: '12:00', to: '22:00' },
-  morning: { from: '07:00', to: '12:00' },
-  lunchtime: { from: '12:00', to: '14:00' },
-  afternoon: { from: '13:00', to: '17:00' },
-  evening: { from: '17:00', to: '22:00' },
-  night: { from: '19:00', to: '23:59' },
-  later: { from: '07:00', to: '23:59' },
-};
-
 /** As a limit, a bare hour is in the waking day: "after 7" is the evening and "before 9" the morning. */
-function limitAt(clock: Clock, lastEveningHour: number): LocalTime {
-  return timeAtMinute(minuteOf(clock) + (isBare(clock) && clock.hour <= lastEveningHour ? 720 : 0));
-}
+const limitAt = (clock: Clock, lastEveningHour: number) =>
+  minuteOf(clock) + (isBare(clock) && clock.hour <= lastEveningHour ? 720 : 0);
+
+/** Minutes of one day, as times. The day's end is its last minute. */
+export const hoursBetween = (from: number, to: number): HoursOfDay => ({
+  from: timeAtMinute(Math.min(from, DAY_MIN - 2)),
+  to: timeAtMinute(Math.min(to || DAY_MIN, DAY_MIN - 1)),
+});
 
 /** Narrows a part of the day by "after 3" and "before noon". */
-export function limitedHours({ after, before }: When, hours: HoursOfDay): HoursOfDay {
-  const to = before ? limitAt(before, 7) : hours.to;
-  return { from: after ? limitAt(after, 8) : hours.from, to: to === '00:00' ? '23:59' : to };
-}
+export const limitedHours = ({ after, before }: When, [from, to]: Hours): HoursOfDay =>
+  hoursBetween(after ? limitAt(after, 8) : from * 60, before ? limitAt(before, 7) : to * 60);
 
 /** Offers the likeliest hours that are still ahead, in the order of the clock. */
 function askTime(within: HoursOfDay, { subject, calendar }: Request, question: string, earliest = -1): never {
@@ -80,7 +73,7 @@ export function startsOf(timing: Timing, request: Request, today?: Hints['today'
   if (!timing.times) {
     const [part = 'later', other] = timing.dayParts ?? [];
     if (other) ask('time', 'At what times?', ['8:00 AM and 8:00 PM', '9:00 AM and 6:00 PM']);
-    askTime(limitedHours(when, SUGGESTED_HOURS[part]), request, 'What time?', today?.minute);
+    askTime(limitedHours(when, DAY_PART_HOURS[part].offered), request, 'What time?', today?.minute);
   }
 
   const endClock = when.end ? undefined : when.endClock;

@@ -5,6 +5,7 @@ describe('starts', () => {
   test.each([
     ['Wednesdays at 4 starting next week', 'Wed 20 Jan 16:00, Wed 27 Jan, Wed 3 Feb, Wed 10 Feb…'],
     ['Wednesdays at 4 from the first week of March', 'Wed 3 Mar 16:00, Wed 10 Mar, Wed 17 Mar, Wed 24 Mar…'],
+    ['Wednesday at 4 starting 3 February', 'Wed 3 Feb 16:00, Wed 10 Feb, Wed 17 Feb, Wed 24 Feb…'],
     ['every 6 weeks beginning Saturday at 11', 'Sat 16 Jan 11:00, Sat 27 Feb, Sat 10 Apr, Sat 22 May…'],
     ['every day at 5 starting 17 December', 'Fri 17 Dec 17:00, Sat 18 Dec, Sun 19 Dec, Mon 20 Dec…'],
     ['every other Monday at 5 starting 11 January', 'start? 11 January 2027 / 11 January 2028'],

@@ -3,6 +3,7 @@ import { outcome } from '../../../../../../test/support/time-grammar.ts';
 
 describe('what a series leaves out', () => {
   test.each([
+    ['6am except Thursdays', 'Wed 13 Jan 06:00, Fri 15 Jan, Sat 16 Jan, Sun 17 Jan…'],
     ['every day but Thursday at 9', 'Wed 13 Jan 09:00, Fri 15 Jan, Sat 16 Jan, Sun 17 Jan…'],
     ['daily at 9, closed Thursdays and Fridays', 'Wed 13 Jan 09:00, Sat 16 Jan, Sun 17 Jan, Mon 18 Jan…'],
     [

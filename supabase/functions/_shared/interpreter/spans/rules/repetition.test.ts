@@ -15,6 +15,12 @@ describe('days and weeks', () => {
     ['fortnightly on Monday at 5', 'Mon 18 Jan 17:00, Mon 1 Feb, Mon 15 Feb, Mon 1 Mar…'],
     ['every 2 weeks on Mon and Thu at 5', 'Thu 14 Jan 17:00, Mon 25 Jan, Thu 28 Jan, Mon 8 Feb…'],
     ['every other weekday at 9am', 'Thu 14 Jan 09:00, Mon 18 Jan, Wed 20 Jan, Fri 22 Jan…'],
+    ['every third weekend at 9', 'Sat 16 Jan 09:00, Sun 17 Jan, Sat 6 Feb, Sun 7 Feb…'],
+    ['every day at 9 including Sundays', 'Wed 13 Jan 09:00, Thu 14 Jan, Fri 15 Jan, Sat 16 Jan…'],
+    [
+      'alternate weekends from Friday 6pm to Sunday 6pm',
+      'Fri 15 Jan 18:00 +2880, Fri 29 Jan, Fri 12 Feb, Fri 26 Feb…',
+    ],
     ['Friday nights 10-2', 'Fri 15 Jan 22:00 +240, Fri 22 Jan, Fri 29 Jan, Fri 5 Feb…'],
     ['every Friday at midnight', 'Sat 16 Jan 00:00, Sat 23 Jan, Sat 30 Jan, Sat 6 Feb…'],
   ])('%s', (message, expected) => {
@@ -107,6 +113,7 @@ describe('repetitions that need a question', () => {
     ['bimonthly on the 5th at 9', 'days? Every 2 months / Twice a month'],
     ['twice a day at 9am', 'time? 8:00 AM and 8:00 PM / 9:00 AM and 9:00 PM'],
     ['every 2 hours', 'time? From 9:00 AM to 5:00 PM / From 8:00 AM to 8:00 PM / Starting now'],
+    ['every 10 minutes from 5 to 6', 'days? Every day / Today'],
     ['every minute from 9 to 5', 'days? Every 5 minutes / Every 15 minutes / Every hour'],
     ['on the 1st of the month at 9', 'days? Every month / Just once'],
   ])('%s', (message, expected) => {
