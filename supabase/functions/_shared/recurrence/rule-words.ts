@@ -138,7 +138,8 @@ export function ruleWords(saved: Rule, startWall: number, clock24: boolean, zone
   const { days, filter } = dayWords(isSubDaily(rule) ? { ...rule, freq: 'DAILY', interval: 1 } : rule);
 
   const stepped = steppedTimes(rule, startWall, clock);
-  if (stepped) return `${stepped}${zone}${days === 'every day' ? '' : `, ${days}`}${filter}`;
+  const neverPauses = days === 'every day' && !rule.byHour;
+  if (stepped) return `${stepped}${zone}${neverPauses ? '' : `, ${days}`}${filter}`;
   const times = dailyTimes(rule, startWall) ?? [];
   return `${days} at ${joinWords(times.map(clock))}${zone}${filter}`;
 }
