@@ -4,6 +4,7 @@ import { earliestAcross } from '../../recurrence/merge.ts';
 import type { Item } from '../../schemas/item.ts';
 import { formatDay, formatDayTime, joinWords } from '../../time/format.ts';
 import { toLocal } from '../../time/zone.ts';
+import { isAboutOther } from '../find/names.ts';
 import { findTargets, type Found, type Search, type Target } from '../find/targets.ts';
 import { meansIt, type ItemRequest, type Reference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -62,8 +63,13 @@ function askWhich(text: string, targets: Target[], ref: Reference, refer: Refer,
   return { question: { text, awaits: 'item', choices } };
 }
 
+function soughtIn({ name, sort }: Reference): string {
+  if (!name) return sort ? `any ${sort}` : 'anything';
+  return sort && sort !== 'event' ? `any ${sort} for ${quoted(name)}` : quoted(name);
+}
+
 function notFound(ref: Reference, refer: Refer, scene: Scene): Outcome {
-  const sought = ref.name ? quoted(ref.name) : ref.sort ? `any ${ref.sort}` : 'anything';
+  const sought = soughtIn(ref);
   const anyTime = { ...ref, when: undefined };
   const others = ref.when && ref.name ? (findTargets(anyTime, scene).value?.targets ?? []) : [];
   if (others.length > 0) {
@@ -88,19 +94,14 @@ export function choosePlan(ref: Reference, refer: Refer, scene: Scene, several =
     search.together || ref.scope || (onePlan && meansIt(ref))
       ? search.targets
       : search.targets.flatMap(separately);
-  if (!search.sure) {
+  const alters = ['change', 'remove'].includes(refer(ref).type);
+  if (!search.sure || (alters && search.loose && isAboutOther(ref.name, target.items))) {
     const titles = joinWords(
       [...new Set(options.slice(0, MOST_CHOICES).map(({ title }) => quoted(title)))],
       'or',
     );
     return {
-      outcome: askWhich(
-        `I can't find ${quoted(ref.name)}. Do you mean ${titles}?`,
-        options,
-        ref,
-        refer,
-        scene,
-      ),
+      outcome: askWhich(`I can't find ${soughtIn(ref)}. Do you mean ${titles}?`, options, ref, refer, scene),
     };
   }
   if (options.length > 1 && !(several && search.together)) {

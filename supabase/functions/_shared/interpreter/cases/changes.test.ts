@@ -20,6 +20,8 @@ move the dentist to 11 and lunch to 1
   Event “Dentist”: Thu 14 Jan at 11:00 AM. Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
 the dentist is on monday at 3
   Asks [Move it] [Add another]
+remind me 30 minutes before the dentist » move the dentist to friday at 11
+  Event “Dentist”: Fri 15 Jan at 11:00 AM. Reminder “Dentist in 30 minutes”: Fri 15 Jan at 10:30 AM
 `,
   'one occurrence, or all': `
 cancel guitar
@@ -68,6 +70,8 @@ snooze the bank reminder 30 min
   removing: `
 lunch got cancelled
   Event “Lunch with Omar” is gone
+vet friday 3pm, remind me an hour before » cancel it
+  Nothing changes
 I can't make tennis this saturday, the courts are closed
   Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan
 delete my 2pm

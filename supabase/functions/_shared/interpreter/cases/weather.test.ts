@@ -73,7 +73,7 @@ remind me to buy an umbrella at 5pm
 sales forecast review friday 2pm
   Event “Sales forecast review”: Fri 15 Jan at 2:00 PM
 remind me at 5pm to ask if the snow boots have come
-  Reminder “Ask boots have come”: Tue 12 Jan at 5:00 PM; Warn of snow 1 hour before
+  Reminder “Ask if the snow boots have come”: Tue 12 Jan at 5:00 PM
 I hate it when it rains
   Nothing changes
 `,

@@ -9,6 +9,8 @@ import { amend } from '../read/amend.ts';
 import { namesIn } from '../read/invite.ts';
 import { readMessage } from '../read/message.ts';
 import { readReference } from '../read/reference.ts';
+import { isSpeech } from '../read/stories.ts';
+import { tidyTitle, titleText } from '../read/title.ts';
 import { findSignals, temperatureAt } from '../read/weather/signals.ts';
 import { meansIt, referenceOf, withReference } from '../requests.ts';
 import type { CreateRequest, Reference, Request } from '../requests.ts';
@@ -17,6 +19,7 @@ import { mergeWhen, says } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { NO_TIME, Timing } from '../words/timing.ts';
+import { isUnsure } from './chips.ts';
 import { isNewTopic } from './topic.ts';
 
 interface Reply {
@@ -28,6 +31,7 @@ interface Reply {
 type Reader = (reply: Reply) => Request[] | null;
 
 const SAME_VERB = phrase("just|only|cancel|delete|remove|skip|move|change|do|for|invite|it's|i mean");
+const SUGGESTING = phrase('(how|what) about');
 const ONCE = phrase('{just|only|the|this|that|it} (one|once|occurrence|time) [only|off]');
 const FOR_GOOD = phrase("stop [it]|end it|(i'm|i am) quitting|i quit|[the] rest");
 const LONGEST_SHORT_ANSWER = 8;
@@ -40,8 +44,18 @@ function carriesOn(plan: CreateRequest, { title, form }: CreateRequest): boolean
 }
 
 const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene }) => {
-  const [first, ...others] = readMessage(words, scene, slot ?? 'date');
+  const [first, ...others] = readMessage(
+    SUGGESTING.after(trimCourtesy(words)) ?? words,
+    scene,
+    slot ?? 'date',
+  );
   if (!first) return null;
+  // "Set a reminder", then "call mum".
+  const isSubject =
+    first.type === 'talk' && first.about === 'off_topic' && !isSpeech(words) && !isUnsure(words);
+  if (isSubject && request.type === 'create' && !request.title && !request.lead) {
+    return [{ ...request, title: titleText(tidyTitle(trimCourtesy(words), words, true)) }];
+  }
   const isExtra = (first.type === 'weather' || first.type === 'invite') && meansIt(first.ref);
   if (isExtra && request.type === 'create') return [request, first, ...others];
 

@@ -6,7 +6,9 @@ import { toWords, withoutMarks } from '../words/words.ts';
 
 const PICKING = phrase("go with|take|pick|use|do|book|it's|the|in|one|option");
 const choosing = (words: string) =>
-  phrase(`[go with|take|pick|use|do|book|it's] [the] (${words}) [one|option|date|day|time|slot]`);
+  phrase(
+    `[not (this|that) _] [go with|take|pick|use|do|book|it's] [the] (${words}) [one|option|date|day|time|slot]`,
+  );
 
 const POSITIONS: [number, Phrase][] = [
   [
@@ -29,6 +31,11 @@ const YES = phrase(`(${AGREEING}) {${AGREEING}}`);
 const NO = phrase(`{${CORRECTION}|oh|hmm} (no|${DO_NOT}|neither|none|keep (it|them))
   {no|${THANKS}|${DO_NOT} [do (it|that)]|of (them|those)|(keep|leave) (it|them|everything) [all]|wait|stop}`);
 
+const UNSURE =
+  phrase(`[i] (dunno|don't (know|mind|care))|idk|[i'm] not sure [yet]|no idea|whenever|any time|anytime
+  |you (pick|choose|decide)|what|huh|#|not _`);
+
+export const isUnsure = (words: Words): boolean => UNSURE.covers(withoutMarks(trimCourtesy(words)));
 export const isYes = (words: Words): boolean => YES.covers(withoutMarks(words));
 export const isNo = (words: Words): boolean => NO.covers(withoutMarks(words));
 

@@ -14,9 +14,9 @@ import { textOf } from '../text/tokenise.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { I_AM } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
-import { shortened, toWords, withoutMarks } from '../words/words.ts';
+import { shortened, toWords } from '../words/words.ts';
 import { readAnswer } from './answers.ts';
-import { isNo, isYes, pickByWords, pickChip } from './chips.ts';
+import { isNo, isUnsure, isYes, pickByWords, pickChip } from './chips.ts';
 import { isNewTopic } from './topic.ts';
 
 const DROPPED: Request = { type: 'talk', about: 'dropped' };
@@ -29,9 +29,6 @@ const SENTENCE_END = phrase(',|.|!|;');
 const GOING_WITHOUT =
   phrase(`(ignore|skip|forget|drop|without|never mind) (that|it) (part|bit)|ignore (that|it)
   |leave (that|it) out|go ahead|(add|save|do) it anyway`);
-const UNSURE =
-  phrase(`[i] (dunno|don't (know|mind|care))|idk|[i'm] not sure [yet]|no idea|whenever|any time|anytime
-  |you (pick|choose|decide)|what|huh|#`);
 const BEFORE_NAME =
   phrase(`(${I_AM}|(i|we) live|it's|it is) [based|located|currently] [in|near|at|from]|[based] in|near
   |use|try|invite|my (city|town|home) is|the one in`);
@@ -69,7 +66,7 @@ function resumeDraft(text: string, { question, requests }: Draft, scene: Scene):
   if (dropped) return dropped;
   const answered = readAnswer({ words, request, question, scene });
   if (answered) return run([...answered, ...waiting], scene);
-  return UNSURE.covers(withoutMarks(trimCourtesy(words))) || isYes(words) ? run(requests, scene) : null;
+  return isUnsure(words) || isYes(words) ? run(requests, scene) : null;
 }
 
 /** The server has calls that lack only a city or a friend. */

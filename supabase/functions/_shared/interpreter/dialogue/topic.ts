@@ -4,7 +4,9 @@ import type { Scene } from '../scene.ts';
 import { says } from '../when/index.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 
-const ASKING = phrase("what|what's|when|when's|where|do|am i|show|any|anything|how|list");
+const ASKING = phrase(
+  "what|what's|when|when's|where|do|am i|show|(any|anything) (on|today|tomorrow|else|plans|this|next)|how|list",
+);
 const SUGGESTING = phrase('(how|what) about');
 const PICKING = phrase('one');
 

@@ -85,7 +85,7 @@ function scoresFor(text: string, items: Item[]): Map<Item, number> {
   );
 }
 
-export function isOfSort(item: Item, sort: Reference['sort']): boolean {
+function isOfSort(item: Item, sort: Reference['sort']): boolean {
   if (sort === undefined) return true;
   if (sort === 'alarm') return item.kind === 'reminder' && /\b(?:alarm|wake|get up)\b/i.test(item.title);
   if (sort === 'event' || sort === 'reminder') return item.kind === sort;
@@ -99,6 +99,17 @@ function bestOf(scores: [Item, number][]): NameMatch {
     sure: best >= HOLDS_TITLE,
     loose: best < FITS,
   };
+}
+
+/** "The taxi to the dentist" and "Sam from game night" hold a title, and name something else. */
+export function isAboutOther(name: string, found: Item[]): boolean {
+  const [head = '', ...rest] = name.split(/ (?:to|from|for|before|after|about|off) /i);
+  const terms = termsOf(head).all;
+  return (
+    rest.length > 0 &&
+    terms.length > 0 &&
+    !found.some(({ title }) => termsOf(title).all.some((term) => terms.includes(term)))
+  );
 }
 
 export function matchName({ name, sort }: Pick<Reference, 'name' | 'sort'>, items: Item[]): NameMatch {

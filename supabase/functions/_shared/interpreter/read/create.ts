@@ -20,6 +20,7 @@ const SENTENCE = phrase(
   `${PLAN_STATEMENT}|${I_AM}|i|we|he|she|they|it's|is|are|has|have|will|starts|can't|needs`,
 );
 const GETTING_UP = phrase('(get|wake|be) up');
+const PLANNING = phrase('plan');
 const WAKING = phrase('wake|wakeup|woken|get me up');
 const NAMING = phrase(`[and] (${CALLED}|(name|call) it [as])`);
 const TASK_BEGINS = phrase('to');
@@ -61,7 +62,7 @@ export function readCreate(clause: Clause, scene: Scene): CreateRequest {
   const { words } = clause;
   const timing = timingOf(clause);
   const plain = timing === clause.timing ? clause.plain : trimCourtesy(timing.rest);
-  const opening = readOpening(plain, clause.polite || clause.needs);
+  const opening = readOpening(plain, clause.polite || (clause.needs && PLANNING.opens(plain)));
   const subject = opening?.subject ?? plain;
   const alarm = opening?.makes === 'alarm' || GETTING_UP.covers(tidyTitle(subject, words, true));
   const isReminder = alarm || opening?.makes === 'reminder';

@@ -1,5 +1,5 @@
 // Short messages that mean something only after the one before: "what about Friday?", "and Priya", "never mind".
-import { IT, referenceOf, type Request } from '../requests.ts';
+import { IT, meansIt, referenceOf, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
@@ -9,6 +9,10 @@ type FollowUp = (request: Request, last: Request, words: Words, scene: Scene) =>
 
 const WHAT_ABOUT = phrase('(what|how) about|and');
 const KEEPING = phrase('leave|keep|worry|matter');
+
+const THAT = phrase('that');
+const HOW_TO_UNDO =
+  'Nothing more has changed. Say “undo” to take back the last change, or name an item to delete it.';
 
 const askedAgain: FollowUp = (request, last, words) => {
   if (last.type !== 'question' || !WHAT_ABOUT.opens(words)) return null;
@@ -28,14 +32,24 @@ const invitedToo: FollowUp = (request, last, words, scene) => {
     : null;
 };
 
-/** Second thoughts take back what was just saved. With nothing to take back, they must not sound as if they had. */
+/** Second thoughts take back what was just done, and no more. They never sound as if they had when they have not. */
 const takenBack: FollowUp = (request, last, words, { focus }) => {
-  if (request.type !== 'talk' || request.about !== 'dropped' || KEEPING.occursIn(words)) return null;
+  const drops = request.type === 'talk' && request.about === 'dropped' && !KEEPING.occursIn(words);
+  const removesIt =
+    request.type === 'remove' && meansIt(request.ref) && !request.ref.sort && !request.ref.when;
+  if (!drops && !removesIt) return null;
   if (last.type === 'memory' && last.action === 'save') return { ...last, action: 'forget' };
-  if (last.type === 'create' && focus?.cause === 'created')
-    return { type: 'remove', ref: { ...IT, scope: 'all' } };
-  const changed = ['change', 'remove', 'weather', 'invite'].includes(last.type);
-  return changed ? { type: 'remark', text: 'To take back the last change, say “undo”.' } : null;
+  if (focus?.cause === 'created')
+    return last.type === 'talk' || last.type === 'question'
+      ? null
+      : { type: 'remove', ref: { ...IT, scope: referenceOf(request)?.scope ?? 'all' } };
+  if (last.type === 'weather' && last.wishes.every(({ action }) => action === 'add')) {
+    return { type: 'weather', ref: IT, wishes: last.wishes.map(({ rule }) => ({ action: 'remove', rule })) };
+  }
+  const isUnclear = drops || last.type === 'invite' || THAT.closes(trimCourtesy(words));
+  return isUnclear && ['change', 'remove', 'weather', 'invite'].includes(last.type)
+    ? { type: 'remark', text: HOW_TO_UNDO }
+    : null;
 };
 
 export function followUp(request: Request, last: Request, words: Words, scene: Scene): Request {

@@ -9,6 +9,7 @@ import { DAY_KINDS } from '../words/timing.ts';
 import { shortened } from '../words/words.ts';
 import { amend } from './amend.ts';
 import type { Clause } from './clause.ts';
+import { isSpeech } from './stories.ts';
 
 export interface Said<Kind extends Request = Request> {
   request: Kind;
@@ -21,6 +22,7 @@ type Plan = Said<CreateRequest>;
 /** Other calendars have a busy or free status. Brolly's events are all busy. */
 const STATUS = phrase('((show|mark|put) (me|it)|be (marked|shown)) [down] as');
 
+const ANOTHER = phrase('[set] (another [one]|one [more]|again|a second one) [for]');
 const PRONOUN = phrase('it|him|her|them');
 const SOON = phrase("tomorrow|tomorrow's");
 const NEEDS_DAY = phrase('(every|each) (week|month|year)|weekly|monthly|yearly|annually');
@@ -96,6 +98,19 @@ export function joinPlans(first: Plan, second: Plan): Said[] {
   const [timed, nextSays] = [says(plan.when).time, says(next.when)];
   if (next.lead?.anchor) return [first, second];
   if (STATUS.opens(words) && !nextSays.time) return [first];
+  if (ANOTHER.covers(second.clause.plain))
+    return joinList(first, { ...second, request: { ...plan, when: next.when } });
+  if (plan.alarm && isIdea(next) && next.form === 'sentence') return [first];
+  // "Set a reminder for the dentist, my appointment is tomorrow at 3".
+  if (
+    plan.form === 'command' &&
+    !says(plan.when).anything &&
+    next.form !== 'command' &&
+    isSpeech(words) &&
+    link !== 'and'
+  ) {
+    return [{ ...first, request: amend(plan, next) }];
+  }
   if (!next.title || (next.lead && !nextSays.time)) return joinSubjectless(first, second);
   if (!plan.title && !plan.lead && !(timed && nextSays.time))
     return [{ ...first, request: amend(plan, next) }];

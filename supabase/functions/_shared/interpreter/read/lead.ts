@@ -1,6 +1,6 @@
 // Reads a reminder that hangs on something else: "remind me an hour before the dentist to leave".
 import { withinTitle } from '../find/names.ts';
-import { isSaved } from '../find/targets.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
 import { meansIt, type CreateRequest, type Lead } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
@@ -74,6 +74,7 @@ export function withLead(plan: CreateRequest, subject: Words, timing: Timing, sc
     const hung = { ...lead, anchor: named, anchorTitle: title };
     return { ...request, title: isTask ? title : '', location: undefined, lead: hung };
   }
+  if (plan.kind === 'event' && !isKnown(anchor, scene)) return { ...request, unread: { text: textOf(own) } };
   if (meansIt(anchor) || !anchorTitle) return { ...request, lead };
   return { ...request, location: undefined, lead: { ...lead, anchor, anchorTitle } };
 }

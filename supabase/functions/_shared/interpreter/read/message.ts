@@ -7,13 +7,14 @@ import { textOf } from '../text/tokenise.ts';
 import { says, type Slot } from '../when/index.ts';
 import type { Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
-import { quoted } from '../words/words.ts';
+import { quoted, toWords } from '../words/words.ts';
 import { followUp } from './follow-up.ts';
 import { EVENT_NOUN, isIdea, type Said } from './join-plans.ts';
 import { joinRequests } from './join.ts';
 import { readClause } from './request.ts';
 import { segmentsOf } from './segments.ts';
 import { splitClauses } from './split.ts';
+import { isSpeech } from './stories.ts';
 import { attachWeather } from './weather/attach.ts';
 import { readWeatherFollowUp } from './weather/follow-up.ts';
 import { liftWeather } from './weather/lift.ts';
@@ -77,5 +78,11 @@ export function readMessage(words: Words, scene: Scene, expect?: Slot): Request[
   if (check) return [check];
   const requests = readAlone(words, scene, expect);
   const last = mayFollow && requests[0]?.type !== 'create' && readAlone(lastMessage(scene), scene).at(-1);
+  const [first] = requests;
+  // "Gym", then "tomorrow at 7": the time is the gym's, and no correction to something earlier.
+  const subject = last && last.type === 'talk' && last.about === 'off_topic' ? lastMessage(scene) : [];
+  if (first?.type === 'change' && first.bare && !first.corrects && subject.length > 0 && !isSpeech(subject)) {
+    return readAlone(toWords(`${textOf(subject)} ${textOf(words)}`), scene);
+  }
   return last ? requests.map((request) => followUp(request, last, words, scene)) : requests;
 }

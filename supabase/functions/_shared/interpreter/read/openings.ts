@@ -14,13 +14,13 @@ const QUALITY =
 export const CALLED =
   '(called|named|titled|entitled|labelled|labeled|saying|(that|which) says|with the (title|name))';
 const WHICH_REPEATS = `{for (${ME}|myself)|set [up]|scheduled|[that|which|to] [is|will] (repeat|repeats|repeating
-  |recurs|(go|goes|going) off|ring|rings|sound|sounds) [only]}`;
+  |recurs|(go|goes|going) off|rings|sounds) [only]}`;
 
 const REMINDING = `(${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (reminder|reminders) ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] ${QUALITY} (${REMINDER}|heads [-] up|shout|notice|buzz|memo) ${WHICH_REPEATS}
   |${DO_NOT} let ${ME} (forget|miss|skip)|(keep|start) (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
   |(be|get) (reminded|notified|alerted|pinged)|[help ${ME}] remember|(make sure|ensure) [that] (i|we) [remember|${DO_NOT} forget]
-  |note to self|remind (to|about|of|that|my|the))`;
+  |note to self|${I_WANT} reminding|remind (to|about|of|that|my|the))`;
 /** These are reminders only with a task or a time: "tell me to leave", but not "tell me a joke". */
 const TELLING = `((tell|text|message|call|ring|email) ${ME}|let ${ME} know)`;
 const WHEN_IT_IS = "when (it's|it is) [time]";
@@ -41,7 +41,7 @@ const EVENT_OPENING = phrase(`[${VERB}] [${ARTICLE}] ${QUALITY} ${ENTRY} ${WHICH
 const ABSENCE = phrase('out of');
 const LOOSE_OPENING = phrase(`${LOOSE_VERB} [up]`);
 const NO_COMMAND = phrase(`book (club|group|fair|launch|signing|reading|sale|swap|report|review|festival|week)
-  |put [the|my] _ (out|away)|put (out|away|up)|make [-] up|set (design|list)|event (planning|planner|setup)
+  |put [the|my] _ (out|away)|put (out|away|up)|(give|send|get) ${ME} (the|my) (reminders|alerts|alarms|events)|make [-] up|set (design|list)|event (planning|planner|setup)
   |alarm (installation|engineer|service|test|check|company)|(drop|get|start|turn|send|give|throw) (off|out|in)`);
 
 const ON_CALENDAR =
@@ -49,12 +49,15 @@ const ON_CALENDAR =
   |(mark|update|open) [my|the] ${CALENDAR} [and]`);
 const ON_REMINDERS = phrase(`(to|on|in) [my|the] (reminders|reminder list|reminders list)|as a reminder`);
 const TRAILING_NOUN = phrase(`[with a|and a] (reminder|reminders)|alarm`);
+const RINGING = phrase('to (ring|sound|buzz)');
 const ALARM_WORD = phrase('alarm');
 const NO_TRAILING_NOUN = phrase('(smoke|fire|car|burglar|house|the) alarm');
 
 /** Leads from the command to the subject. */
-const CONNECTOR = phrase(`[${ASKING}] [:|,|-] [to|that|[off] about|of|for|regarding|re|as|${CALLED}] [:]`);
-const TO_AS_DIGIT = phrase('2 _ _');
+const CONNECTOR = phrase(
+  `[,] [${ASKING}] [:|,|-] [to|that|[off] about|of|for|regarding|re|as|${CALLED}] [:]`,
+);
+const TO_AS_DIGIT = phrase('2 _ _|(2|4) (:|,|-|to)');
 const BARE_COMMAND_FOLLOWS = phrase(
   `${NUDGE} ${ME} [${WHEN_IT_IS}]|${TELLING} to|tells ${ME} to|wake ${ME} [up]|not [to] forget|[help ${ME}|i need to] remember`,
 );
@@ -80,7 +83,7 @@ function taskAfter(words: Words): Words {
 function readReminder(words: Words): Opening | null {
   if (NO_COMMAND.opens(words)) return null;
   const afterAlarm = ALARM_OPENING.after(words);
-  if (afterAlarm) return { makes: 'alarm', subject: taskAfter(afterAlarm) };
+  if (afterAlarm) return { makes: 'alarm', subject: RINGING.covers(afterAlarm) ? [] : taskAfter(afterAlarm) };
   const afterReminder = REMINDER_OPENING.after(words);
   if (afterReminder) {
     return { makes: 'reminder', subject: taskAfter(ON_CALENDAR.after(afterReminder) ?? afterReminder) };

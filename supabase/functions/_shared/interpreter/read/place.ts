@@ -29,7 +29,7 @@ const ONLINE = phrase(
 const NO_TOWN = phrase(
   'the|a|an|my|our|his|her|their|person|advance|time|case|law|laws|total|full|progress|bed|reading',
 );
-const LOOSE_END = phrase('and|on|in|at|from|is|are|please');
+const LOOSE_END = phrase('and|on|in|at|from|is|are|please|early|late|sometime|again|only');
 
 const isCapitalised = (text = ''): boolean => /^\p{Lu}\p{Ll}/u.test(text);
 

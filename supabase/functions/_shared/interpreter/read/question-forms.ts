@@ -3,6 +3,7 @@ import type { QuestionRequest } from '../requests.ts';
 import { trimOpening } from '../words/courtesy.ts';
 import { CALENDAR, I_AM, I_HAVE, ME, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, type Phrase, type Words } from '../words/phrase.ts';
+import { opensEvent } from './openings.ts';
 
 const WH = "(what|what's|what've|what're|when|when's|where|where's|who|who's|which|how|how's|why)";
 const INVERSION = `((do|have|should|shall|am|would|don't|haven't) (i|we|you)|will (i|we|it|there|my|the)
@@ -32,7 +33,7 @@ export function isQuestion({ words, plain }: { words: Words; plain: Words }): bo
   );
 }
 
-export const holdsQuestion = (words: Words): boolean => BURIED.occursIn(words);
+export const holdsQuestion = (words: Words): boolean => BURIED.occursIn(words) && !opensEvent(words);
 
 /** Most of these also begin titles: "see Kim", "check the oven". */
 export const SHOWING = phrase(TELLING);
@@ -41,9 +42,10 @@ export const SURELY_SHOWING = phrase(
 );
 export const HEADING =
   phrase(`[i (want|need)] [all [of]] [my|the] {upcoming|future|daily|weekly|pending|remaining}
-  (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms)|my (day|week|weekend|month|[weekly|daily] plan)
+  (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms)
   |upcoming|coming up|[my|the] next|up next`);
 
+export const MY_WEEK = phrase('my (day|week|weekend|month|[weekly|daily] plan)');
 export const AM_I_FREE = phrase('free|busy|available');
 export const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 export const ABOUT_EVERYTHING = phrase(`(what|what's|what is|what else is) (on|next|up next|happening|going on
@@ -57,7 +59,7 @@ export const ABOUT_ONE =
   |how long (until|before)`);
 export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any");
 export const ABOUT_THE_WORLD =
-  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i|should (i|we)
+  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i|should (i|we) (cancel|move|skip|go|do|get|try)
   |(do|did|would|are|were|have) you|your|yourself|the process`);
 export const HOW_IT_LOOKS = phrase("(how|how's) [does|is] [my|the] [_] (look|looking|looks)");
 

@@ -20,9 +20,10 @@ function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manne
   if (forms.SHOWING.opens(plain) || forms.SHOWING.opens(words)) return 'show';
   if (questionMark && forms.AM_I_FREE.covers(plain)) return 'outright';
   const isCommand = plain[0]?.normal === 'schedule' && (plain.length > 1 || timing.says.time);
-  if (forms.HEADING.opens(words) || (forms.HEADING.opens(plain) && !timing.says.repeat)) {
+  if (forms.MY_WEEK.covers(words) || (forms.HEADING.opens(plain) && !timing.says.repeat)) {
     return isCommand ? null : 'heading';
   }
+  if (forms.holdsQuestion(plain)) return 'outright';
   return questionMark && !polite ? 'mark' : null;
 }
 

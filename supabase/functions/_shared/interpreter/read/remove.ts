@@ -90,7 +90,7 @@ const ABOUT_SCHEDULE = phrase(
 );
 const WHOLE_DAY = phrase('(my|the) [whole|entire] day');
 const NO_REMOVAL = phrase(`(drop|stop) (off|by|in|at)|drop _ [_] (off|at)|end of|no (problem|worries|idea|way)
-  |(i|we) (almost|nearly|never|haven't|wish|should have)|if|glad`);
+  |(i|we) (almost|nearly|never|haven't|wish (i|we)|should have)|if|glad`);
 /** "The event from Saturday" is Saturday's, where "stop guitar from Saturday" is all from then on. */
 const FROM_DAY = phrase(`(the|my) ${SCHEDULE_NOUN} from`);
 const FROM = phrase('from');

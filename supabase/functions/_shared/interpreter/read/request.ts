@@ -16,7 +16,7 @@ import { readInvite } from './invite.ts';
 import { readMemoryCommand, readStatedFact } from './memory.ts';
 import { readMove } from './move.ts';
 import { readNews } from './news.ts';
-import { opensEvent, opensReminder } from './openings.ts';
+import { opensReminder } from './openings.ts';
 import { holdsQuestion, isQuestion } from './question-forms.ts';
 import { readQuestion } from './question.ts';
 import { readReference } from './reference.ts';
@@ -32,7 +32,10 @@ const MY_DETAIL = phrase("(what's|what is|what are|who's|who is) my");
 const THE_TIME = phrase(
   "(what (time|day|date) is it|(what's|what is) (the (time|date)|today's date)) [today|[right] now]",
 );
-const ANSWERING_INVITE = phrase('accept|decline|reject (the|my)');
+const ANSWERING_INVITE = phrase("(accept|decline|reject) (the|my|that|this|it|~'s|invite|invitation)");
+const UNINVITING = phrase(
+  'uninvite|disinvite|un - invite|(cancel|withdraw|delete|remove|take back) [_] (invite|invitation)',
+);
 /** A statement with one of these may be about a saved item, in a wording that no reader knows. */
 const SOUNDS_CHANGED =
   phrase(`moved|rescheduled|pushed|postponed|changed|switched|swapped|bumped|delayed|cancelled|instead
@@ -47,6 +50,8 @@ const REMINDING_WHEN = phrase(
 function readRemark({ words }: Clause, { now, user, style }: Scene): Request | null {
   if (THE_TIME.covers(words))
     return { type: 'remark', text: `It's ${formatDayTime(toLocal(now, user.timeZone), style)}.` };
+  if (UNINVITING.opens(words))
+    return { type: 'remark', text: 'Only Undo takes back an invite, so nothing has changed.' };
   if (!ANSWERING_INVITE.opens(words)) return null;
   return {
     type: 'remark',
@@ -59,7 +64,7 @@ function readAsked(clause: Clause, scene: Scene): Request | null {
   const asks = isQuestion(clause);
   if (opensReminder(plain) && (!asks || timing.says.time || REMINDING_WHEN.opens(plain))) return null;
   const question = readQuestion(clause, scene);
-  if (!asks) return question ?? (holdsQuestion(plain) && !opensEvent(plain) ? OFF_TOPIC : null);
+  if (!asks) return question ?? (holdsQuestion(plain) ? OFF_TOPIC : null);
 
   const text = textOf(words);
   const remembered =

@@ -21,7 +21,7 @@ const LINKS: [Link, Phrase][] = [
   [
     'reason',
     phrase(`because|(cause|since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|he's|she|she's|they|they're)
-      |(cause|since) (the|my) ~'s|otherwise|or (else|i'll|we'll|they'll|it'll)`),
+      |(cause|since) (the|my) ~'s|otherwise|even (if|though|when)|or (else|i'll|we'll|they'll|it'll)`),
   ],
   ['and', phrase('and|then|also|plus|but|+')],
   // People often run two sentences together: "the rent is due remind me at 9".

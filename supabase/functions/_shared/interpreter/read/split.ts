@@ -106,7 +106,12 @@ function beginsPlan(open: Shape, next: Shape): boolean {
   const twoTimes = open.hasTime && next.hasTime;
   const twoDays =
     open.hasDay && next.hasDay && (!opensReminder(open.plain) || open.closed || TO.opens(next.plain));
-  return (twoTimes || twoDays) && hasSubject(open) && hasSubject(next) && !LIMITING.opens(next.plain);
+  return (
+    (twoTimes || twoDays) &&
+    (hasSubject(open) || opensReminder(open.plain)) &&
+    hasSubject(next) &&
+    !LIMITING.opens(next.plain)
+  );
 }
 
 /** After "cancel gym tomorrow," comes a further item, a further change or a reason. */

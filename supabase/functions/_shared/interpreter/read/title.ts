@@ -25,7 +25,7 @@ const LEAD_IN =
   phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
   |${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]|is|are|will be|a|an|the|my|our|and|then|to|about
   |that|only|but|also|please|for|${FROM_NOW_ON}|(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like
-  |turns out|fyi|just (found out|heard)|expecting|[almost] forgot`);
+  |turns out|fyi|just (found out|heard)|expecting|should [probably]|(i've|we've) [just] started|(been|got) invited to|invited to|[almost] forgot`);
 
 const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's|starts|start
   |starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating|recurring|lasts|lasting
@@ -36,7 +36,7 @@ const EVENT_HANGING = phrase(
 );
 const HANGING =
   phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
-  |please|again|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
+  |please|again|so|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
 const AFTERTHOUGHT =
   phrase(`${I_AM}|${I_WILL} be|there's|they're|it|works|(would|should|will) (work|do)|after that|thereafter|ideally
   |(is|would be|sounds) (fine|good|great|best|perfect|okay)|i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish`);

@@ -77,9 +77,20 @@ export function trimPunctuation(words: Words): Words {
 
 export const withoutMarks = (words: Words): Words => words.filter((word) => word.kind !== 'mark');
 
+function isHyphen(dash: Token, words: Words): boolean {
+  const [left, right] = [words[words.indexOf(dash) - 1], words[words.indexOf(dash) + 1]];
+  return dash.text === '-' && touches(left, dash) && touches(dash, right);
+}
+
 /** Applies `trim` until it has nothing more to take. */
 export function trimFully(words: Words, trim: (words: Words) => Words): Words {
-  const trimmed = trim(trimPunctuation(words));
+  const whole = trimPunctuation(words);
+  const trimmed = trim(whole);
+  // "Check-in" and "no-spend" are one word each.
+  const splitsWord = [trimmed[0], trimmed.at(-1)].some(
+    (edge) => edge?.normal === '-' && isHyphen(edge, whole),
+  );
+  if (splitsWord) return whole;
   return trimmed.length < words.length ? trimFully(trimmed, trim) : trimmed;
 }
 

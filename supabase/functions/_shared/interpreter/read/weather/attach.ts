@@ -11,10 +11,13 @@ import {
 import type { Scene } from '../../scene.ts';
 import { says, type When } from '../../when/index.ts';
 import { phrase } from '../../words/phrase.ts';
+import { clauseOf } from '../clause.ts';
 import { isIdea, type Said } from '../join-plans.ts';
 import { readReference } from '../reference.ts';
 import type { LiftedWeather } from './lift.ts';
+import { nearestOf, PAUSE } from './outline.ts';
 
+const BOTH = phrase('both|either|(each|all) of them');
 const KEEPING = phrase('keep|leave');
 
 /** "Send me the forecast every day at 7am" needs an item to hang on. */
@@ -28,6 +31,11 @@ const reminderFor = (when: When): CreateRequest => ({
 
 const referenceIn = ({ clause: { words } }: Said, scene: Scene): Reference =>
   KEEPING.opens(words) ? IT : readReference(words, scene).ref;
+
+function namesItem(part: Said, scene: Scene): boolean {
+  const ref = referenceIn(part, scene);
+  return !meansIt(ref) && isKnown(ref, scene);
+}
 
 /** "Tennis on Saturday, check for rain" is about the tennis that is there, unless it gives another time. */
 function isNew(plan: CreateRequest, ref: Reference, scene: Scene): boolean {
@@ -56,26 +64,33 @@ function withCheck(host: Said, check: WeatherRequest, asked: boolean, scene: Sce
     : [{ ...check, ref: request.ref, decides: !asked }];
 }
 
-/** Each check goes with the last request that begins before it, or else with the first. */
-export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scene): Said[] | null {
-  const { wishes, asked, city, at } = weather;
-  const isReal = ({ request }: Said) => request.type !== 'talk' && !isIdea(request);
-  const acts = (part: Said) =>
-    (isReal(part) && ['create', 'change', 'remove'].includes(part.request.type)) ||
-    part.clause.words.length === 0;
-  // "I hate it when it rains" asks for nothing.
-  if (!asked && !parts.some(acts)) return null;
+/** "Rain before tennis and snow before the gym" leaves "tennis and the gym", which is then two hosts. */
+function listedIn(host: Said, scene: Scene): Said[] {
+  const names = PAUSE.split(host.clause.words).filter((words) => words.length > 0);
+  const listed = names.map((words) => ({ ...host, clause: clauseOf(words, 'and') }));
+  return isIdea(host.request) && listed.length > 1 && listed.every((part) => namesItem(part, scene))
+    ? listed
+    : [host];
+}
 
-  const namesItem = (ref: Reference) => !meansIt(ref) && isKnown(ref, scene);
-  const real = parts.filter((part) => isReal(part) || namesItem(referenceIn(part, scene)));
-  const hosts = real.length > 0 ? real : parts.slice(0, 1);
-  const hostOf = (start: number) =>
-    hosts.findLast(({ clause }) => (clause.words[0]?.start ?? 0) < start) ?? hosts[0];
+export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scene): Said[] | null {
+  const { words, wishes, asked, city, at } = weather;
+  const isReal = ({ request }: Said) => request.type !== 'talk' && !isIdea(request);
+  const acts = (part: Said) => isReal(part) && ['create', 'change', 'remove'].includes(part.request.type);
+  // "I hate it when it rains" asks for nothing.
+  if (!asked && !parts.some((part) => acts(part) || part.clause.words.length === 0)) return null;
+
+  const real = parts.filter((part) => isReal(part) || namesItem(part, scene));
+  const hosts = (real.length > 0 ? real : parts.slice(0, 1)).flatMap((host) => listedIn(host, scene));
+  const hostAt = nearestOf(hosts, ({ clause }) => clause.words, words);
+  // One wording before a list of saved items is for them all.
+  const oneWording = new Set(wishes.map(({ start }) => hostAt(start))).size === 1;
+  const forAll = BOTH.occursIn(words) || (oneWording && hosts.every(({ request }) => isIdea(request)));
   return hosts.flatMap((host) => {
-    const own = wishes.filter(({ start }) => hostOf(start) === host).map(({ wish }) => wish);
-    if (own.length === 0) return [host];
-    return withCheck(host, { type: 'weather', ref: IT, wishes: own, city, at }, asked, scene).map(
-      (request) => ({ ...host, request }),
-    );
+    const own = wishes.filter(({ start }) => forAll || hostAt(start) === host).map(({ wish }) => wish);
+    const check: WeatherRequest = { type: 'weather', ref: IT, wishes: own, city, at };
+    return own.length > 0
+      ? withCheck(host, check, asked, scene).map((request) => ({ ...host, request }))
+      : [host];
   });
 }

@@ -11,12 +11,12 @@ import { temperatureAt } from './signals.ts';
 const LAST_HOUR = 12;
 const THE_SAME = phrase('[do|add] ([the] same [thing|check]|that|ditto|likewise) (for|to|with|before)');
 const CHANGING = phrase(
-  '{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try]',
+  '{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try|check [it]|tell me]',
 );
 
 function changedValue(value: Words, { wishes, rest }: LiftedWeather, scene: Scene): WeatherWish | null {
   const timing = new Timing(value, { expect: 'length' });
-  const offsetMin = timing.rest.length === 0 ? timing.amountOf('length') : undefined;
+  const offsetMin = timing.rest.length === 0 ? timing.amountOf('length', 'lead') : undefined;
   const last = new Timing(rest);
   if (offsetMin && last.ofKind('length').length === 0)
     return { action: 'change', rule: 'weather', offsetMin };

@@ -11,9 +11,9 @@ const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|would|be|going|gonn
   |getting|turns|rises|climbs|stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
   |predict|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
 const TAIL = `{outside|out [there]|[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
-  |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily}`;
+  |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily|looking}`;
 const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications|heads [-] up|watch|thing|one
-  |threshold|limit|reminder)`;
+  |threshold|limit|reminder|reminders)`;
 const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}|[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also|if|say} ${SIGNAL}}`;
 const ARTICLES =
   '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
@@ -53,7 +53,7 @@ export const FORMS: Form[] = [
   {
     wording:
       phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about|if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]
-      |${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from|on|for]|(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}`),
+      |${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from|on|for]|(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
     action: 'remove',
   },
   {

@@ -12,7 +12,8 @@ import { runsOf } from '../../words/words.ts';
 import { THE_EVE } from '../lead.ts';
 import { opensReminder } from '../openings.ts';
 import { IF_FORM, NOTIFY, SIGNAL } from './forms.ts';
-import { findMentions, outlineOf, PAUSE, type Lead, type Mention, type Outline } from './mentions.ts';
+import { findMentions, tokensOf, type Mention } from './mentions.ts';
+import { outlineOf, PAUSE, type Lead, type Outline } from './outline.ts';
 import { findSignals } from './signals.ts';
 import { wishesOf, type PlacedWish } from './wishes.ts';
 
@@ -20,6 +21,8 @@ export interface LiftedWeather extends Pick<WeatherRequest, 'city' | 'at'> {
   wishes: PlacedWish[];
   /** False for a bare "if it rains", which may belong to a story or to a cancellation. */
   asked: boolean;
+  /** The whole message. */
+  words: Words;
   rest: Words;
 }
 
@@ -31,18 +34,19 @@ const ADVICE =
   phrase(`([and] ${NOTIFY} to|so [that] (i|we) [can|know to|remember to|know whether to|know if i should])
   ((take|bring|pack|grab|wear|carry) [a|an|my|the|some|extra] ${GEAR}|wrap up [warm]|dress (warmly|warm)|prepare)|so (i|we) know`);
 const ABOUT_A_CHECK = phrase('(the|that|my) (check|threshold)|temperature');
-const CHECKING = phrase('check [it]|[do] the check|see|find out');
+const CHECKING = phrase(`check [it]|[do] the check|see|find out|give ${ME}|with`);
 const BEFORE =
   phrase(`before [it starts|it begins|(i|we) (leave|go|head out|set off)|each [one|time]|every one|hand]
-  |beforehand|ahead of time|in advance|first|(each|every) time`);
+  |beforehand|ahead of time|in advance|first|(each|every) time|[before|for] (both|either|(both|each|all) of them)`);
 const THE_MORNING = phrase('[on|in] (the|that) morning (of|before)|that morning');
+const NOTICE = phrase("['] [of] (notice|warning|lead [time]|heads [-] up)");
 const FOR = phrase('for');
 const LONGEST_TOWN = 3;
 
 /** The words of "tell me", unless they begin a reminder or a question of their own. */
 function notifyingWords({ tokens }: Outline, mentions: Mention[], timing: Timing): Words {
   const untimed = without(tokens, within(timing.words, timing.spans));
-  const ifs = new Set(mentions.filter(({ form }) => form === IF_FORM).flatMap((mention) => mention.tokens));
+  const ifs = new Set(tokensOf(mentions.filter(({ form }) => form === IF_FORM)));
   const parts = PAUSE.split(untimed);
   return NOTIFYING.findAll(untimed).flatMap((found) => {
     const said = within(untimed, [found]);
@@ -61,7 +65,7 @@ function adviceWords({ tokens, leads }: Outline, mentions: Mention[], scene: Sce
     (part) => ADVICE.occursIn(part) && !new Timing(part).says.anything,
   );
   const advice = advised.flatMap((part) => ADVICE.wordsIn(part));
-  const others = trimCourtesy(without(tokens, [...advice, ...mentions.flatMap((mention) => mention.tokens)]));
+  const others = trimCourtesy(without(tokens, [...advice, ...tokensOf(mentions)]));
   return others.length > 0 || leads.length > 0 || scene.focus ? advice : [];
 }
 
@@ -125,13 +129,24 @@ function readRest(rest: Words, words: Words): Pick<LiftedWeather, 'city' | 'at' 
   };
 }
 
+/** With no time of day for it to be the length of, "2h" is a lead too. So is "3 hours' notice". */
+function leadsIn(timing: Timing): Lead[] {
+  const { words, spans, latent } = timing;
+  const stated = timing.ofKind('lead');
+  const lengths = [...spans, ...latent].filter(({ kind }) => kind === 'length');
+  const notices = lengths.map((span) => ({ ...span, to: span.to + NOTICE.lengthAt(words, span.to) }));
+  const implied = notices.filter(
+    ({ to }, index) =>
+      to !== lengths[index]?.to || (stated.length === 0 && !timing.says.time && !timing.says.day),
+  );
+  return [...stated, ...implied].map((span) => ({ words: within(words, [span]), minutes: span.amount ?? 0 }));
+}
+
 export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
   const signals = findSignals(words, scene.user.units);
   if (signals.length === 0 && !ABOUT_A_CHECK.occursIn(words)) return null;
   const timing = new Timing(words, { spare: within(words, signals) });
-  const allLeads = timing
-    .ofKind('lead')
-    .map((span) => ({ words: within(words, [span]), minutes: span.amount ?? 0 }));
+  const allLeads = leadsIn(timing);
   const outline = outlineOf(words, signals, allLeads);
   const mentions = findMentions(outline, scene);
   if (mentions.length === 0) return null;
@@ -141,16 +156,15 @@ export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
     const signal = outline.signals.get(token);
     return signal ? within(words, [signal]) : [token];
   };
-  const unclaimed = without(
-    words,
-    [...mentions.flatMap(({ tokens }) => tokens), ...telling].flatMap(spelledOut),
-  );
+  const unclaimed = without(words, [...tokensOf(mentions), ...telling].flatMap(spelledOut));
   const runs = runsOf(unclaimed, words);
   const leads = allLeads.filter((lead) => !isReminderLead(lead, runs));
   return {
+    words,
     wishes: wishesOf(mentions, { ...outline, leads }),
     asked:
-      telling.length > 0 || mentions.some(({ form, tokens }) => form !== IF_FORM || CHECKING.opens(tokens)),
+      telling.length + leads.length > 0 ||
+      mentions.some(({ form, tokens }) => form !== IF_FORM || CHECKING.opens(tokens)),
     ...readRest(
       without(
         unclaimed,

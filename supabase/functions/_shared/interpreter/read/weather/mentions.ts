@@ -1,29 +1,15 @@
-// Finds the wordings that ask for a check, in an outline of the message where each weather word is one token.
+// Finds the wordings that ask for a check.
 import { withinTitle } from '../../find/names.ts';
 import type { Scene } from '../../scene.ts';
 import { isContentWord } from '../../spans/site.ts';
-import { textOf, type Token } from '../../text/tokenise.ts';
+import { textOf } from '../../text/tokenise.ts';
 import { trimCourtesy } from '../../words/courtesy.ts';
 import { ME, NUDGE } from '../../words/fragments.ts';
 import { phrase, without, type Phrase, type Words } from '../../words/phrase.ts';
 import { Timing } from '../../words/timing.ts';
 import { runsOf } from '../../words/words.ts';
-import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, SIGNAL, WITH_LEAD, type Form } from './forms.ts';
-import type { Signal } from './signals.ts';
-
-export interface Lead {
-  words: Words;
-  minutes: number;
-}
-
-export interface Outline {
-  /** As typed. */
-  words: Words;
-  /** With each signal as one token and the leads left out, which is what the templates see. */
-  tokens: Words;
-  signals: Map<Token | undefined, Signal>;
-  leads: Lead[];
-}
+import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, WITH_LEAD, type Form } from './forms.ts';
+import { PAUSE, type Outline } from './outline.ts';
 
 /** One wording, such as "check for rain or snow". */
 export interface Mention {
@@ -31,45 +17,45 @@ export interface Mention {
   tokens: Words;
 }
 
-export const PAUSE = phrase(',|.|;|!|?|+|and|also|plus');
 const REMINDING_TO = phrase(`remind ${ME} {_} to [ask [_]]`);
 const CHECKING = phrase('check');
+const NO_REQUEST_AFTER = phrase('even|take|taking');
+const ASKING_WHETHER = phrase('does|do i have a|did (i|you)|have (i|you)|is there a|which');
 const NUDGING = phrase(`${NUDGE} ${ME} {_} (to|about|that)|reminder`);
 const ONLY_WEATHER =
-  phrase(`rain|rains|raining|rainy|rainfall|snow|snows|snowing|snowy|snowed|frost|frosty|icy|drizzle|drizzling|weather
-  |forecast|[_] [_] [-] _ (°|degrees|c|f)`);
+  phrase(`rain|rains|raining|rainy|rainfall|snow|snows|snowing|snowy|snowed|frost|frosty|icy|drizzle|drizzling
+  |weather|forecast|[_] [_] [-] _ (°|degrees|c|f)`);
 const ADDING = phrase('also|and|add|too|as well|plus|what about');
 /** The other signals are about weather only after "if", "check for" or the like: "lunch with Storm". */
 const PLAINLY_WEATHER = phrase(
   "weather|forecast|forecasts|conditions|what|what's|how|summary|rundown|overview|the",
 );
 
-export function outlineOf(words: Words, found: Signal[], leads: Lead[]): Outline {
-  const signals: Outline['signals'] = new Map();
-  const tokens: (Token | null)[] = [...words];
-  for (const signal of found) {
-    const [first, last] = [words[signal.from], words[signal.to - 1]];
-    if (!first || !last) continue;
-    const token = { ...first, normal: SIGNAL, end: last.end };
-    tokens.fill(null, signal.from, signal.to)[signal.from] = token;
-    signals.set(token, signal);
-  }
-  const leadWords = leads.flatMap((lead) => lead.words);
-  return {
-    words,
-    signals,
-    leads,
-    tokens: without(
-      tokens.filter((token) => token !== null),
-      leadWords,
-    ),
-  };
-}
+export const tokensOf = (mentions: Mention[]): Words => mentions.flatMap(({ tokens }) => tokens);
 
 /** The message from the first signal among some tokens onwards. */
-function fromSignal(tokens: Words, { words, signals }: Outline): Words {
-  const signal = signals.get(tokens.find((token) => signals.has(token)));
+function fromSignal(said: Words, { words, signals }: Outline): Words {
+  const signal = signals.get(said.find((token) => signals.has(token)));
   return signal ? words.slice(signal.from) : [];
+}
+
+const before = ([first]: Words, { tokens }: Outline): Words =>
+  tokens.slice(
+    0,
+    tokens.findIndex((token) => token === first),
+  );
+
+function remindingWords(said: Words, outline: Outline): Words {
+  const earlier = before(said, outline);
+  return earlier.slice(REMINDING_TO.trimEnd(earlier).length);
+}
+
+/** "Remind me to check the weather at 8" is a task of the user's own, and "even if it rains" asks for nothing. */
+function isRequest({ tokens: said }: Mention, outline: Outline): boolean {
+  const [earlier, reminding] = [before(said, outline), remindingWords(said, outline)];
+  if (reminding.length === 0) return !NO_REQUEST_AFTER.closes(earlier);
+  const [task = []] = PAUSE.split(outline.tokens.slice(earlier.length));
+  return CHECKING.opens(said) && !new Timing([...reminding, ...task]).says.anything;
 }
 
 function inForms(outline: Outline, scene: Scene): Mention[] {
@@ -82,71 +68,59 @@ function inForms(outline: Outline, scene: Scene): Mention[] {
     const said = tokens.slice(from, from + length);
     const onwards = fromSignal(said, outline);
     if (!form || length === 0 || (form.reports && !PLAINLY_WEATHER.opens(onwards))) continue;
-
-    // "Remind me to check the weather at 8" is a task of the user's own, and "Snow tubing" may be a title.
-    const before = tokens.slice(0, from);
-    const reminding = before.slice(REMINDING_TO.trimEnd(before).length);
-    const isTask =
-      reminding.length > 0 &&
-      (!CHECKING.opens(said) ||
-        new Timing([...reminding, ...(PAUSE.split(tokens.slice(from))[0] ?? [])]).says.anything);
-    const isTitle = onwards.length > 1 && withinTitle(textOf(onwards, 0, 2), scene.items);
-    if (!isTask && !isTitle) mentions.push({ form, tokens: [...reminding, ...said] });
+    // "Snow tubing" may be a title.
+    if (onwards.length < 2 || !withinTitle(textOf(onwards, 0, 2), scene.items))
+      mentions.push({ form, tokens: said });
     from += length - 1;
   }
   return mentions;
 }
 
-/** Wordings that no form lists. A signal with a noun after it describes that noun: "snow boots", "ice fishing". */
-function looseMentions(outline: Outline, found: Mention[]): Mention[] {
-  const { words, signals, leads } = outline;
-  const free = runsOf(
-    without(
-      outline.tokens,
-      found.flatMap(({ tokens }) => tokens),
-    ),
-    outline.tokens,
-  );
-  const matches = (wording: Phrase) =>
-    free.flatMap((run) => wording.findAll(run).map(({ from, to }) => run.slice(from, to)));
-  const endsThought = (tokens: Words) => {
-    const last = signals.get(tokens.findLast((token) => signals.has(token)));
-    return (
-      !signals.has(tokens.at(-1)) ||
-      !isContentWord(words[last?.to ?? 0]) ||
-      new Timing(words.slice(last?.to)).spans[0]?.from === 0
-    );
-  };
-  const opensThought = (tokens: Words) =>
-    !signals.has(tokens[0]) || !isContentWord(words[(signals.get(tokens[0])?.from ?? 0) - 1]);
-  const isUntimed = (tokens: Words) => !new Timing(tokens).says.anything;
+/** A signal with a noun beside it describes that noun: "snow boots", "sales forecast". */
+function standsApart(said: Words, { words, signals }: Outline): boolean {
+  const [first, last] = [signals.get(said[0]), signals.get(said.at(-1))];
+  if ((first && isContentWord(words[first.from - 1])) || new Timing(said).says.anything) return false;
+  return !last || !isContentWord(words[last.to]) || new Timing(words.slice(last.to)).spans[0]?.from === 0;
+}
 
-  const ifs = matches(LOOSE_IF).filter(
-    (tokens) => ONLY_WEATHER.opens(fromSignal(tokens, outline)) && endsThought(tokens) && isUntimed(tokens),
-  );
-  if (ifs.length > 0) return ifs.map((tokens) => ({ form: IF_FORM, tokens }));
-  if (leads.length <= found.length || NUDGING.occursIn(words)) return [];
-  return matches(WITH_LEAD)
-    .filter((tokens) => opensThought(tokens) && endsThought(tokens) && isUntimed(tokens))
+/** Wordings that no form lists. */
+function looseMentions(outline: Outline, found: Mention[]): Mention[] {
+  const free = runsOf(without(outline.tokens, tokensOf(found)), outline.tokens);
+  const matches = (wording: Phrase) =>
+    free
+      .flatMap((run) => wording.findAll(run).map(({ from, to }) => run.slice(from, to)))
+      .filter((said) => standsApart(said, outline));
+
+  const ifs = matches(LOOSE_IF).filter((said) => ONLY_WEATHER.opens(fromSignal(said, outline)));
+  if (ifs.length > 0 || NUDGING.occursIn(outline.words))
+    return ifs.map((tokens) => ({ form: IF_FORM, tokens }));
+  // A further check needs no verb of its own: "…and for snow before the gym".
+  const isFurther = (said: Words) =>
+    found.length > 0 && PAUSE.closes(before(said, outline)) && said.length <= 3;
+  const asked = outline.leads.length + found.length === 0 ? [] : matches(WITH_LEAD);
+  return asked
+    .filter((said) => outline.leads.length > found.length || isFurther(said))
     .map((tokens) => ({ form: { action: 'add' }, tokens }));
 }
 
-/** Weather words alone are about the check last talked of: "snow instead", "never mind the weather". */
-function onTheirOwn(outline: Outline, scene: Scene): Mention[] {
-  const tokens = trimCourtesy(outline.tokens);
-  const removal = tokens.slice(0, BARE_REMOVAL.lengthAt(tokens, 0));
-  if (
-    removal.length > 0 &&
-    (removal.length === tokens.length || PLAINLY_WEATHER.opens(fromSignal(removal, outline)))
-  ) {
-    return [{ form: { action: 'remove' }, tokens: removal }];
-  }
-  const action = ADDING.occursIn(outline.tokens) ? 'add' : 'change';
-  return scene.focus && FOLLOW_UP.covers(tokens) ? [{ form: { action }, tokens }] : [];
+/** "Never mind the weather", but not "cancel snow day". */
+function bareRemoval(said: Words, outline: Outline): Mention[] {
+  const tokens = said.slice(0, BARE_REMOVAL.lengthAt(said, 0));
+  const isWeather = tokens.length === said.length || PLAINLY_WEATHER.opens(fromSignal(tokens, outline));
+  return tokens.length > 0 && isWeather ? [{ form: { action: 'remove' }, tokens }] : [];
 }
 
 export function findMentions(outline: Outline, scene: Scene): Mention[] {
+  const said = trimCourtesy(outline.tokens);
+  if (ASKING_WHETHER.opens(said) && outline.leads.length === 0) return [];
   const worded = inForms(outline, scene);
-  const mentions = [...worded, ...looseMentions(outline, worded)];
-  return mentions.length > 0 ? mentions : onTheirOwn(outline, scene);
+  const removal = worded.some(({ form }) => form.action === 'remove') ? [] : bareRemoval(said, outline);
+  if (removal.length > 0) return removal;
+
+  const mentions = [...worded, ...looseMentions(outline, worded)]
+    .filter((mention) => isRequest(mention, outline))
+    .map(({ form, tokens }) => ({ form, tokens: [...remindingWords(tokens, outline), ...tokens] }));
+  if (mentions.length > 0 || !scene.focus || !FOLLOW_UP.covers(said)) return mentions;
+  // Weather words alone are about the check last talked of: "snow instead".
+  return [{ form: { action: ADDING.occursIn(outline.tokens) ? 'add' : 'change' }, tokens: said }];
 }

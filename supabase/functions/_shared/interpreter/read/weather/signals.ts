@@ -15,15 +15,15 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
     phrase(`(weather|forecast) (summary|report|update|updates|forecast|briefing|rundown|overview|outlook|info)|forecast|forecasts
       |(summary|rundown|overview) of the (weather|forecast)|conditions|the (temperature|temp) outside|how (cold|hot|warm) (it is|it'll be|it will be)
       |(what|what's|how) {it|it's|it'll|the|weather|weather's|is|will|be|going|gonna|to} (like|looks [like]|looking [like]|doing) [outside|out [there]]
-      |(what|how) the (weather|weather's) {is|will|be|going|gonna|to}`),
+      |(what|what's|how|how's) the (weather|weather's) {is|will|be|going|gonna|to}`),
   ],
   [
     { rule: 'rain' },
-    phrase(`(wet|rainy|bad) weather|rain|rains|raining|rainy|rainfall|wet|drizzle|drizzling|showers|pour|pouring|pours|downpour
+    phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling|showers|pour|pouring|pours|downpour
       |precipitation|storm|storms|stormy|thunderstorm|thunderstorms|chucking it down|(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella|brolly (check|alert|warning)`),
   ],
   [{ rule: 'rain', alwaysAlert: true }, phrase('dry')],
-  [{ rule: 'snow' }, phrase('snow|snows|snowing|snowy|snowed|snowfall|sleet|blizzard|flurries')],
+  [{ rule: 'snow' }, phrase("snow|snow's|snows|snowing|snowy|snowed|snowfall|sleet|blizzard|flurries")],
   [
     { rule: 'below_temp', threshold: FREEZING_C },
     phrase(
@@ -41,6 +41,8 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [{ rule: 'weather' }, phrase("weather|weather's")],
 ];
 
+/** Elsewhere the word only leads up to a threshold. */
+const THE_TEMPERATURE = phrase('(check|me) the (temperature|temp) (before|for|#|an|half)');
 const BELOW = phrase(
   'below|under|beneath|sub [-]|<|(less|lower|colder|cooler) than|(drops|drop|falls|fall|dips|dip|down) to',
 );
@@ -105,6 +107,7 @@ function thresholdAt(words: Words, from: number, units: Units): Signal | null {
 }
 
 function signalAt(words: Words, from: number, units: Units): Signal | null {
+  if (THE_TEMPERATURE.lengthAt(words, from - 1) > 0) return { from, to: from + 2, rule: 'any_summary' };
   for (const [meaning, wording] of NAMED) {
     const length = wording.lengthAt(words, from);
     if (length > 0) return { ...meaning, from, to: from + length };

@@ -2,7 +2,8 @@
 import type { WeatherWish } from '../../requests.ts';
 import { phrase } from '../../words/phrase.ts';
 import { SIGNAL } from './forms.ts';
-import { PAUSE, type Lead, type Mention, type Outline } from './mentions.ts';
+import type { Mention } from './mentions.ts';
+import { nearestOf, type Outline } from './outline.ts';
 
 export interface PlacedWish {
   wish: WeatherWish;
@@ -31,19 +32,6 @@ function actionOf({ form, tokens }: Mention, index: number, { words }: Outline):
 function alertsAlways({ form, tokens }: Mention): boolean | undefined {
   if (form.alwaysAlert === false) return NEGATED.occursIn(tokens) && !REJECTING.occursIn(tokens);
   return WARNING.occursIn(tokens) && form.action === 'add' ? false : form.alwaysAlert;
-}
-
-/** One lead serves every rule. Of several, each rule takes the one with fewest pauses, then letters, between. */
-function leadFinder({ words, leads }: Outline): (start: number) => number | undefined {
-  const pauses = PAUSE.wordsIn(words).map(({ start }) => start);
-  const length = words.at(-1)?.end ?? 0;
-  const place = (start: number) => start + length * pauses.filter((pause) => pause < start).length;
-  const places = new Map(leads.map((lead) => [lead, place(lead.words[0]?.start ?? 0)]));
-  return (start) => {
-    const own = place(start);
-    const distance = (lead: Lead) => Math.abs((places.get(lead) ?? 0) - own);
-    return leads.toSorted((first, second) => distance(first) - distance(second))[0]?.minutes;
-  };
 }
 
 const isVague = ({ rule, threshold }: WeatherWish): boolean =>
@@ -84,7 +72,9 @@ function wishesIn(
 }
 
 export function wishesOf(mentions: Mention[], outline: Outline): PlacedWish[] {
-  const leadAt = leadFinder(outline);
+  // One lead serves every rule. Of several, each rule takes the nearest.
+  const nearestLead = nearestOf(outline.leads, (lead) => lead.words, outline.words);
+  const leadAt = (start: number) => nearestLead(start)?.minutes;
   const placed = mentions.flatMap((mention) =>
     wishesIn(mention, outline, leadAt).map((wish) => ({ wish, start: mention.tokens[0]?.start ?? 0 })),
   );
