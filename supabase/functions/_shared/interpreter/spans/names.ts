@@ -45,6 +45,8 @@ export function endsInBareNumber(candidate: Candidate): boolean {
 function isAddress(candidate: Candidate): boolean {
   if (!beforeContentWord(candidate)) return false;
   const second = wordAfter(candidate, 2);
+  // "At 3 May 1st"
+  if (Number(second) > 0) return false;
   return (
     STREETS.has(second) ||
     (STREETS.has(wordAfter(candidate, 3)) && !['on', 'at', 'in', 'the'].includes(second))

@@ -22,7 +22,7 @@ const FUNCTION_WORDS = wordSet(`
   is are was will would should can could be it it's that that's this next i i'm i've i'll i'd we we're you my our
   me if when unless because as every each starting starts beginning ending sharp ish though tho actually
   remind ping alert nudge tell set add put works sounds today tomorrow tonight onwards maybe sorry
-  daily everyday weekly fortnightly monthly weekdays weekends mwf`);
+  daily everyday weekly fortnightly monthly weekdays weekends mwf noon midday midnight half quarter`);
 
 /** What comes before a number that is a name or a sum, not a time. */
 const LABELS = wordSet(`
@@ -95,11 +95,14 @@ export function isOwned(site: Site): boolean {
 
 /** Things that are counted with ordinals. */
 const NUMBERED = wordSet(`
-  floor grade grader graders birthday anniversary street st avenue ave round time attempt dose jab shot year
-  class edition place half quarter session lesson interview date one option aid wedding tee hole`);
+  grade grader graders birthday anniversary round time attempt dose jab shot year class edition place
+  session lesson interview date one option aid wedding`);
+const NUMBERED_PLACES = wordSet('floor level storey street st avenue ave tee hole green row page');
 
 /** The stretch ends in the ordinal of "5th floor" or "second opinion". */
 export function countsSomething(site: Site): boolean {
   if (hasSense(lastWord(site), 'ordinal')) return beforeContentWord(site);
-  return ['st', 'nd', 'rd', 'th'].includes(lastWord(site)) && NUMBERED.has(wordAfter(site));
+  if (!['st', 'nd', 'rd', 'th'].includes(lastWord(site))) return false;
+  // "On the 20th interview at 3" is a date all the same.
+  return NUMBERED_PLACES.has(wordAfter(site)) || (NUMBERED.has(wordAfter(site)) && firstWord(site) !== 'on');
 }

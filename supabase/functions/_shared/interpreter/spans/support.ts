@@ -33,7 +33,7 @@ export interface Surroundings {
   expect?: Slot;
 }
 
-const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you has had was just get some in of');
+const BEFORE_VERB_OR_NOUN = wordSet('i we he she they you has had was just get some of');
 const COUNTED_FOR = wordSet(
   'table dinner lunch brunch breakfast reservation booking tickets room seats cook food party enough',
 );
@@ -112,7 +112,9 @@ function supportsDate(candidate: Candidate, around: Surroundings): boolean {
   if (isOwned(candidate)) return false;
   if (around.expect && !measures(candidate)) return true;
   if (around.schedule.some(({ kind }) => kind === 'date')) return false;
-  if (words.includes('the')) return candidate.from === 0 || !!justBefore(candidate);
+  // Few things but days are counted beyond the fourth.
+  if (words.includes('the'))
+    return candidate.from === 0 || !!justBefore(candidate) || (day.type === 'date' && day.day > 4);
   if (day.type === 'date' && day.month)
     return words[0] !== 'for' && candidate.from < around.taskStart && !!justAfter(candidate);
   return (

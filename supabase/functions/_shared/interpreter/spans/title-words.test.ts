@@ -6,6 +6,8 @@ describe('words of time that belong to the title', () => {
     ['buy 2 stamps tomorrow at 10', 'buy 2 stamps', 'Wed 13 Jan 10:00'],
     ['tea with April on Friday at 4', 'tea with April', 'Fri 15 Jan 16:00'],
     ['pay the 2nd instalment at 5', 'pay the 2nd instalment', 'Tue 12 Jan 17:00'],
+    ['do the weekly shop Saturday at 9', 'do the weekly shop', 'Sat 16 Jan 09:00'],
+    ['Jo is coming Friday at 3', 'Jo is coming', 'Fri 15 Jan 15:00'],
     ['buy sun cream at 5pm', 'buy sun cream', 'Tue 12 Jan 17:00'],
     ['take 1/2 tablet at 9pm', 'take 1/2 tablet', 'Tue 12 Jan 21:00'],
     ["Ali's 30th Saturday 8pm", "Ali's 30th", 'Sat 16 Jan 20:00'],
@@ -42,6 +44,9 @@ describe('weak words that their neighbours confirm', () => {
     ['brunch sat 11', 'brunch', 'Sat 16 Jan 11:00'],
     ['call tomorrow 4.30', 'call', 'Wed 13 Jan 16:30'],
     ['kickoff 1400 Monday', 'kickoff', 'Mon 18 Jan 14:00'],
+    ['quiz the 15th noon', 'quiz', 'Fri 15 Jan 12:00'],
+    ['on the 20th interview at 3', 'interview', 'Wed 20 Jan 15:00'],
+    ['sync at 3 May 3rd', 'sync', 'Mon 3 May 15:00'],
     ['vet 22nd at 3', 'vet', 'Fri 22 Jan 15:00'],
     ['today evening 6 call home', 'call home', 'Tue 12 Jan 18:00'],
   ])('%s', (message, title, expected) => {

@@ -2,6 +2,7 @@
 import {
   isBeside,
   isSchedule,
+  justAfter,
   justBefore,
   linkBetween,
   namesDay,
@@ -16,6 +17,7 @@ import { MOVING } from './rules/length.ts';
 import {
   beforeContentWord,
   firstWord,
+  isContentWord,
   isOwned,
   isPossessive,
   saidEarlier,
@@ -43,7 +45,10 @@ interface Rest {
 
 type TitleRule = (candidate: Candidate, rest: Rest) => boolean;
 
-const isAdjective = (candidate: Candidate) => candidate.strength < ANCHORED && beforeContentWord(candidate);
+const isAdjective = (candidate: Candidate) =>
+  candidate.strength < ANCHORED &&
+  beforeContentWord(candidate) &&
+  justAfter(candidate)?.from !== candidate.to;
 const standsApart = (candidate: Candidate) => !isBeside(candidate, () => true);
 
 /** "Friday's party", "a table for Friday", "the 3pm train". */
@@ -169,6 +174,10 @@ const isSecondTime: TitleRule = (candidate, { others, upFront }) => {
 /** "Meeting at 3pm, remind me at 2:30" */
 const isBackgroundTime: TitleRule = (_, { requested }) => requested.some(namesTime);
 
+/** "Remind me at 7:45 not to eat after 8" */
+const limitsTask: TitleRule = (_, { others }) =>
+  others.some(namesTime) && !others.some(({ said }) => said.repeat?.stepMin);
+
 /** "Read John 3:16 at 9" */
 const isReference: TitleRule = (candidate, { others }) =>
   candidate.to - candidate.from === 1 &&
@@ -184,6 +193,10 @@ const isReportedHabit: TitleRule = (candidate, { task, upFront, repeats }) =>
   upFront.some(settlesDay) &&
   upFront.some(namesTime);
 
+/** "Do the weekly shop", where the verb is no command. */
+const isObject = ({ sentence: { tokens, words }, from }: Candidate) =>
+  words[from - 1] === 'the' && !!words[from - 2] && isContentWord(tokens[from - 2]);
+
 /** "Send the weekly report", and "quarterly review on Thursday", which is one meeting. */
 const describesHowOften: TitleRule = (candidate, { others, task }) => {
   const { every, weekdays } = candidate.said.repeat ?? {};
@@ -197,7 +210,8 @@ const describesHowOften: TitleRule = (candidate, { others, task }) => {
   if (others.some(({ kind }) => kind === 'bound')) return false;
 
   const day = others.find(({ kind }) => kind === 'date')?.said.days?.[0];
-  if (task || !day) return !!task || every.unit === 'year';
+  if (task || (day && isObject(candidate))) return true;
+  if (!day) return every.unit === 'year';
   return !((every.unit === 'week' && isPlainWeekday(day)) || (every.unit === 'month' && isDayOfMonth(day)));
 };
 
@@ -213,7 +227,8 @@ function rulesFor(candidate: Candidate, rest: Rest): TitleRule[] {
   if (kind === 'repeat') return [isReportedHabit, describesHowOften];
   if (kind === 'shift') return [movesNothing];
   if (said.days ?? said.start ?? said.end) return rulesForDay(candidate, rest);
-  if (namesTime(candidate) || said.before || said.after)
+  if (said.before ?? said.after) return [limitsTask];
+  if (namesTime(candidate))
     return [describesPartOfTask, followsDayOfTitle, isCount, isSecondTime, isBackgroundTime, isReference];
   return (said.lasting ?? said.count) ? [measuresTask] : [];
 }

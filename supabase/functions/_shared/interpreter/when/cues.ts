@@ -18,16 +18,20 @@ const EVENING_OUT = wordSet(
 );
 const EVENING_OUT_HOURS: Hours = [18, 22];
 
-/** With these, the cue is what the task is about and not when it happens: "book dinner", "make the bed". */
+const OTHER_BEDS = wordSet('the_bed my_bed flower_bed new_bed bed_delivery');
+
+/** With these, the cue is what the task is about, so "book dinner at 10" stays in the morning. */
 const ERRANDS = wordSet(
-  'buy reserve tickets book_dinner book_a book_the the_bed my_bed flower_bed new_bed bed_delivery',
+  'buy reserve tickets invite plan about to_the for_the for_dinner book_dinner book_a book_the',
 );
+const LAST_ERRAND_HOUR = 21;
 
 export function cuesIn(subject: string): Hours[] {
   const words = tokenise(subject).map(({ normal }) => normal);
   const phrases = [...words, ...words.slice(1).map((word, index) => `${words[index]}_${word}`)];
   const mentions = (cues: ReadonlySet<string>) => phrases.some((phrase) => cues.has(phrase));
-  if (mentions(ERRANDS)) return [];
+  if (mentions(OTHER_BEDS)) return [];
   const cues = CUES.filter(([cue]) => mentions(cue)).map(([, hours]) => hours);
-  return cues.length === 0 && mentions(EVENING_OUT) ? [EVENING_OUT_HOURS] : cues;
+  if (cues.length === 0 && mentions(EVENING_OUT)) cues.push(EVENING_OUT_HOURS);
+  return mentions(ERRANDS) ? cues.map(([from, to]) => [from, Math.min(to, LAST_ERRAND_HOUR)]) : cues;
 }

@@ -28,6 +28,8 @@ describe('ends', () => {
       'Wed 13 Jan 16:00, Wed 20 Jan, Wed 27 Jan, Wed 3 Feb… 25 to Wed 30 Jun',
     ],
     ['Wednesdays at 4 until 2028', 'Wed 13 Jan 16:00, Wed 20 Jan, Wed 27 Jan, Wed 3 Feb… 51 to Wed 29 Dec'],
+    ['at 3, first Monday of the month till 30 March', 'Mon 1 Feb 15:00, Mon 1 Mar'],
+    ['at 3 every month 5th until 30 March', 'Fri 5 Feb 15:00, Fri 5 Mar'],
     ['Wednesday at 4 for 3 weeks', 'Wed 13 Jan 16:00, Wed 20 Jan, Wed 27 Jan'],
     ['a 3 week course, Wednesdays at 4', 'Wed 13 Jan 16:00, Wed 20 Jan, Wed 27 Jan'],
     ['the next 3 Wednesdays at 4', 'Wed 13 Jan 16:00, Wed 20 Jan, Wed 27 Jan'],

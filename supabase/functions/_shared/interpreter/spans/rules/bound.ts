@@ -1,7 +1,8 @@
 // Where a series, or a plan of several days, starts and ends.
+import { hasSense } from '../lexicon.ts';
 import { DAILY } from '../repeats.ts';
 import { clause, PLAIN, WEAK } from '../rule.ts';
-import { after, beforeContentWord, isPossessive, not, wordsIn, type Site } from '../site.ts';
+import { after, beforeContentWord, countsSomething, isPossessive, not, wordsIn, type Site } from '../site.ts';
 import type { Days, Said } from '../values.ts';
 import { offset, TODAY } from '../days.ts';
 import { isBetween } from './number.ts';
@@ -135,7 +136,7 @@ const LATER_DAY = [
     followsTime,
   ),
   clause('time', `${UNTIL}|to! <clock> on? <date>`, (endClock, days) => ({ end: { days }, endClock })).where(
-    followsTime,
+    (site) => followsTime(site) && followsDay(site) && !countsSomething(site),
   ),
   clause('time', 'to! <clock>', (endClock) => endClock.notation !== 'bare' && { endClock }).where(
     followsTime,
@@ -153,6 +154,15 @@ const LATER_DAY = [
   ),
   clause('time', 'at|from? <range> the? next|following day|morning', (time) => ({ times: [time] })).as(PLAIN),
 ];
+
+function followsDay({ sentence, from }: Site): boolean {
+  const namesDay = (word: string) =>
+    hasSense(word, 'weekday') ||
+    hasSense(word, 'pluralWeekday') ||
+    hasSense(word, 'month') ||
+    ['today', 'tonight', 'tomorrow', 'st', 'nd', 'rd', 'th'].includes(word);
+  return sentence.words.slice(Math.max(0, from - 6), from).some(namesDay);
+}
 
 /** A start time stands a few words back, as in "from 6pm on Friday to 2pm on Sunday". */
 function followsTime({ sentence, from }: Site): boolean {

@@ -20,9 +20,11 @@ import { isBetween } from './number.ts';
 /** A little over 31, so that "March 32" is read and then refused. */
 const LARGEST_DAY = 39;
 
-const MEASURES = wordSet("am pm o'clock ish times x % degrees ° k km");
+const MEASURES = wordSet(
+  "am pm o'clock ish times x % degrees ° k km minute minutes h hour hours days weeks months years",
+);
 const FRACTIONS = wordSet('1/1 1/2 1/3 1/4 2/3 3/4 24/7');
-const BEFORE_HOURS = wordSet('at to - by until');
+const BEFORE_HOURS = wordSet('at to - by until and half past around');
 const NEGATIONS = wordSet('not except excluding skip skipping');
 
 function numeric(digits: string, separator: string): Days | false {
@@ -57,10 +59,19 @@ const isOrderShown = (place: number) => (site: Site) =>
     );
 
 /** The number is not the start of "5pm" or "5 days". */
-const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site)) && !hasSense(wordAfter(site), 'unit');
+const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site));
 
-/** In "8 May 9-11" the month already has its day. In "at 8 May 9" it has not. */
+/** In "half 4 May 3rd" the day comes after the month. */
+const hasNoDayAfter = (site: Site) =>
+  !(
+    Number(wordAfter(site)) <= 31 &&
+    ['st', 'nd', 'rd', 'th'].includes(wordAfter(site, 2)) &&
+    site.to - site.from === 2
+  );
+
+/** In "8 May 9-11" the month already has its day. In "at 8 May 9" it has not. After "with" it is a name. */
 export function monthLacksDay(site: Site): boolean {
+  if (wordBefore(site) === 'with' && wordBefore(site, 2) !== 'starting') return false;
   if (!isBetween(Number(wordBefore(site)), 1, 31) || isLabelled({ ...site, from: site.from - 1 }))
     return true;
   return BEFORE_HOURS.has(wordBefore(site, 2)) || hasSense(wordBefore(site, 2), 'month');
@@ -106,7 +117,7 @@ const DATES = [
   phrase('date', '<month> -|/? <dayNumber> <year>?', (month, day, year) => dateOn(day, month, year))
     .as(PLAIN)
     .where(monthLacksDay),
-  phrase('date', '<dayNumber> of|day_of|-|/? <month> <year>?', dateOn).as(PLAIN),
+  phrase('date', '<dayNumber> of|day_of|-|/? <month> <year>?', dateOn).as(PLAIN).where(hasNoDayAfter),
   phrase('date', '<dayNumber> -|/ <month> -|/ <year>', dateOn).as(PLAIN),
   phrase('date', 'the <ordinal>', (day) => day <= LARGEST_DAY && dateOn(day))
     .as(PLAIN)

@@ -200,7 +200,9 @@ const CLAUSES = [
   clause('time', '<times> onwards?', (times) => ({ times })),
   clause('time', `${STARTING}? at|by|around|from|~! ${ROUGHLY}? <times> onwards?`, (times) => ({ times })),
   clause('time', 'starting|beginning|starts|no_later_than! <times>', (times) => ({ times })),
-  clause('time', `for|on|${ROUGHLY} ${ROUGHLY}? <times>`, (times) => ({ times })),
+  clause('time', `for|on|${ROUGHLY} ${ROUGHLY}? <times>`, (times) => ({ times })).where(
+    (site) => !['from', 'between'].includes(wordsIn(site)[1] ?? '') || wordsIn(site)[0] !== 'on',
+  ),
   clause('time', `${RUNNING}? until|up_until|through! ${ROUGHLY}? <clock>`, (endClock) => ({
     endClock,
   })).where(not(endsInYear)),

@@ -10,15 +10,19 @@ import {
   TOMORROW,
   weekdayOn,
 } from '../days.ts';
+import { hasSense } from '../lexicon.ts';
 import { AND, clause, FIRST_PART, listOf, phrase, PLAIN, same } from '../rule.ts';
 import {
   after,
   countsSomething,
+  firstWord,
   isContentWord,
   isPossessive,
   not,
   standsAlone,
   wordAfter,
+  wordBefore,
+  wordsIn,
   type Site,
 } from '../site.ts';
 import type { DayPart, Days, Length, Said } from '../values.ts';
@@ -55,6 +59,11 @@ function saysOneDay(near?: Days, date?: Days): boolean {
   return type === 'date' || type === 'numeric' || (type === 'weekday' && near.type !== 'weekday');
 }
 
+/** With only a comma between them, two days are a list when they are of one sort. */
+function isList([first]: Days[], [next, ...others]: Days[]): boolean {
+  return !saysOneDay(first, next) && (others.length > 0 || first?.type === next?.type);
+}
+
 /** "Friday" and "the 5th" can lie in "next week" or "next month". Other days stay as they are. */
 function placedIn(period: Days | undefined, date: Days): Days {
   return period?.type === 'current' && (isPlainWeekday(date) || date.type === 'date')
@@ -85,6 +94,10 @@ function sharingContext(first: Days[], rest: Days[]): Days[] {
   ];
 }
 
+/** "The plumber is coming Thursday". */
+const isVerb = (site: Site) =>
+  firstWord(site) === 'coming' && (wordBefore(site).includes("'") || after('is', 'are', 'be', 'am')(site));
+
 const RELATIVE = [
   phrase('date', 'today', () => TODAY),
   phrase('date', 'tomorrow|to_morrow', () => TOMORROW),
@@ -108,7 +121,9 @@ const RELATIVE = [
 const WEEKDAYS = [
   phrase('date', '<weekday>', weekdayOn),
   phrase('date', 'this! <weekday>', (weekday) => weekdayOn(weekday, 'this')),
-  phrase('date', 'this|the? coming|upcoming! <weekday>', (weekday) => weekdayOn(weekday, 'coming')),
+  phrase('date', 'this|the? coming|upcoming! <weekday>', (weekday) => weekdayOn(weekday, 'coming')).where(
+    not(isVerb),
+  ),
   phrase('date', 'this? <weekday> coming! up?', (weekday) => weekdayOn(weekday, 'coming')),
   phrase('date', 'the|this? next! <weekday>', (weekday) => weekdayOn(weekday, 'next')),
   phrase('date', '<weekday> next!', (weekday) => weekdayOn(weekday, 'next')).where(
@@ -136,7 +151,9 @@ const TWICE_DESCRIBED = [
     not(countsSomething),
   ),
   phrase('date', '<date> ,? of|in? <period>', inPeriod),
-  phrase('date', '<period> ,? on? <weekday>', (period, weekday) => inPeriod(weekdayOn(weekday), period)),
+  phrase('date', '<period> ,? on? <weekday>', (period, weekday) =>
+    inPeriod(weekdayOn(weekday), period),
+  ).where((site) => firstWord(site) !== 'the' || wordsIn(site).includes('next')),
   phrase('date', "<weekday> in! <length> time|'_time?", inWeeks),
   phrase('date', "in! <length> time|'_time? on? <weekday>", (length, weekday) => inWeeks(weekday, length)),
   phrase(
@@ -165,7 +182,7 @@ const LISTS = [
   phrase(
     'dates',
     '<dateRun> , <dates>',
-    (first, rest) => !saysOneDay(first[0], rest[0]) && sharingContext(first, rest),
+    (first, rest) => isList(first, rest) && sharingContext(first, rest),
   ).as(FIRST_PART),
 ];
 
@@ -175,6 +192,9 @@ const CLAUSES = [
   clause('date', 'only|just? on|by!? <date> only?', (date) => ({ days: [date] })),
   clause('date', 'only|just? on|by!? both? <dates> only?', (days) => days.length > 1 && { days }),
   clause('date', 'on! a <weekday>', (weekday) => ({ days: [weekdayOn(weekday)] })),
+  clause('date', 'in|at! <date>', (date) => date.type === 'date' && { days: [date] }).where((site) =>
+    hasSense(wordsIn(site)[1] ?? '', 'month'),
+  ),
   clause('date', 'for <date>', (date) => ({ days: [date] })),
   clause('date', 'for <dates>', (days) => days.length > 1 && { days }),
   clause('date', 'for? on|by!? <date> <dayPart>', partOf).as(PLAIN),

@@ -2,7 +2,7 @@ import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
 import { after, not, standsAlone, wordSet, wordsIn } from '../site.ts';
 import type { Days } from '../values.ts';
 import { monthLacksDay } from './calendar-date.ts';
-import { both, current, dateOn, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
+import { both, current, dateOn, isDayOfMonth, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
 
 const UNITS = ['week', 'weekend', 'month', 'quarter', 'year'] as const;
 
@@ -13,6 +13,8 @@ const isWeek = (period: Days) => 'unit' in period && period.unit.startsWith('wee
 
 /** "The 5th to 9 April" and "April 5 to the 9th" lie in one month. */
 function between(from: Days, to: Days): Days | false {
+  // "The first Monday of the month until June" is a series and its end.
+  if (from.type === 'nth' && from.within.type === 'current') return false;
   // In "Monday to Friday next week", the week holds for both days.
   if (from.type === 'weekday' && to.type === 'both' && to.second.type === 'current') return false;
   if (from.type !== 'date' || to.type !== 'date' || from.day > to.day) return range(from, to);
@@ -106,15 +108,16 @@ const RANGES = [
       first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
   )
     .as(PLAIN)
-    .where(not(after('at'))),
+    .where(not(after('at', 'to', '-', 'until'))),
   phrase('period', '<date> - <date>', (from, to) => isRange(from, to) && between(from, to)),
   phrase('period', '<date> to|through_to|up_to|upto the_following? <date>', between),
   // "Tuesday until 5 June" is a weekday and the end of its series.
   phrase(
     'period',
     '<date> until|through the_following? <date>',
-    (from, to) => isRange(from, to) && between(from, to),
+    (from, to) => isRange(from, to) && (!isDayOfMonth(from) || isDayOfMonth(to)) && between(from, to),
   ),
+  phrase('period', '<date> until|through <date>', between).where(after('from')),
   phrase(
     'period',
     `<month> <year>? ${TO} the_end_of|end_of? <month> <year>?`,
