@@ -15,6 +15,8 @@ export interface Reference {
   scope?: 'one' | 'following' | 'all';
   /** "The next three". */
   next?: number;
+  /** "The second one" is 1, and "the last one" -1. */
+  nth?: number;
   /** "All", "everything" or a plural: several matches are what the user means. */
   many?: boolean;
   /** "It", "that meeting": what was last talked about comes first. */
@@ -23,6 +25,8 @@ export interface Reference {
   unknownDays?: string;
   /** The name after "except". */
   except?: string;
+  /** The days after "except". */
+  exceptWhen?: When;
   /** Settled by an answer. */
   itemIds?: string[];
 }
@@ -36,7 +40,7 @@ export interface Unread {
 
 /** "30 minutes before" a saved item, or else before the time that the request gives. */
 export interface Lead {
-  /** After it is negative. */
+  /** After it is negative. 0 when the user has yet to say how long. */
   minutes: number;
   anchor?: Reference;
   anchorTitle?: string;

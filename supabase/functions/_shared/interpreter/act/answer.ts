@@ -28,7 +28,7 @@ function resembles(name: string, { title }: Item): boolean {
 function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
   const { name, sort } = ref;
   if (ref.itemIds) return { itemIds: ref.itemIds };
-  if (name) {
+  if (name && !(general && /^(?:after|before) /i.test(name))) {
     const match = candidatesFor(ref, scene);
     const items = match.sure ? match.items : match.items.filter((item) => resembles(name, item));
     if (items.length > 0 || !general) return { itemIds: idsOf(items), about: name };
@@ -39,7 +39,8 @@ function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Quer
     if (sort === 'alarm') return items.length > 0 ? { itemIds: idsOf(items) } : { kind: 'reminder' };
     return items.every(({ category }) => category === sort) ? { category: sort } : { itemIds: idsOf(items) };
   }
-  const aboutIt = !ref.next && !general && (ref.points || (!ref.when && focus !== undefined));
+  const aboutIt =
+    !ref.next && ref.nth === undefined && !general && (ref.points || (!ref.when && focus !== undefined));
   const focused = aboutIt ? focusedItems(scene) : [];
   return focused.length > 0 ? { itemIds: idsOf(focused) } : {};
 }
@@ -62,8 +63,10 @@ function pickedByTime(request: QuestionRequest, scene: Scene): QuestionRequest {
   const { ref } = request;
   const onlyTime = ref.when && says(ref.when).time && !says(ref.when).day && !says(ref.when).repeat;
   const search = onlyTime && (ref.name || ref.sort) && !ref.many ? findTargets(ref, scene).value : undefined;
-  if (!search?.sure || search.targets.length === 0 || search.selection.times.length === 0) return request;
-  const itemIds = search.targets.flatMap(({ items }) => idsOf(items));
+  if (!search?.sure || search.selection.times.length === 0 || (search.targets.length === 0 && !ref.name))
+    return request;
+  // "Is the dentist at 10?" is best answered with when it is.
+  const itemIds = search.targets.length > 0 ? search.targets.flatMap(({ items }) => idsOf(items)) : undefined;
   return { ...request, wants: 'first', ref: { ...ref, itemIds, when: undefined } };
 }
 

@@ -32,9 +32,11 @@ function minuteOfNext(series: Series[], { now, user }: Scene): number {
 
 const askLead = (problem: string): Outcome => ({
   question: {
-    text: `${problem} How long before should I remind you?`,
+    text: `${problem} How long before should I remind you?`.trim(),
     awaits: 'lead',
-    chips: ['5 minutes before', '15 minutes before'],
+    chips: problem
+      ? ['5 minutes before', '15 minutes before']
+      : ['15 minutes before', '1 hour before', '1 day before'],
   },
 });
 
@@ -94,6 +96,7 @@ function beforeAnchor(anchor: Anchor, request: CreateRequest, { minutes, eve }: 
 
 /** `made` is what an earlier part of the same message created, which "it" then means. */
 export function createWithLead(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
+  if (lead.minutes === 0) return askLead('');
   const { time, day } = says(request.when);
   const anchor = lead.anchor ?? ((time || day) && !lead.eve ? null : IT);
   if (anchor && made && meansIt(anchor)) {

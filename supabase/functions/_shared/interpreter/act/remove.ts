@@ -5,7 +5,7 @@ import type { ToolArguments, ToolCall } from '../../schemas/tools.ts';
 import { countOf } from '../../time/format.ts';
 import { toInstant } from '../../time/zone.ts';
 import type { Target } from '../find/targets.ts';
-import type { RemoveRequest } from '../requests.ts';
+import { meansIt, type RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import type { Selection } from '../when/index.ts';
 import { quoted } from '../words/words.ts';
@@ -31,10 +31,10 @@ const deletion = ({ id }: Item, how: Omit<ToolArguments<'delete_item'>, 'itemId'
   args: { itemId: id, ...how },
 });
 
-function skips({ items, occurrences }: Target, selection: Selection, counted: boolean): ToolCall[] {
+function skips({ items, occurrences }: Target, selection: Selection, onlySome: boolean): ToolCall[] {
   const { ranges, times, weekdays, hours } = selection;
   const [range] = ranges;
-  const wholeDays = ranges.length === 1 && times.length + weekdays.length === 0 && !hours && !counted;
+  const wholeDays = ranges.length === 1 && times.length + weekdays.length === 0 && !hours && !onlySome;
   return items.flatMap((item) => {
     const own = occurrences.filter((occurrence) => occurrence.item === item);
     if (wholeDays && own.length > 1) return [deletion(item, { scope: 'range', range })];
@@ -57,7 +57,8 @@ function ending(item: Item, all: boolean, selection: Selection, scene: Scene): T
 }
 
 function removalOf(target: Target, { ref }: RemoveRequest, selection: Selection, scene: Scene): Outcome {
-  if (target.occurrences.length > 0) return { calls: skips(target, selection, ref.next !== undefined) };
+  if (target.occurrences.length > 0)
+    return { calls: skips(target, selection, Boolean(ref.next ?? ref.exceptWhen)) };
   if (ref.scope === 'one') {
     return {
       calls: skips(
@@ -88,7 +89,8 @@ function listAndAsk(request: RemoveRequest, targets: Target[], scene: Scene): Ou
     .map((target) => `• ${describe(target)}`);
   const more = targets.length > MOST_LISTED ? [`• and ${targets.length - MOST_LISTED} more`] : [];
   // Only what was listed goes, even if more is added before the answer comes.
-  const ref = { ...request.ref, itemIds: targets.flatMap(({ items }) => idsOf(items)) };
+  const itemIds = meansIt(request.ref) ? undefined : targets.flatMap(({ items }) => idsOf(items));
+  const ref = { ...request.ref, itemIds };
   const lines = [
     `That would remove ${countOf(targets.length, 'item')}:`,
     ...listed,

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { chatInMemory } from '../../../../../test/support/chat-in-memory.ts';
-import { BUSY_WEEK, gistOf, rowsOf } from '../../../../../test/support/gist.ts';
+import { gistOf, rowsOf } from '../../../../../test/support/gist.ts';
 
 const TABLES = {
   moving: `
@@ -40,6 +39,12 @@ guitar's at 6 next week
   Event “Guitar lesson”: Every Tuesday at 5:00 PM, Tue 19 Jan moved to Tue 19 Jan at 6:00 PM
 from now on move guitar to 6
   Event “Guitar lesson”: Every Tuesday at 6:00 PM
+move guitar to 6 for the next 2 weeks
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, Tue 12 Jan moved to Tue 12 Jan at 6:00 PM, Tue 19 Jan moved to Tue 19 Jan at 6:00 PM
+move friday's gym to 6 from now on
+  Event “Gym”: Every Friday at 6:00 AM + Every Monday and Wednesday at 7:00 AM
+delete guitar on the 26th and all future ones
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, until 19 January
 move gym from fridays to saturdays
   Event “Gym”: Every Saturday at 7:00 AM + Every Monday and Wednesday at 7:00 AM
 no more gym on fridays
@@ -84,6 +89,8 @@ clear friday
   Asks [Yes, remove them] [No, keep them]
 clear friday » yep
   Event “Lunch with Omar” is gone. Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
+cancel gym next week except monday
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Wed 20 Jan, not Fri 22 Jan
 cancel everything on friday except lunch
   Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
 `,
@@ -102,6 +109,16 @@ cancel lunch and add dinner with Omar on friday
   Asks [6:00 PM] [7:00 PM] [8:00 PM] [9:00 PM]
 no plans today
   Nothing changes
+remove Sam from game night
+  Asks [Game night, Fri 22 Jan at 7:30 PM]
+game night might be cancelled
+  Nothing changes
+I don't want to go to the gym tomorrow
+  Nothing changes
+cancel all guitar lessons except the 19th
+  Asks [Go ahead without that] [Never mind]
+check the weather before lunch » actually cancel that
+  Nothing changes
 `,
 };
 
@@ -110,4 +127,3 @@ describe.each(Object.entries(TABLES))('%s', (_, table) => {
     expect(await gistOf(conversation)).toBe(gist);
   });
 });
-undefined;

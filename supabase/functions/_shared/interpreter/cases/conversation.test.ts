@@ -62,6 +62,12 @@ swim every friday 6pm » also mondays
   Event “Swim”: Every Friday at 6:00 PM + Every Monday at 6:00 PM
 when's guitar » skip that one
   Event “Guitar lesson”: Every Tuesday at 5:00 PM, not Tue 12 Jan
+what's on friday » cancel the second one
+  Event “Lunch with Omar” is gone
+what's on friday » cancel all of them » yes
+  Event “Lunch with Omar” is gone. Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
+am I free sunday at 3 » ok, book a massage then
+  Event “Massage”: Sun 17 Jan at 3:00 PM
 `,
   'questions about the schedule': `
 what's next

@@ -42,6 +42,10 @@ check the oven in 10 minutes
   Event “Check the oven”: Tue 12 Jan at 10:10 AM
 shift monday 9 to 5
   Event “Shift”: Mon 18 Jan at 9:00 AM; 8 hours
+the tennis tournament starts saturday at 3pm
+  Event “Tennis tournament”: Sat 16 Jan at 3:00 PM
+from now on remind me to pack for the gym every sunday at 8pm
+  Reminder “Pack for the gym”: Every Sunday at 8:00 PM
 remind me to cancel the gym tomorrow at 9
   Reminder “Cancel the gym”: Wed 13 Jan at 9:00 AM
 `,
@@ -84,6 +88,8 @@ optician tomorrow, and remind me at 5pm to call mum
   'reminders before something': `
 remind me 30 minutes before the dentist
   Reminder “Dentist in 30 minutes”: Thu 14 Jan at 9:00 AM
+remind me before the dentist » an hour
+  Reminder “Dentist in 1 hour”: Thu 14 Jan at 8:30 AM
 ping me an hour before every guitar lesson to tune up
   Reminder “Tune up”: Every Tuesday at 4:00 PM
 remind me 3 hours before my flight to Lisbon to book a taxi

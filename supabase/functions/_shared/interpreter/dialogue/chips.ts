@@ -19,7 +19,7 @@ const POSITIONS: [number, Phrase][] = [
   ],
   [1, choosing('second|2 nd one|middle|option 2')],
   [2, choosing('third|3 rd one|option 3')],
-  [-1, choosing('last|later|latest|latter|bottom|further|(one|week) after [that]|following|other')],
+  [-1, choosing('last|later|latest|latter|bottom|further|(one|week) after [that]|following [week]|other')],
 ];
 /** Without "one", these also answer "Which day of the month?" and "When?". */
 const ALSO_A_DATE = phrase('[the] (first|second|third|last [day])|later');

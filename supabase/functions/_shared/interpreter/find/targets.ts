@@ -2,7 +2,7 @@
 import { hasEnded, nextOccurrences, occurrencesBetween } from '../../recurrence/expand.ts';
 import { earliestAcross, type ItemOccurrence } from '../../recurrence/merge.ts';
 import type { Item } from '../../schemas/item.ts';
-import { addDays, DAY, timeOf, weekdayOf } from '../../time/local.ts';
+import { addDays, dateOf, timeOf, weekdayOf } from '../../time/local.ts';
 import { toInstant, toLocal } from '../../time/zone.ts';
 import { meansIt, type Reference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -108,51 +108,90 @@ function onDays(items: Item[], selection: Selection, { user: { timeZone }, now }
   return (ahead.length > 0 ? ahead : fitting).sort((first, second) => first.start - second.start);
 }
 
-/** The one occurrence that was last reported, moved or alerted. */
-function focusedOccurrence(items: Item[], { focus }: Scene): Found[] {
-  const [only, ...others] = focus?.items ?? [];
-  const item = items.find(({ id }) => id === only?.itemId);
-  if (!item || !only?.originalStart || others.length > 0) return [];
-  const originalStart = Date.parse(only.originalStart);
-  const exception = item.exceptions.find((each) => Date.parse(each.originalStart) === originalStart);
-  if (exception?.action === 'skip') return [];
-  return [{ item, originalStart, start: Date.parse(exception?.newStart ?? only.originalStart) }];
+/** The occurrences that were last reported, or the one that was last moved or alerted. */
+function focusedOccurrences(items: Item[], { focus }: Scene): Found[] {
+  if (!focus || (focus.cause !== 'listed' && focus.items.length > 1)) return [];
+  return focus.items.flatMap((focused) => {
+    const item = items.find(({ id }) => id === focused.itemId);
+    if (!item || !focused.originalStart) return [];
+    const originalStart = Date.parse(focused.originalStart);
+    const exception = item.exceptions.find((each) => Date.parse(each.originalStart) === originalStart);
+    if (exception?.action === 'skip') return [];
+    return { item, originalStart, start: Date.parse(exception?.newStart ?? focused.originalStart) };
+  });
+}
+
+const nthOf = (occurrences: Found[], { nth, next }: Reference): Found[] =>
+  nth === undefined ? occurrences.slice(0, next) : occurrences.slice(nth).slice(0, 1);
+
+/** "Except Monday" is read from the occurrence's own day, so that it is the Monday of that week. */
+function isSpared({ start }: Found, { exceptWhen }: Reference, { setting }: Scene): boolean {
+  if (!exceptWhen) return false;
+  const day = dateOf(toLocal(start, setting.timeZone));
+  const readings = [setting, { ...setting, now: start, typedAt: start }].map((from) =>
+    resolveSelection(exceptWhen, from),
+  );
+  return readings.some(({ value }) => value?.ranges.some(({ from, to }) => from <= day && day <= to));
 }
 
 function narrow(candidates: Item[], ref: Reference, selection: Selection, scene: Scene): Target[] {
   const { now, user } = scene;
-  if (selection.ranges.length > 0) return plansOf(onDays(candidates, selection, scene).slice(0, ref.next));
-
+  if (selection.ranges.length > 0) {
+    return plansOf(
+      nthOf(
+        onDays(candidates, selection, scene).filter((each) => !isSpared(each, ref, scene)),
+        ref,
+      ),
+    );
+  }
   const fits = (occurrence: { start: number }) => fitsSelection(occurrence, selection, user.timeZone);
   const live = preferLive(candidates, now);
   const items = ref.when ? live.filter((item) => nextOccurrences(item, now, SAMPLE).some(fits)) : live;
-  if (ref.next) {
-    const upcoming = earliestAcross(items, now, Infinity, ref.next + SAMPLE).filter(fits);
-    return plansOf(upcoming.slice(0, ref.next));
-  }
-  const pointed = meansIt(ref) && (ref.scope ?? 'one') === 'one' ? focusedOccurrence(items, scene) : [];
-  return pointed.length > 0 ? plansOf(pointed) : groupPlans(items);
+  const next = ref.next ?? (ref.when && ref.scope === 'one' ? 1 : 0);
+  if (next)
+    return plansOf(
+      earliestAcross(items, now, Infinity, next + SAMPLE)
+        .filter(fits)
+        .slice(0, next),
+    );
+
+  // After a list, "all of them" is what was listed. After one occurrence, it is the series.
+  const pointed = meansIt(ref) ? nthOf(focusedOccurrences(items, scene), ref) : [];
+  const isMeant =
+    pointed.length === 1
+      ? (ref.scope ?? 'one') === 'one'
+      : pointed.length > 1 && ref.many && ref.scope !== 'following';
+  return isMeant ? plansOf(pointed) : groupPlans(items);
 }
 
-/** "Tuesday", said on a Tuesday once the lesson is over, is the next one. Read a day later, "today" is not. */
-function weekOn(ref: Reference, { ranges }: Selection, { setting, style }: Scene): Selection | null {
-  if (!ref.when || ranges.length !== 1 || ranges[0]?.from !== style.today) return null;
-  const { value } = resolveSelection(ref.when, {
-    ...setting,
-    now: setting.now + DAY,
-    typedAt: setting.typedAt + DAY,
-  });
-  return value?.ranges[0]?.to === addDays(style.today, 7) ? value : null;
+/** The week after, when one day was named by its weekday. Read a day later, "today" or a date would not give that. */
+function weekOn({ when }: Reference, { ranges: [range] }: Selection, { setting }: Scene): Selection | null {
+  if (!when || !range) return null;
+  const dayAfter = toInstant(`${addDays(range.from, 1)}T12:00`, setting.timeZone);
+  const { value } = resolveSelection(when, { ...setting, now: dayAfter, typedAt: dayAfter });
+  return value?.ranges.every(({ from, to }) => from === to && to === addDays(range.from, 7)) ? value : null;
+}
+
+/** With "from now on", "Friday's" is every Friday's, and "the 26th" is where the change begins. */
+function asOngoing(ref: Reference, selection: Selection, scene: Scene): Selection {
+  const [range, ...others] = selection.ranges;
+  if (!range || range.from !== range.to || others.length > 0) return selection;
+  const days = weekOn(ref, selection, scene)
+    ? { weekdays: [weekdayOf(range.from)] }
+    : { onwards: range.from };
+  return { ...selection, ...days, ranges: [] };
 }
 
 export function findTargets(ref: Reference, scene: Scene): Resolved<Search> {
-  const { value: selection, ask } = ref.when
-    ? resolveSelection(ref.when, scene.setting)
-    : { value: ANY_TIME };
+  const { value: named, ask } = ref.when ? resolveSelection(ref.when, scene.setting) : { value: ANY_TIME };
   if (ask) return { ask };
+  const selection = ref.scope === 'following' ? asOngoing(ref, named, scene) : named;
   const { items, sure, loose, together = ref.many === true } = candidatesFor(ref, scene);
   const targets = narrow(items, ref, selection, scene);
-  const isOver = targets.every(({ occurrences }) => occurrences.every(({ start }) => start < scene.now));
+  // "Tuesday", said on a Tuesday once the lesson is over, is the next one.
+  const isOver =
+    selection.ranges[0]?.from === scene.style.today &&
+    targets.every(({ occurrences }) => occurrences.every(({ start }) => start < scene.now));
   const later = isOver ? weekOn(ref, selection, scene) : null;
   const ahead = later ? narrow(items, ref, later, scene) : [];
   return {
@@ -171,6 +210,10 @@ export function isSaved(ref: Reference, scene: Scene): boolean {
   const { value } = findTargets(ref, scene);
   return value ? value.sure && value.targets.length > 0 : isSaved({ ...ref, when: undefined }, scene);
 }
+
+/** True when it is saved, and its name holds nothing more than the title does. */
+export const isExactlySaved = (ref: Reference, scene: Scene): boolean =>
+  isSaved(ref, scene) && !matchName(ref, scene.items).loose;
 
 /** True when it means "it", or names something that is saved for any day. */
 export const isKnown = (ref: Reference, scene: Scene): boolean =>

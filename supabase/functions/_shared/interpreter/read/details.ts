@@ -1,6 +1,6 @@
 // Reads the new values in a change or an answer: "Friday at 2", "2 hours long at the library".
 import type { ChangeRequest } from '../requests.ts';
-import { textOf } from '../text/tokenise.ts';
+import { textOf, tokenise } from '../text/tokenise.ts';
 import { CORRECTION, THANKS } from '../words/courtesy.ts';
 import { I_WANT } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
@@ -25,6 +25,7 @@ const MEANT_AS_TIME =
   phrase(`(from|right) now|(at|to|for|in|by|it|about|around|say|until|half|past|and|every|-) one
   |one (am|pm|o'clock|_ (am|pm)|fifteen|thirty|forty|hour|day|week|month|minute|and|to)`);
 const OLD_ENDS = phrase(',|but');
+const THE_ONE_AFTER = phrase('the (next day|following (day|week))');
 const COMPANY = phrase('with _');
 const GO_WITH = phrase('go with');
 
@@ -50,6 +51,16 @@ function findOld(words: Words): { cut: Words; old: Words } {
   return { cut: [], old: [] };
 }
 
+/** In a change, "the following week" counts from the item, and not from today. */
+function withShift(words: Words): Words {
+  const found = THE_ONE_AFTER.find(words);
+  const unit =
+    found && words.slice(found.from, found.to).some(({ normal }) => normal === 'week') ? 'week' : 'day';
+  return found
+    ? [...words.slice(0, found.from), ...tokenise(`1 ${unit} later`), ...words.slice(found.to)]
+    : words;
+}
+
 function findCompany(runs: Words[]): Words {
   const tails = runs.map((run) => run.slice(COMPANY.find(run)?.from ?? run.length));
   return trimPunctuation(tails.find((tail) => tail.length > 0) ?? []);
@@ -61,7 +72,7 @@ export function readDetails(
 ): Details {
   const { cut, old } = findOld(typed);
   const idle = typed.length > 1 ? IDLE_WORD.wordsIn(MEANT_AS_TIME.cut(typed)) : [];
-  const words = without(typed, [...cut, ...idle]);
+  const words = without(verb ? withShift(typed) : typed, [...cut, ...idle]);
   const slot = expect ?? (old.length > 0 ? 'time' : undefined);
   const timing = new Timing(words, {
     expect: slot,

@@ -24,6 +24,12 @@ const askedAgain: FollowUp = (request, last, words) => {
     : null;
 };
 
+/** "Am I free on Saturday at 3?", then "book a massage then". */
+const plannedThen: FollowUp = (request, last) => {
+  const when = last.type === 'question' && last.focus === 'availability' ? last.ref.when : undefined;
+  return request.type === 'create' && !request.lead && when ? { ...request, when } : null;
+};
+
 const invitedToo: FollowUp = (request, last, words, scene) => {
   const friends = namesIn(WHAT_ABOUT.trimStart(trimCourtesy(words)));
   const known = friends.length > 0 && friends.every((name) => isFriend(name, scene));
@@ -54,6 +60,6 @@ const takenBack: FollowUp = (request, last, words, { focus }) => {
 
 export function followUp(request: Request, last: Request, words: Words, scene: Scene): Request {
   // After a question, the last message has not been carried out.
-  const rules = scene.question ? [askedAgain] : [askedAgain, invitedToo, takenBack];
+  const rules = scene.question ? [askedAgain] : [askedAgain, plannedThen, invitedToo, takenBack];
   return rules.map((rule) => rule(request, last, words, scene)).find(Boolean) ?? request;
 }

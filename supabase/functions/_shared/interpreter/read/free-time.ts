@@ -10,7 +10,7 @@ const USUAL_SLOT_MIN = 60;
 const SLOT = '(time|times|slot|slots|gap|gaps|window|opening|openings|spot|break|block [of time]|room)';
 
 const SEEKING = phrase(`(when|what time|what day) (should|can|could|shall) (i|we)
-  |when (am i|are we|${I_AM}) [next] (free|available)
+  |do (i|we) have time (for|to)|when (am i|are we|${I_AM}) [next] (free|available)
   |when do (i|we) have [a|an|any|some] ([free|spare] ${SLOT}|free|spare)
   |(find|suggest|pick|recommend|propose|look for) [${ME}] [a|an|some|the] {good|best|free|open|spare} ${SLOT}
   |(what's|when's|(what|when) (is|would be)) (a|the|my) (good|best|better|next|free) [free] (${SLOT}|day)

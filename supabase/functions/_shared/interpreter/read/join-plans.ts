@@ -61,7 +61,7 @@ function joinSubjectless(first: Plan, second: Plan): Said[] {
       onDay({ ...second, request: { ...extra, title: extra.alarm ? '' : plan.title } }, dayOf(first)),
     ];
   }
-  return [{ ...first, request: amend(plan, extra) }];
+  return merged(first, second);
 }
 
 /** Items in a list share the command, and a day that stands at either end of it. */
@@ -92,45 +92,47 @@ function lendsDay({ clause }: Plan, { request, clause: own }: Plan): boolean {
     : !SOON.occursIn(clause.words) && clause.timing.ofKind('date').length > 0;
 }
 
+const merged = (first: Plan, second: Plan): Said[] => [
+  { ...first, request: amend(first.request, second.request) },
+];
+
+/** "Davis has practice at 5, remind me to fetch him": the sentence is the reason, and may give the time. */
+function withReason(first: Plan, second: Plan): Said {
+  const [reason, task] = [first.request, second.request];
+  const borrows = !says(task.when).anything || lendsDay(first, second);
+  const title = titleWithReason(task, reason, second.clause.words);
+  return {
+    ...second,
+    request: { ...task, title, when: borrows ? mergeWhen(reason.when, task.when) : task.when },
+  };
+}
+
+/** True when the second clause has a subject, and still only completes the first. */
+function completes({ request: plan }: Plan, { request: next, clause }: Plan): boolean {
+  const [known, added] = [says(plan.when), says(next.when)];
+  // "Remind me tomorrow at 9. Buy stamps."
+  if (!plan.title && !plan.lead) return !(known.time && added.time);
+  if (next.form === 'command') return false;
+  // "Set a reminder for the dentist, my appointment is tomorrow at 3."
+  if (plan.form === 'command' && !known.anything) return isSpeech(clause.words) && clause.link !== 'and';
+  // "It should take 2 hours, she says."
+  return added.anything && !added.time && !added.day && !added.repeat;
+}
+
 export function joinPlans(first: Plan, second: Plan): Said[] {
   const [plan, next] = [first.request, second.request];
-  const { link, words } = second.clause;
-  const [timed, nextSays] = [says(plan.when).time, says(next.when)];
+  const { link, words, plain } = second.clause;
+  const added = says(next.when);
   if (next.lead?.anchor) return [first, second];
-  if (STATUS.opens(words) && !nextSays.time) return [first];
-  if (ANOTHER.covers(second.clause.plain))
-    return joinList(first, { ...second, request: { ...plan, when: next.when } });
-  if (plan.alarm && isIdea(next) && next.form === 'sentence') return [first];
-  // "Set a reminder for the dentist, my appointment is tomorrow at 3".
-  if (
-    plan.form === 'command' &&
-    !says(plan.when).anything &&
-    next.form !== 'command' &&
-    isSpeech(words) &&
-    link !== 'and'
-  ) {
-    return [{ ...first, request: amend(plan, next) }];
-  }
-  if (!next.title || (next.lead && !nextSays.time)) return joinSubjectless(first, second);
-  if (!plan.title && !plan.lead && !(timed && nextSays.time))
-    return [{ ...first, request: amend(plan, next) }];
-  // "It should take 2 hours, she says" adds only a length.
-  if (next.form !== 'command' && nextSays.anything && !nextSays.time && !nextSays.day && !nextSays.repeat) {
-    return [{ ...first, request: amend(plan, next) }];
-  }
+  if (STATUS.opens(words) && !added.time) return [first];
+  if (ANOTHER.covers(plain)) return joinList(first, { ...second, request: { ...plan, when: next.when } });
+  if (!next.title || (next.lead && !added.time)) return joinSubjectless(first, second);
 
-  if (plan.form === 'sentence' && next.form === 'command' && link !== 'and') {
-    // "Davis has practice at 5, remind me to fetch him": the sentence is the reason, and may give the time.
-    const task = { ...second, request: { ...next, title: titleWithReason(next, plan, words) } };
-    if (!nextSays.anything) return [{ ...task, request: { ...task.request, when: plan.when } }];
-    if (!timed)
-      return [
-        lendsDay(first, second)
-          ? { ...task, request: { ...task.request, when: mergeWhen(plan.when, next.when) } }
-          : task,
-      ];
-  }
+  const isReason = next.form === 'sentence' && !added.time && link !== 'and';
+  if (completes(first, second) && !(plan.alarm && isReason)) return merged(first, second);
+  const givesReason = plan.form === 'sentence' && next.form === 'command' && link !== 'and';
+  if (givesReason && !(says(plan.when).time && added.anything)) return [withReason(first, second)];
   if (isIdea(plan) || isIdea(next)) return [first, second];
-  if (next.form === 'sentence' && !nextSays.time && link !== 'and') return [first];
+  if (isReason) return [first];
   return next.form === 'note' && link !== 'stop' ? joinList(first, second) : [first, second];
 }

@@ -1,6 +1,13 @@
 // People spread one request over several clauses: "I need to pay the invoice tonight, remind me at 7."
-import { isKnown, isSaved } from '../find/targets.ts';
-import { meansIt, type ChangeRequest, type ItemRequest, type Reference, type Request } from '../requests.ts';
+import { isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
+import {
+  meansIt,
+  withReference,
+  type ChangeRequest,
+  type ItemRequest,
+  type Reference,
+  type Request,
+} from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { mergeWhen, says } from '../when/index.ts';
@@ -60,6 +67,15 @@ const nameInReason: Rule = (first, second, scene) => {
   if (!isAside(second.request)) return null;
   const ref = { ...request.ref, name: readReference(HAVING_DONE.cut(second.clause.plain), scene).ref.name };
   return ref.name && isSaved(ref, scene) ? [referring(first, request, ref)] : null;
+};
+
+/** "I have the dentist on Thursday, remind me an hour before" makes no second dentist. */
+const leadOnSaved: Rule = (first, second, scene) => {
+  const { request } = second;
+  if (request.type !== 'create' || !request.lead || request.lead.anchor || !isAside(first.request))
+    return null;
+  const { ref } = readReference(first.clause.words, scene);
+  return isExactlySaved(ref, scene) ? [{ ...second, request: withReference(request, ref) }] : null;
 };
 
 const twoPlans: Rule = (first, second, scene) => {
@@ -170,6 +186,7 @@ const reasonBeside: Rule = (first, second, scene) => {
 const RULES = [
   limitInAside,
   nameInReason,
+  leadOnSaved,
   twoPlans,
   guestBefore,
   antecedent,

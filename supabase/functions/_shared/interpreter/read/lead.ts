@@ -1,6 +1,6 @@
 // Reads a reminder that hangs on something else: "remind me an hour before the dentist to leave".
 import { withinTitle } from '../find/names.ts';
-import { isKnown, isSaved } from '../find/targets.ts';
+import { isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
 import { meansIt, type CreateRequest, type Lead } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
@@ -12,17 +12,22 @@ import { readReference } from './reference.ts';
 import { tidyTitle, titleText } from './title.ts';
 
 export const THE_EVE = phrase('[on] the (night|evening) before');
+const BEFORE = phrase('before');
 const ANCHOR_ENDS = phrase('to|that|about|so|,|:');
 const LEADS_TO_TASK = phrase('to|that|about');
 const ANCHOR_PADDING = phrase(
   '[it] (starts|start|begins|begin|[will] (happen|happens)|is due)|time|hand|each|every|all',
 );
 
-function findLead(timing: Timing): (Lead & Stretch) | null {
+function findLead(plan: CreateRequest, timing: Timing, scene: Scene): (Lead & Stretch) | null {
   const eve = THE_EVE.find(timing.words);
   if (eve) return { ...eve, minutes: DAY_MIN, eve: true };
   const [span] = timing.ofKind('lead');
-  return span?.amount ? { ...span, minutes: span.amount } : null;
+  if (span?.amount) return { ...span, minutes: span.amount };
+  const before = plan.kind === 'reminder' && !timing.says.anything ? BEFORE.find(timing.words) : null;
+  const isSavedItem =
+    before && isExactlySaved(readReference(anchorAfter(before, timing.words, scene), scene).ref, scene);
+  return isSavedItem ? { ...before, minutes: 0 } : null;
 }
 
 /** The words that name what the reminder comes before. A saved title may hold a "to" of its own. */
@@ -34,7 +39,7 @@ function anchorAfter(lead: Stretch, words: Words, scene: Scene): Words {
 }
 
 export function withLead(plan: CreateRequest, subject: Words, timing: Timing, scene: Scene): CreateRequest {
-  const found = findLead(timing);
+  const found = findLead(plan, timing, scene);
   if (!found) return plan;
   const { words } = timing;
   const leadWords = within(words, [found]);

@@ -71,18 +71,25 @@ function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
     : requests;
 }
 
+function readAfterLast(words: Words, scene: Scene): Request[] {
+  const check = readWeatherFollowUp(words, scene);
+  const requests = check ? [check] : readAlone(words, scene);
+  const [first] = requests;
+  const previous = lastMessage(scene);
+  const isComplete = check || (first?.type === 'create' && says(first.when).anything);
+  const last = isComplete ? undefined : readAlone(previous, scene).at(-1);
+  if (!last) return requests;
+
+  // "Gym", then "tomorrow at 7": the time is the gym's, and no correction to something earlier.
+  const wasSubject = last.type === 'talk' && last.about === 'off_topic' && !isSpeech(previous);
+  if (wasSubject && first?.type === 'change' && first.bare && !first.corrects) {
+    return readAlone(toWords(`${textOf(previous)} ${textOf(words)}`), scene);
+  }
+  return requests.map((request) => followUp(request, last, words, scene));
+}
+
 /** `expect` is what an open question asked for, when the message may be its answer. */
 export function readMessage(words: Words, scene: Scene, expect?: Slot): Request[] {
   const mayFollow = !expect && words.length <= LONGEST_FOLLOW_UP && scene.history.length > 0;
-  const check = mayFollow && readWeatherFollowUp(words, scene);
-  if (check) return [check];
-  const requests = readAlone(words, scene, expect);
-  const last = mayFollow && requests[0]?.type !== 'create' && readAlone(lastMessage(scene), scene).at(-1);
-  const [first] = requests;
-  // "Gym", then "tomorrow at 7": the time is the gym's, and no correction to something earlier.
-  const subject = last && last.type === 'talk' && last.about === 'off_topic' ? lastMessage(scene) : [];
-  if (first?.type === 'change' && first.bare && !first.corrects && subject.length > 0 && !isSpeech(subject)) {
-    return readAlone(toWords(`${textOf(subject)} ${textOf(words)}`), scene);
-  }
-  return last ? requests.map((request) => followUp(request, last, words, scene)) : requests;
+  return mayFollow ? readAfterLast(words, scene) : readAlone(words, scene, expect);
 }

@@ -1,13 +1,14 @@
 // Reads a command that gives an item another day, time or pattern.
 import { withinTitle } from '../find/names.ts';
-import { isKnown, isSaved } from '../find/targets.ts';
+import { focusedItems, isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { textOf } from '../text/tokenise.ts';
+import { textOf, tokenise } from '../text/tokenise.ts';
 import { ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { afterCommand, type Clause } from './clause.ts';
+import { opensEvent, opensReminder } from './openings.ts';
 import { placeText } from './place.ts';
 import { readReference, readScope } from './reference.ts';
 import { asClock, readSides, splitAfterName, splitAtTo } from './sides.ts';
@@ -22,6 +23,9 @@ const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const NOUN_TOO = phrase('shift|update');
 const EXTENDING = phrase('extend');
 const RENAMING = phrase('change|update|edit|swap|correct');
+const ABOUT_TIME = phrase(
+  'time|(another|other|different|better|same) (day|date|slot)|week|after|before|later|earlier|whenever|sometime',
+);
 const TO = phrase('to');
 const UNTIL = phrase('until');
 
@@ -32,6 +36,7 @@ function readNewName(clause: Clause, words: Words, scene: Scene): ChangeRequest 
   const { ref } = readReference(words.slice(0, gap.from), scene);
   const { rest, when } = new Timing(words.slice(gap.to));
   if (rest.length === 0 || !isKnown(ref, scene) || (ref.sort && !ref.name)) return null;
+  if (ABOUT_TIME.occursIn(rest)) return { type: 'change', ref, when, unread: { text: textOf(rest) } };
   const edit = RENAMING.opens(clause.plain)
     ? { title: titleText(rest) || undefined }
     : { location: placeText(rest) };
@@ -54,58 +59,80 @@ function readMoving(clause: Clause, scene: Scene): ChangeRequest | null {
   return sure || (ref.name ? isKnown(ref, scene) : scene.focus || ref.points || ref.many) ? change : null;
 }
 
+const KEEPING = phrase('[only] (keep|continue|run|repeat)');
+const ENDING = phrase('(end|finish) _|stop {_} (at the end of|by the end of|on (the #|#|_ #)|in _)');
+const NO_ENDING = phrase('end of|stop (by|in|at|off)');
+
+/** "Keep guitar until June", "end guitar on 30 March". */
+function readLimit(clause: Clause, scene: Scene): ChangeRequest | null {
+  const ends = ENDING.opens(clause.words) && !NO_ENDING.opens(clause.words);
+  const words = ends ? clause.words.slice(1) : afterCommand(clause, KEEPING);
+  if (!words) return null;
+  const { naming, news } = splitAfterName(words);
+  const { change, gives, details } = readSides(
+    { naming, news: [...(ends ? tokenise('end') : []), ...news] },
+    scene,
+  );
+  const { ref } = change;
+  const limits = gives && !(ends && (change.unread || details.timing.says.day));
+  return limits && (ref.name ? isExactlySaved(ref, scene) : ref.points) ? change : null;
+}
+
 /** These verbs also create, so they change only what is plainly there already. */
 const SETTING = phrase('make|set|put|have|do|start');
-const KEEPING = phrase('[only] (keep|continue|run|repeat)');
-const ENDING = phrase('end|finish');
-const DEFINITE = phrase("it|that|this|them|my|the|all|~'s|next ~'s");
-const WE = phrase("we|let's|later|earlier");
-const INDEFINITE = phrase('a|an|up|me|new|another');
-const SETTING_ALARM = phrase('set [my|the] (alarm|reminder)');
+const MAKING = phrase('make');
+const DEFINITE = phrase("it|that|this|them|my|the|all|[next] ~'s");
+const TOGETHER = phrase("we|let's|later|earlier");
+const SETTING_NEW = phrase('_ (a|an|up|me|new|another)|set [my|the] (alarm|reminder)');
 
 function readSetting(clause: Clause, scene: Scene): ChangeRequest | null {
-  const ended = ENDING.after(clause.words);
-  const limited = ended ?? afterCommand(clause, KEEPING);
-  const words = limited ?? afterCommand(clause, SETTING);
-  if (!words || INDEFINITE.opens(words) || (SETTING_ALARM.opens(clause.plain) && !clause.corrects))
-    return null;
-
-  const { naming, news } = (limited ? null : splitAtTo(words)) ?? splitAfterName(words);
-  const endWord = ended ? clause.words.slice(0, 1) : [];
-  const { change, details, gives } = readSides({ naming, news: [...endWord, ...news] }, scene);
+  const { plain, typed, corrects } = clause;
+  const words = afterCommand(clause, SETTING);
+  if (!words || (SETTING_NEW.opens(plain) && !(corrects && DEFINITE.opens(words)))) return null;
+  const sides = splitAtTo(words) ?? splitAfterName(words);
+  const { change, details, gives } = readSides(sides, scene);
   const { ref } = change;
-  if (!gives || naming.length === 0) return null;
+  if (!gives || sides.naming.length === 0) return null;
+  const definite = DEFINITE.opens(sides.naming);
+  if (!ref.name && !ref.sort) return definite ? change : null;
+
+  // "Put the dentist on Friday at 3" may be another visit. "Make the dentist Friday at 3" is not.
   const { day, time } = details.timing.says;
-  const plainly =
-    limited || clause.corrects || ref.scope || ref.points || ref.when || (ref.name && !day && !time);
-  // "Put the dentist on Friday at 3" may be another visit, and "make the dentist Friday at 3" is not.
-  const definite =
-    clause.plain[0]?.normal === 'make'
-      ? DEFINITE.opens(naming) || WE.occursIn(clause.typed)
-      : DEFINITE.opens(naming) && !day;
-  return (plainly || definite) && (isKnown(ref, scene) || (!ref.name && !ref.sort && definite))
-    ? change
-    : null;
+  const meansSaved = MAKING.opens(plain)
+    ? definite || TOGETHER.occursIn(typed)
+    : definite && (!day || ref.when);
+  const changes = meansSaved || corrects || ref.scope || (!day && !time && !ref.when);
+  return changes && isExactlySaved({ ...ref, when: undefined }, scene) ? change : null;
 }
 
 const REPLACING = phrase('in place of|instead of|to replace');
 const INSTEAD = phrase('instead');
+const NOW = phrase('(#|am|pm|~day) now');
 const CREATING = phrase(
   `add|set|make|put|create|book|schedule|do|have|a|an|${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`,
 );
 
 /** "A 5am alarm in place of my 9pm one", "gym at 7 instead of 6", "guitar at 6 from now on". */
-function readReplacement({ words, typed }: Clause, scene: Scene): ChangeRequest | null {
+function readReplacement({ words, typed, corrects }: Clause, scene: Scene): ChangeRequest | null {
   const [fresh = [], old] = REPLACING.split(words);
-  if (!old && readScope(fresh).scope !== 'following' && !INSTEAD.occursIn(typed)) return null;
+  const replaces =
+    old || readScope(fresh).scope === 'following' || INSTEAD.occursIn(typed) || NOW.closes(words);
+  if (!replaces && !corrects) return null;
   const timing = new Timing(fresh);
   const possessive = timing.wordsOf('date').filter(({ normal }) => normal.endsWith("'s"));
   const name = [...possessive, ...CREATING.trimStart(timing.rest)];
   const news = without(fresh, [...timing.rest, ...possessive]);
   const { change, gives } = readSides({ naming: [...name, ...asClock(old ?? [])], news }, scene);
   const twoNames = [name, asClock(old ?? [])].every((side) => readReference(side, scene).ref.name);
-  const meant = change.ref.name || change.ref.sort ? isSaved(change.ref, scene) : scene.focus !== null;
-  return gives && meant && !twoNames ? change : null;
+  const ref = {
+    ...change.ref,
+    sort: change.ref.sort ?? (opensReminder(timing.rest) ? 'reminder' : undefined),
+  };
+  const meant = change.ref.name || change.ref.sort ? isExactlySaved(ref, scene) : scene.focus !== null;
+  // "Sorry, swim on Saturday" corrects only the swim that was just talked about.
+  const inFocus = () =>
+    !opensEvent(timing.rest) && ref.name && isExactlySaved(ref, { ...scene, items: focusedItems(scene) });
+  return gives && meant && !twoNames && (replaces || inFocus()) ? { ...change, ref } : null;
 }
 
 const ARTICLE = phrase('the|my');
@@ -138,6 +165,7 @@ function readJotting({ words, timing }: Clause, scene: Scene): ChangeRequest | n
 
 export const readMove = (clause: Clause, scene: Scene): ChangeRequest | null =>
   readMoving(clause, scene) ??
+  readLimit(clause, scene) ??
   readSetting(clause, scene) ??
   readReplacement(clause, scene) ??
   readAddition(clause, scene) ??

@@ -1,16 +1,17 @@
 // Reads a change that is put as news: "the vet's been moved to the 19th", "German is on Wednesdays now".
-import { matchName } from '../find/names.ts';
-import { isKnown, isSaved } from '../find/targets.ts';
+import { matchName, withinTitle } from '../find/names.ts';
+import { isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { tokenise } from '../text/tokenise.ts';
-import { collectWhen, type Stretch } from '../when/index.ts';
+import { collectWhen, says, type Stretch } from '../when/index.ts';
 import { FROM_NOW_ON } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { wordsBesides, type Clause } from './clause.ts';
 import { readScope } from './reference.ts';
 import { readSides, splitAfterName, splitAtTo, TO, type ReadChange, type Sides } from './sides.ts';
+import { isHearsay } from './stories.ts';
 
 const MOVED = `[is|are|was|has|have|got] [just|now] [been|being|getting] (moved|moving|moves|rescheduled|changed
   |changing|pushed|postponed|shifted|switched|switching|bumped|delayed|brought)`;
@@ -20,7 +21,7 @@ const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
 const BEING =
   phrase(`(is|are|will be|should be|needs to be|has to be|(is|are) (going to|gonna) be) [now|actually]
   |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes|will (take|last))|now`);
-const END_OF = phrase('(the|until|through) end of');
+const END_OF = phrase('end of');
 const CONTRACTED = phrase("~'s (at|on|in|now)");
 const THE_LAST = phrase('[my|the|our] (last|final)');
 const ON = phrase('on');
@@ -48,10 +49,9 @@ function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null 
   }
   const free = readScope(words).rest;
   const moved = WAS_MOVED.find(free, 1);
-  const finishing =
-    moved || END_OF.occursIn(free.slice(0, (FINISHING.find(free, 1)?.to ?? 0) + 1))
-      ? null
-      : FINISHING.find(free, 1);
+  const finishing = moved
+    ? undefined
+    : FINISHING.findAll(free).find(({ from }) => from > 0 && END_OF.lengthAt(free, from) === 0);
   const found = moved ?? finishing ?? verbIn(free);
   if (!found) return null;
 
@@ -76,7 +76,7 @@ function isSamePlan({ change: { ref }, details: { timing } }: ReadChange, scene:
 
 export function readNews(clause: Clause, scene: Scene): News | null {
   const sides = sidesOf(wordsBesides(clause, []));
-  if (!sides) return null;
+  if (!sides || isHearsay(clause.words)) return null;
   const read = readSides(sides, scene, sides.verb);
   const { change, details, gives } = read;
   const { ref } = change;
@@ -85,5 +85,18 @@ export function readNews(clause: Clause, scene: Scene): News | null {
   const changed = sides.said || clause.corrects || SIGN_OF_CHANGE.occursIn(clause.typed);
   if (!ref.name && !ref.sort)
     return changed && (ref.when ?? ref.points ?? sides.said) ? { change, sure: true } : null;
-  return isKnown(ref, scene) ? { change, sure: changed || isSamePlan(read, scene) } : null;
+  if (!changed) {
+    const named = isExactlySaved({ ...ref, when: undefined }, scene);
+    return named
+      ? {
+          change,
+          sure:
+            (!ref.name || withinTitle(ref.name.replace(/['’]s$/, ''), scene.items)) &&
+            isSamePlan(read, scene),
+        }
+      : null;
+  }
+  // "Yoga every Tuesday at 6, it ends in March" gives a whole schedule, so it is new unless that is the saved one.
+  const givesOwnTime = ref.when !== undefined && says(ref.when).time && says(ref.when).repeat;
+  return (givesOwnTime ? isSaved(ref, scene) : isKnown(ref, scene)) ? { change, sure: true } : null;
 }

@@ -1,6 +1,16 @@
 // The ways in which people ask for a new item, up to where its subject begins.
 import { ASKING, trimOpening } from '../words/courtesy.ts';
-import { ALARM, CALENDAR, DO_NOT, ENTRY, I_WANT, ME, NUDGE, REMINDER } from '../words/fragments.ts';
+import {
+  ALARM,
+  CALENDAR,
+  DO_NOT,
+  ENTRY,
+  FROM_NOW_ON,
+  I_WANT,
+  ME,
+  NUDGE,
+  REMINDER,
+} from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 
 const SURE_VERB = `(add|schedule|book|create|make|set|setup|put|pencil|arrange|organise|organize|reserve|insert)`;
@@ -16,7 +26,7 @@ export const CALLED =
 const WHICH_REPEATS = `{for (${ME}|myself)|set [up]|scheduled|[that|which|to] [is|will] (repeat|repeats|repeating
   |recurs|(go|goes|going) off|rings|sounds) [only]}`;
 
-const REMINDING = `(${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (reminder|reminders) ${WHICH_REPEATS}
+const REMINDING = `([${FROM_NOW_ON} [,] [${ASKING}]] ${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (reminder|reminders) ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] ${QUALITY} (${REMINDER}|heads [-] up|shout|notice|buzz|memo) ${WHICH_REPEATS}
   |${DO_NOT} let ${ME} (forget|miss|skip)|(keep|start) (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
   |(be|get) (reminded|notified|alerted|pinged)|[help ${ME}] remember|(make sure|ensure) [that] (i|we) [remember|${DO_NOT} forget]

@@ -16,7 +16,7 @@ const ON_CALENDAR =
   |(from|off|on|in) ${CALENDAR} [app]|${CALENDAR}`);
 
 const FOLLOWING = phrase(`${FROM_NOW_ON}|any more|anymore|[this and] [all] (future|following|remaining) [ones]
-  |the rest of (them|my)|all the rest`);
+  |the rest of (them|my)|all the rest|[and] (all|every one|everything|the ones) after [that|it]`);
 const WHOLE_SERIES = phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot
   |altogether|completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
 const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
@@ -41,6 +41,10 @@ const PLURAL =
   |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
 const EVERY = phrase('every|each');
+const ORDINALS = ['first', 'second', 'third', 'fourth'];
+const ORDINAL = phrase(
+  `(the|my) (${ORDINALS.join('|')}|last) (one|thing|item|event|meeting|appointment|reminder)`,
+);
 const NEXT = phrase('next|soonest');
 const THOSE_DAYS =
   phrase(`[on|for|during] ((those|these) (days|dates|weeks|nights|mornings)|(that|the same) (day|week|weekend|month))
@@ -119,25 +123,38 @@ function unknownDaysIn(words: Words, scene: Scene): Words {
 
 export function readReference(words: Words, scene: Scene, verb?: Words): { ref: Reference; unread?: Unread } {
   const vague = unknownDaysIn(words, scene);
-  const { scope, rest } = readScope(ON_CALENDAR.cut(without(words, vague)));
+  const [ordinal] = ORDINAL.wordsIn(words).slice(1);
+  const { scope, rest } = readScope(ON_CALENDAR.cut(without(words, ordinal ? [...vague, ordinal] : vague)));
   const timing = timingOf(rest, scene, verb);
   const { next, count } = readNext(timing);
   const [naming = [], kept] = EXCEPT.split(without(timing.rest, count));
   const except = kept && nameOf(kept);
-  const unread = except ? [] : timing.unread.filter((word) => !PADDING.covers([word]));
+  const excluded = timing.wordsOf('exclusion');
+  const spared = new Timing(EXCEPT.after(excluded) ?? []);
+  // Days can be spared from a period, but not from a whole series.
+  const isSpared = timing.says.day && spared.says.day;
+  const unread = [...(except ? [] : PADDING.cut(timing.unread)), ...(isSpared ? [] : excluded)];
 
   const ref: Reference = {
     name: nameOf(naming),
     sort: SORTS.find(([, wording]) => wording.occursIn(naming))?.[0],
     when: timing.says.anything ? timing.when : undefined,
-    scope: scope ?? (!next && (timing.says.repeat || EVERY.opens(naming)) ? 'following' : undefined),
+    scope:
+      scope ??
+      (!next && !timing.says.day && (timing.says.repeat || EVERY.opens(naming)) ? 'following' : undefined),
     next,
+    nth: ordinal && ORDINALS.indexOf(ordinal.normal),
     many:
       PLURAL.occursIn(NOT_A_SCOPE.cut(without(words, [...vague, ...within(rest, timing.spans)]))) ||
       undefined,
-    points: POINTER.opens(EDGE.trimStart(naming)) || POINTER.opens(naming) || undefined,
+    points:
+      (ordinal && !timing.says.day) ||
+      POINTER.opens(EDGE.trimStart(naming)) ||
+      POINTER.opens(naming) ||
+      undefined,
     unknownDays: textOf(vague) || undefined,
     except: except || undefined,
+    exceptWhen: isSpared ? spared.when : undefined,
   };
   return { ref, unread: unread.length > 0 ? { text: textOf(unread) } : undefined };
 }

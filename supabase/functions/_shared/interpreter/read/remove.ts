@@ -1,11 +1,15 @@
 // Reads a clause as a request to delete, skip, stop or bring back something.
+import { matchName } from '../find/names.ts';
 import { isKnown } from '../find/targets.ts';
-import type { Reference, RemoveRequest, RestoreRequest } from '../requests.ts';
+import type { Reference, RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { says } from '../when/index.ts';
 import { CALENDAR, DO_NOT, I_AM, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
+import { Timing } from '../words/timing.ts';
 import { afterCommand, wordsBesides, type Clause } from './clause.ts';
 import { readReference } from './reference.ts';
+import { isHearsay } from './stories.ts';
 
 interface Wording {
   opens?: Phrase;
@@ -68,6 +72,11 @@ const WORDINGS: Wording[] = [
     holds: phrase(`off [of]|out of (my|the) ${CALENDAR}`),
   },
   {
+    opens: phrase('mark|tick|check'),
+    holds: phrase('[as] (done|complete|completed|finished)'),
+    implies: { scope: 'one', sort: 'reminder' },
+  },
+  {
     opens: phrase('drop|scrap|scratch|ditch|kill|bin|trash|axe|nix|destroy|dismiss|disregard|forget [about]'),
   },
   { opens: phrase("[there's|there (is|are|will be)] no|there (won't be|isn't) [a|any]"), needsName: true },
@@ -90,10 +99,9 @@ const ABOUT_SCHEDULE = phrase(
 );
 const WHOLE_DAY = phrase('(my|the) [whole|entire] day');
 const NO_REMOVAL = phrase(`(drop|stop) (off|by|in|at)|drop _ [_] (off|at)|end of|no (problem|worries|idea|way)
-  |(i|we) (almost|nearly|never|haven't|wish (i|we)|should have)|if|glad`);
-/** "The event from Saturday" is Saturday's, where "stop guitar from Saturday" is all from then on. */
-const FROM_DAY = phrase(`(the|my) ${SCHEDULE_NOUN} from`);
+  |[i|we] ${DO_NOT} want to`);
 const FROM = phrase('from');
+const UNTIL = phrase('from {_} (to|until|through|-)');
 const WANTS_GONE = phrase(`(i|we) (want|need|would like) {_|'} ${GONE}`);
 const INDEFINITE = phrase('a|an');
 const TOLD_BY = phrase('_ [_] (said|says|called|texted) [that]');
@@ -111,50 +119,42 @@ function namingWords(clause: Clause, { opens, holds }: Wording): Words | null {
 export const wantsGone = (plain: Words): boolean =>
   WANTS_GONE.covers(plain) && !INDEFINITE.occursIn(plain.slice(0, 4));
 
+/** "The party from Saturday" is Saturday's, where "guitar from Saturday" is every lesson from then on. */
+function withoutFrom(words: Words, scene: Scene): Words {
+  const from = FROM.occursIn(words) ? FROM.wordsIn(new Timing(words).wordsOf('bound')) : [];
+  if (from.length === 0 || UNTIL.occursIn(words)) return words;
+  const { ref } = readReference(words, scene);
+  const isSeries = ref.name
+    ? matchName(ref, scene.items).items.some(({ rrule }) => rrule)
+    : !ref.sort || ref.many;
+  return isSeries || ref.scope ? words : without(words, from);
+}
+
+function removalIn(words: Words, wording: Wording, clause: Clause, scene: Scene): RemoveRequest | null {
+  const { sure, needsName, implies = {} } = wording;
+  const { ref, unread } = readReference(
+    WHOLE_DAY.cut(withoutFrom(words, scene)),
+    scene,
+    without(clause.words, words),
+  );
+  const onSchedule = ABOUT_SCHEDULE.occursIn(words);
+  const named = ref.name ? isKnown(ref, scene) : ref.points || (ref.sort && !ref.many);
+  if (!sure && !named && (needsName || (ref.name && !onSchedule))) return null;
+
+  // "Clear Friday" and "delete my calendar" mean everything there.
+  const meansAll = !ref.name && !ref.points && (implies.many || (onSchedule && !ref.sort && !ref.next));
+  // "No more gym this week" ends nothing.
+  const implied = ref.when && says(ref.when).day ? undefined : implies.scope;
+  const { scope = implied, sort = implies.sort, many = meansAll || undefined } = ref;
+  return { type: 'remove', ref: { ...ref, scope, sort, many }, unread };
+}
+
 export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
   if (NO_REMOVAL.opens(clause.plain)) return null;
   for (const wording of WORDINGS) {
-    const words = namingWords(clause, wording);
-    if (!words) continue;
-    const { ref, unread } = readReference(
-      WHOLE_DAY.cut(FROM_DAY.opens(words) ? FROM.cut(words) : words),
-      scene,
-      without(clause.words, words),
-    );
-    const known = ref.name
-      ? isKnown(ref, scene)
-      : !wording.needsName || ref.points || (ref.sort && !ref.many);
-    if (!wording.sure && !known && (wording.needsName || !ABOUT_SCHEDULE.occursIn(words))) continue;
-
-    const { scope, sort, many } = wording.implies ?? {};
-    const wholeCalendar =
-      !ref.name && !ref.sort && !ref.points && !ref.next && ABOUT_SCHEDULE.occursIn(words);
-    const implied = {
-      scope: ref.scope ?? scope,
-      sort: ref.sort ?? sort,
-      many: ref.many ?? (wholeCalendar || (many && !ref.name && !ref.points) || undefined),
-    };
-    return { type: 'remove', ref: { ...ref, ...implied }, unread };
+    const words = wording.opens || !isHearsay(clause.words) ? namingWords(clause, wording) : null;
+    const removal = words && removalIn(words, wording, clause, scene);
+    if (removal) return removal;
   }
   return null;
-}
-
-const RESTORING = phrase(
-  'restore|reinstate|unskip|uncancel|un - (skip|cancel)|resume|unpause|(bring|put|add) back',
-);
-const PUTTING = phrase('bring|put|add|move|change|set');
-const BACK = phrase("back [on|in] [(to|at) [the|it's] (usual|normal|original|regular) [time|day|slot]]");
-const ON_AGAIN = phrase(
-  "[is|are] (back on [again]|on again|(on|happening|going ahead) after all)|back to [the|it's] (usual|normal|original|regular) [time|day|slot]",
-);
-
-export function readRestore(clause: Clause, scene: Scene): RestoreRequest | null {
-  const put = clause.timing.ofKind('shift').length === 0 && afterCommand(clause, PUTTING);
-  const words =
-    afterCommand(clause, RESTORING) ??
-    (put && BACK.closes(clause.plain) ? BACK.cut(put) : null) ??
-    (ON_AGAIN.occursIn(clause.words) ? PUTTING.trimStart(ON_AGAIN.cut(clause.words)) : null);
-  if (!words) return null;
-  const { ref } = readReference(words, scene);
-  return !ref.name || isKnown(ref, scene) ? { type: 'restore', ref } : null;
 }

@@ -20,7 +20,8 @@ import { opensReminder } from './openings.ts';
 import { holdsQuestion, isQuestion } from './question-forms.ts';
 import { readQuestion } from './question.ts';
 import { readReference } from './reference.ts';
-import { readRemove, readRestore, wantsGone } from './remove.ts';
+import { readRemove, wantsGone } from './remove.ts';
+import { readRestore } from './restore.ts';
 import { readSnooze } from './snooze.ts';
 import { isPast, planLikeness } from './stories.ts';
 import { forbids, readSmallTalk } from './talk.ts';
@@ -94,11 +95,15 @@ function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Reque
 
 function readOrder(clause: Clause, scene: Scene): Request {
   const { plain } = clause;
-  const changed = readEdit(clause, scene) ?? readRestore(clause, scene) ?? readMove(clause, scene);
-  if (changed) return changed;
-  if (opensReminder(plain) && !wantsGone(plain)) return readCreate(clause, scene);
+  if (opensReminder(plain) && !wantsGone(plain))
+    return readEdit(clause, scene) ?? readMove(clause, scene) ?? readCreate(clause, scene);
 
-  const other = readStatedFact(clause) ?? readRemove(clause, scene);
+  const other =
+    readEdit(clause, scene) ??
+    readRestore(clause, scene) ??
+    readMove(clause, scene) ??
+    readStatedFact(clause) ??
+    readRemove(clause, scene);
   if (other) return other;
   const plan = readCreate(clause, scene);
   const correction = isPast(clause) && !clause.corrects ? null : readCorrection(clause);

@@ -1,5 +1,5 @@
 // A change has two sides: the words that name the item, and the words that give its new values.
-import { matchName } from '../find/names.ts';
+import { candidatesFor } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf, tokenise } from '../text/tokenise.ts';
@@ -79,13 +79,16 @@ export function splitAfterName(words: Words, verb?: Words): Sides {
   };
 }
 
-/** On a series, the week in "guitar is at 6 next week" picks the occurrence and is no new date. */
+/** On a series, "at 6 next week" and "at 6 until March" pick occurrences, and give no new date or end. */
 function withPeriodNamed({ naming, news }: Sides, scene: Scene): Sides {
   const timing = new Timing(news, { expect: 'time' });
-  const period = timing.wordsOf('period');
+  const ends = timing.spans.filter(({ said }) => said.end ?? said.lasting);
+  const period = within(news, [...timing.ofKind('period'), ...ends]);
   if (period.length === 0 || !timing.says.time || timing.ofKind('date', 'repeat').length > 0)
     return { naming, news };
-  const { items } = matchName(readReference(naming, scene).ref, scene.items);
+  const { ref } = readReference(naming, scene);
+  if (ends.length > 0 && !ref.name) return { naming, news };
+  const { items } = candidatesFor(ref, scene);
   return items.every(({ rrule }) => rrule)
     ? { naming: [...naming, ...period], news: without(news, period) }
     : { naming, news };

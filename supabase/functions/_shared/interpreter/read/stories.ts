@@ -15,7 +15,7 @@ const NOT_PAST =
   |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started|(i've|we've|(i|we) (have|just)) [just] (started|joined)|(was|were) (told|asked|booked|invited)`);
 
 const REMARK =
-  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|i (wish|hope|hate|love|miss|wonder|feel|bet)|feels|seems
+  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|hope|i (wish|thought|hate|love|miss|wonder|feel|bet)|feels|seems
   |imagine|what if|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|(,|so|that's|is) (insane|crazy)
   |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
     (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
@@ -43,6 +43,13 @@ const SPEECH =
 
 /** True for words that read as something said, and not as the name of something. */
 export const isSpeech = (words: Words): boolean => SPEECH.occursIn(words);
+
+const HEARSAY =
+  phrase(`if|whether|might|maybe|perhaps|probably|possibly|hope|hopefully|hoping|thought|wonder|almost|nearly|glad
+  |wish (i|we|it|they)|should have|(may|could) (be|get|have)|(not|never|isn't|aren't|wasn't|hasn't|haven't|won't) [be|been|getting] ~ed`);
+
+/** "Tennis might be cancelled" and "lunch hasn't been moved" report no change. */
+export const isHearsay = (words: Words): boolean => HEARSAY.occursIn(words);
 
 export function isPast({ words, timing }: Clause): boolean {
   // "Squash yesterday at 5pm" is a plan with a slip in its date, which the time grammar asks about.
