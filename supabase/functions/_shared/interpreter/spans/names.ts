@@ -2,16 +2,7 @@
 import { onlyDay, type Candidate } from './candidate.ts';
 import { isDayOfMonth } from './days.ts';
 import { hasSense } from './lexicon.ts';
-import {
-  beforeContentWord,
-  countsSomething,
-  firstWord,
-  lastWord,
-  wordAfter,
-  wordBefore,
-  wordSet,
-  wordsIn,
-} from './site.ts';
+import { beforeContentWord, countsSomething, lastWord, wordAfter, wordSet, type Sentence } from './site.ts';
 
 const NAMES = wordSet(`
   black_friday good_friday cyber_monday easter_sunday easter_monday palm_sunday ash_wednesday shrove_tuesday
@@ -27,13 +18,12 @@ const CUSTOMS = wordSet(`
 const STREETS = wordSet('street st road rd avenue ave lane ln drive boulevard blvd way terrace crescent');
 const MEASURES = wordSet('degrees ° % percent mph');
 
-function isIn(names: ReadonlySet<string>, candidate: Candidate): boolean {
-  const pairs = [
-    [wordBefore(candidate), firstWord(candidate)],
-    [lastWord(candidate), wordAfter(candidate)],
-    wordsIn(candidate).slice(-2),
-  ];
-  return pairs.some((pair) => names.has(pair.join('_')));
+const isIn = (names: ReadonlySet<string>, words: readonly string[], index: number) =>
+  names.has(`${words[index - 1]}_${words[index]}`) || names.has(`${words[index]}_${words[index + 1]}`);
+
+/** The sentence with its names hidden from the grammar. */
+export function withoutNames({ tokens, words }: Sentence): Sentence {
+  return { tokens, words: words.map((word, index) => (isIn(NAMES, words, index) ? 'name' : word)) };
 }
 
 export function endsInBareNumber(candidate: Candidate): boolean {
@@ -53,12 +43,12 @@ function isAddress(candidate: Candidate): boolean {
   );
 }
 
+/** A number that names something: "the 5th floor", "at 180 degrees". */
 export function isName(candidate: Candidate): boolean {
-  if (isIn(NAMES, candidate)) return true;
   if (endsInBareNumber(candidate)) return isAddress(candidate) || MEASURES.has(wordAfter(candidate));
   const day = onlyDay(candidate) ?? candidate.said.start ?? candidate.said.end?.days;
   return !!day && isDayOfMonth(day) && countsSomething(candidate);
 }
 
 export const isCustom = (candidate: Candidate): boolean =>
-  candidate.to - candidate.from === 1 && isIn(CUSTOMS, candidate);
+  candidate.to - candidate.from === 1 && isIn(CUSTOMS, candidate.sentence.words, candidate.from);

@@ -3,7 +3,7 @@ import { isSchedule, linkBetween, reminderParts, type Candidate } from './candid
 import { findClauses, type Clause } from './chart.ts';
 import { dateOn } from './days.ts';
 import { GRAMMAR } from './grammar.ts';
-import { isName } from './names.ts';
+import { isName, withoutNames } from './names.ts';
 import { findPlaceZones } from './place-zones.ts';
 import { WEAK } from './rule.ts';
 import { isBetween } from './rules/number.ts';
@@ -78,7 +78,7 @@ function tooMuch(tokens: readonly Token[]): Span[] {
 
 /** The stretches of a message that speak of time, in order and without overlap. */
 export function readSpans(tokens: readonly Token[], { taken, expect }: Options = {}): Span[] {
-  const sentence = sentenceOf(tokens, taken);
+  const sentence = withoutNames(sentenceOf(tokens, taken));
   const clauses = findClauses(sentence, GRAMMAR);
   if (!clauses) return tooMuch(tokens);
   clauses.push(...findPlaceZones(sentence, clauses));

@@ -22,7 +22,8 @@ const FUNCTION_WORDS = wordSet(`
   is are was will would should can could be it it's that that's this next i i'm i've i'll i'd we we're you my our
   me if when unless because as every each starting starts beginning ending sharp ish though tho actually
   remind ping alert nudge tell set add put works sounds today tomorrow tonight onwards maybe sorry
-  daily everyday weekly fortnightly monthly weekdays weekends mwf noon midday midnight half quarter`);
+  daily everyday weekly fortnightly monthly weekdays weekends mwf noon midday midnight half quarter
+  probably ideally hopefully preferably possibly perhaps definitely obviously unfortunately sadly lol mate`);
 
 /** What comes before a number that is a name or a sum, not a time. */
 const LABELS = wordSet(`

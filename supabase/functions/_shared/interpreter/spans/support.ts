@@ -126,6 +126,7 @@ function supportsDayPart(candidate: Candidate, { schedule, expect }: Surrounding
   const [first = ''] = wordsIn(candidate);
   if (['good', 'i'].includes(wordBefore(candidate)) || wordAfter(candidate) === 'i') return false;
   if (first === 'before' || first === 'after') return !schedule.some(namesTime);
+  if (expect === 'meridiem' && candidate.from === 0) return true;
   if (expect || justBefore(candidate)?.to === candidate.from) return !beforeContentWord(candidate);
   // "Evening 6 o'clock", but not "movie night at 8".
   const { next } = candidate;

@@ -8,6 +8,7 @@ describe('words of time that belong to the title', () => {
     ['pay the 2nd instalment at 5', 'pay the 2nd instalment', 'Tue 12 Jan 17:00'],
     ['do the weekly shop Saturday at 9', 'do the weekly shop', 'Sat 16 Jan 09:00'],
     ['Jo is coming Friday at 3', 'Jo is coming', 'Fri 15 Jan 15:00'],
+    ['Jo is coming a week on Friday at 3', 'Jo is coming', 'Fri 22 Jan 15:00'],
     ['buy sun cream at 5pm', 'buy sun cream', 'Tue 12 Jan 17:00'],
     ['take 1/2 tablet at 9pm', 'take 1/2 tablet', 'Tue 12 Jan 21:00'],
     ["Ali's 30th Saturday 8pm", "Ali's 30th", 'Sat 16 Jan 20:00'],

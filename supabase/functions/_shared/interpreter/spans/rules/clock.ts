@@ -4,10 +4,12 @@ import {
   after,
   beforeContentWord,
   endsGlued,
+  gluedAt,
   isLabelled,
   lastWord,
   not,
   standsAlone,
+  wordAfter,
   wordBefore,
   wordsIn,
   type Site,
@@ -57,6 +59,12 @@ const isOneToOne = (...clocks: Clock[]) =>
   clocks.every(({ hour, minute, notation }) => hour === 1 && minute === 0 && notation === 'bare');
 const endsInYear = (site: Site) => isBetween(Number(lastWord(site)), 2001, 2099);
 const isBareHour = ({ start, end }: TimeOfDay) => !end && start.notation === 'bare' && start.minute === 0;
+/** "Court 5" is a place, but not in "tennis court 5pm". */
+function couldBeClock(site: Site): boolean {
+  const startsRange = wordAfter(site) === '-' && gluedAt(site.sentence, site.to);
+  return !isLabelled(site) || ['am', 'pm', "o'clock", 'ish'].includes(wordAfter(site, startsRange ? 3 : 1));
+}
+
 const afterAt = after('at');
 
 /** "At 5 and 2 tickets" ends in a count, not in a time. */
@@ -66,14 +74,14 @@ const FACES = [
   phrase('clock', '<digits>', (digits) => punctuated(digits, ':')).as(PLAIN),
   phrase('clock', '<digits>', (digits) => digits.startsWith('0') && digits.length === 4 && compact(digits))
     .as(PLAIN)
-    .where(not(isLabelled)),
-  phrase('clock', '<digits>', (digits) => punctuated(digits, '.') || compact(digits)).where(not(isLabelled)),
+    .where(couldBeClock),
+  phrase('clock', '<digits>', (digits) => punctuated(digits, '.') || compact(digits)).where(couldBeClock),
   phrase(
     'clock',
     '<digits>',
     (digits) => digits.length === 2 && digits < '10' && clockOf(Number(digits), 0, true),
   ),
-  phrase('hour', '<number>', (hour) => isBetween(hour, 1, 24) && hour).where(not(isLabelled)),
+  phrase('hour', '<number>', (hour) => isBetween(hour, 1, 24) && hour).where(couldBeClock),
   phrase('clock', '<hour>', (hour) => clockOf(hour, 0)),
   phrase('minutes', '<spelled>', (minutes) => minutes >= 10 && minutes),
   phrase('minutes', 'oh|o|zero -? <spelled>', (minutes) => minutes < 10 && minutes),
@@ -141,15 +149,6 @@ const SPOKEN = [
 const HALVES_OF_DAY = [
   phrase('clock', '<clock> in_the|:|.? am', (clock) => withMeridiem(clock, 'am')).as(PLAIN),
   phrase('clock', '<clock> in_the|:|.? pm', (clock) => withMeridiem(clock, 'pm')).as(PLAIN),
-  // A label cannot claim the number of "tennis court 5pm".
-  ...(['am', 'pm'] as const).map((meridiem) =>
-    phrase('clock', `<digits> ${meridiem}`, (digits) => {
-      const clock = punctuated(digits, '.') || compact(digits) || clockOf(Number(digits), 0);
-      return clock && withMeridiem(clock, meridiem);
-    })
-      .as(PLAIN)
-      .where(isLabelled),
-  ),
   phrase('clock', '<clock> a', (clock) => withMeridiem(clock, 'am')).where(endsGlued),
   phrase('clock', '<clock> p', (clock) => withMeridiem(clock, 'pm')).where(endsGlued),
   phrase('clock', '<clock> in_the|at|in|of_a <dayPart>', settled).as(PLAIN),

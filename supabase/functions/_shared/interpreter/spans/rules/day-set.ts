@@ -1,6 +1,6 @@
 // Sets of weekdays, of months and of days of the month, from which repetitions and exclusions are built.
 import { AND, joined, listOf, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { gluedAt, wordAfter, wordsIn, type Site } from '../site.ts';
+import { gluedAt, lastWord, standsAlone, wordAfter, wordsIn, type Site } from '../site.ts';
 import type { Length, NthDay } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -39,6 +39,9 @@ const inOrder = (first: number, rest: number[]) => rest.every((day) => first < d
 const startsWord = (site: Site) =>
   !gluedAt(site.sentence, site.from) || site.sentence.tokens[site.from - 1]?.kind === 'mark';
 
+/** Not in "on Fridays weekend planning". */
+const endsList = (site: Site) => lastWord(site) !== 'weekend' || standsAlone(site);
+
 const WEEKDAY_SETS = [
   phrase('weekdayRun', '<weekday>', listOf),
   phrase('weekdayRun', '<pluralWeekday>', listOf),
@@ -51,14 +54,16 @@ const WEEKDAY_SETS = [
   phrase('weekdayRun', `${WORKDAY}|${WORKDAYS}`, () => WORKING_DAYS),
   phrase('weekdayRun', 'the? weekend|weekends|weekend_day|weekend_days', () => WEEKEND),
   phrase('weekdays', '<weekdayRun>', same),
-  phrase('weekdays', `<weekdayRun> ${AND}|,|/? <weekdays>`, joined).as(PLAIN),
+  phrase('weekdays', `<weekdayRun> ${AND}|,|/? <weekdays>`, joined).as(PLAIN).where(endsList),
   phrase('weekdays', '<pluralWeekdays>', same),
 
   phrase('pluralWeekdays', '<pluralWeekday>', listOf),
   phrase('pluralWeekdays', `<pluralWeekday> ${TO} <pluralWeekday>`, (first, last) => runOf(first, last, 7)),
   phrase('pluralWeekdays', `the? ${WORKDAYS}`, () => WORKING_DAYS),
   phrase('pluralWeekdays', 'the? weekends', () => WEEKEND),
-  phrase('pluralWeekdays', `<pluralWeekday> ${AND}|,|/? <weekdays>`, (first, rest) => joined([first], rest)),
+  phrase('pluralWeekdays', `<pluralWeekday> ${AND}|,|/? <weekdays>`, (first, rest) =>
+    joined([first], rest),
+  ).where(endsList),
   phrase('pluralWeekdays', `<weekdayRun> ${AND}|,|/? <pluralWeekdays>`, joined),
   ...TIMETABLE_CODES.map(([codes, weekdays]) => phrase('pluralWeekdays', codes, () => weekdays)),
   phrase(

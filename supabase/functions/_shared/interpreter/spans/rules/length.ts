@@ -132,7 +132,9 @@ const CLAUSES = [
 
   clause('shift', 'by? <length> later|back!', later),
   clause('shift', 'by? <length> earlier|sooner!', earlier),
-  clause('shift', 'back|later! by? <length>', later),
+  clause('shift', 'back|later! by? <length>', later).where(
+    (site) => wordAfter(site) !== 'from' || saidEarlier(site, MOVING),
+  ),
   clause('shift', 'out|on! by? <length>', later).where(goesLater),
   clause('shift', 'earlier! by? <length>', earlier),
   clause('shift', 'up! by? <length>', earlier).where(

@@ -13,7 +13,7 @@ import {
   wordsIn,
   type Site,
 } from '../site.ts';
-import type { Ask, Days, Length, NthDay, Repeat, Said } from '../values.ts';
+import type { Ask, DayPart, Days, Length, NthDay, Repeat, Said } from '../values.ts';
 import { isBetween } from './number.ts';
 
 const onDay = (nth: number): NthDay[] => [{ nth, of: 'day' }];
@@ -38,10 +38,10 @@ function countsDays(site: Site): boolean {
 const isEverySecond = ([day, other]: NthDay[]) => !other && day?.nth === 2 && typeof day.of === 'number';
 
 /** "First Thursday" repeats without saying so. "Last Thursday" is in the past. */
-function numberedWeekdays(nthDays: NthDay[]): Said | false {
+function numberedWeekdays(nthDays: NthDay[], part?: DayPart): Said | false {
   return (
     nthDays.every(({ of }) => typeof of === 'number') &&
-    nthDays.some(({ nth }) => nth !== -1) && { repeat: { nthDays } }
+    nthDays.some(({ nth }) => nth !== -1) && { repeat: { nthDays }, dayParts: part && [part] }
   );
 }
 
@@ -109,7 +109,11 @@ const CLAUSES = [
   clause('repeat', `on? ${EVERY}! <dates>`, anniversaries),
   clause('repeat', 'on|every? the? <nth> weekend of|in! the|a|each|every month', whichWeekendDay),
   clause('date', 'on|by|for? <nthDays> of! the month', perhapsMonthly),
-  clause('repeat', 'on!? <nthDays>', numberedWeekdays),
+  clause('repeat', 'on!? <nthDays> <dayPart>?', numberedWeekdays),
+  clause('repeat', `on|${EVERY}? <nthDays> <dayPart> of|in! the|each|every month`, (nthDays, part) => ({
+    repeat: { nthDays },
+    dayParts: [part],
+  })),
   clause('repeat', 'on!? the? <nthRun>', (nthDays) => ({ repeat: { nthDays } }))
     .as(PLAIN)
     .inSeries()

@@ -1,5 +1,5 @@
 import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { after, not, standsAlone, wordSet, wordsIn } from '../site.ts';
+import { after, standsAlone, wordSet, wordsIn, type Site } from '../site.ts';
 import type { Days } from '../values.ts';
 import { monthLacksDay } from './calendar-date.ts';
 import { both, current, dateOn, isDayOfMonth, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
@@ -57,7 +57,9 @@ const PERIODS = [
   phrase('period', 'the next <unit>', (length) => length.unit !== 'day' && { type: 'coming', length }).as(
     PLAIN,
   ),
-  phrase('period', 'the|my? next|coming <length>', (length) => ({ type: 'coming', length })).as(PLAIN),
+  phrase('period', 'next|the_next|my_next|the_coming <length>', (length) => ({ type: 'coming', length })).as(
+    PLAIN,
+  ),
   phrase('period', '<month> <year>', monthOf).as(PLAIN),
   phrase('period', 'the_month_of|this|next!? <month>', (month) => monthOf(month)),
   phrase(
@@ -92,6 +94,11 @@ const PERIODS = [
   ).as(PLAIN),
 ];
 
+/** Not the hour of "till 4 through 30 June", nor the day of the month in "every 5th until 30 June". */
+function opensDayRange(site: Site): boolean {
+  return wordsIn(site).includes('until') ? after('from')(site) : !after('at', 'to', '-', 'until')(site);
+}
+
 const RANGES = [
   phrase(
     'period',
@@ -108,7 +115,7 @@ const RANGES = [
       first < last && range(dateOn(first, month, year), dateOn(last, month, year)),
   )
     .as(PLAIN)
-    .where(not(after('at', 'to', '-', 'until'))),
+    .where(opensDayRange),
   phrase('period', '<date> - <date>', (from, to) => isRange(from, to) && between(from, to)),
   phrase('period', '<date> to|through_to|up_to|upto the_following? <date>', between),
   // "Tuesday until 5 June" is a weekday and the end of its series.
