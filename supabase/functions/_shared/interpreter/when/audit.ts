@@ -29,7 +29,9 @@ export function findUnread(
   const startingAt = new Map(schedule.map((span) => [span.from, span]));
   const repeats = schedule.some(({ said }) => impliesRepeat(said));
   const hasDay = schedule.some(({ said }) => said.days ?? said.fromNowMin);
-  const narrowing = new Set(schedule.filter(({ said }) => said.days ?? said.repeat).slice(1));
+  const narrowing = new Set(
+    schedule.filter(({ said }) => said.days ?? said.repeat ?? said.start ?? said.end).slice(1),
+  );
 
   /** Where the run of unread words that holds `index` gives out, in one direction. */
   function edgeFrom(index: number, step: number, most: number): number {

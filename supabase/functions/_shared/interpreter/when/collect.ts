@@ -17,6 +17,12 @@ const SLOTS: Partial<Record<keyof Details, Slot>> = {
   zones: 'zone',
 };
 
+const TWO_SERIES: Ask = {
+  slot: 'days',
+  question: 'That is one series after another, and I can add one at a time. On which days is the first?',
+  chips: [],
+};
+
 /** A second value for a slot that is filled. */
 function clash(slot: Slot, first: Span, second: Span): Ask {
   const chips = [first.text, second.text].map((text) => text.slice(0, 200));
@@ -160,6 +166,17 @@ function withBoundTimes(spans: Span[]): Span[] {
   });
 }
 
+/** "Wednesdays until March, then Thursdays". The timings of one plan share their bounds. */
+function followsAnEnd({ said, link }: Span, index: number, spans: Span[]): boolean {
+  const { end, lasting, count } = spans[index - 1]?.said ?? {};
+  return (
+    link === 'and' &&
+    !!said.repeat &&
+    !!(end ?? lasting ?? count) &&
+    spans.slice(0, index).some((span) => span.said.repeat)
+  );
+}
+
 export function collectWhen(spans: readonly Span[]): When {
   const used = withOtherTimes(
     withBoundTimes(spans.filter(({ latent, alsoCounts }) => !latent || alsoCounts)),
@@ -167,6 +184,7 @@ export function collectWhen(spans: readonly Span[]): When {
   const doubts: Ask[] = [];
   const timings = pairUp(used).map((group) => timingOf(group, doubts));
   const details = detailsOf(used, doubts);
+  if (used.some(followsAnEnd)) doubts.push(TWO_SERIES);
   return defined({ ...details, timings, doubt: doubts[0] });
 }
 

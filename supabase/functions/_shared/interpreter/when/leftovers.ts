@@ -11,8 +11,7 @@ const LIMITS_ANY = wordSet(
 const LIMITS_SERIES = wordSet(`
   until only_on only_in only_during but_only not_on not_in not_during not_when not_if not_over not_while
   not_the term_time termtime school_days school_day school_nights school_night every_other alternate
-  alternating alternately respectively odd_weeks even_weeks odd_days even_days odd_months even_months
-  odd_numbered even_numbered`);
+  alternating alternately respectively`);
 const LIMITS_RIGHT_AFTER_SERIES = wordSet(`
   but barring besides minus skip skipping if when whenever while during throughout through provided providing
   depending as_long weather_permitting starting beginning ending starts ends or`);
@@ -76,6 +75,7 @@ function isLimiter(leftover: Leftover): boolean {
   const { word, at, repeats, spanBefore } = leftover;
   // "Count the till"
   if (word === 'until' && at(-1) === 'the') return false;
+  if ((word === 'odd' || word === 'even') && (PERIODS.has(at(1)) || at(1) === 'numbered')) return true;
   if (isIn(LIMITS_ANY, leftover)) return repeats || !!spanBefore || word === 'unless';
   if (!repeats) return !!spanBefore && word === 'until';
   if (isIn(LIMITS_SERIES, leftover)) return true;
@@ -142,7 +142,7 @@ function isLooseMonth(leftover: Leftover): boolean {
 /** "Every full moon", but not "thank every volunteer tomorrow". */
 function isUnknownRepetition({ word, at, hasDay, repeats, spanBefore }: Leftover): boolean {
   if (word !== 'every' && (word !== 'each' || at(1) === 'other' || at(1) === '')) return false;
-  return (!hasDay && !repeats) || (word === 'every' && !!spanBefore);
+  return (!hasDay && !repeats) || hasSense(at(2), 'unit') || (word === 'every' && !!spanBefore);
 }
 
 /** "25pm", "at 13:75", "on 31/31". */

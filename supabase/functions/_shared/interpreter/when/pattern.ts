@@ -74,7 +74,11 @@ function asPartOfRule(repeat: Repeat, list: Days[]): Pattern | undefined {
     unit === 'week' && !repeat.weekdays && only?.type === 'current' && only.unit === 'weekend';
   const weekdays = isWeekend ? WEEKEND : asWeekdays(list);
   const countsDays = !!rota || (unit === 'day' && weekdays?.length === 1);
-  if (weekdays && !countsDays) return { ...repeat, weekdays: [...(repeat.weekdays ?? []), ...weekdays] };
+  if (weekdays && !countsDays) {
+    // "Every weekend, on Saturday" narrows.
+    const narrows = weekdays.every((day) => repeat.weekdays?.includes(day));
+    return { ...repeat, weekdays: narrows ? weekdays : [...(repeat.weekdays ?? []), ...weekdays] };
+  }
 
   const nthDays = asNthDays(list);
   const takesNthDays = unit ? unit === 'month' || unit === 'year' : !repeat.weekdays && !rota;

@@ -18,7 +18,7 @@ import {
 import { findDays, findRun, inCalendar } from './days.ts';
 import { isBare, readHour, readingsOf, readTimes, type Hints } from './hours.ts';
 import { defined } from './lists.ts';
-import { hoursBetween, limitedHours, type HoursOfDay } from './starts.ts';
+import { hoursBetween, limitedHours, sameDayEnd, type HoursOfDay } from './starts.ts';
 import type { Period, Resolved, Selection, Setting, When } from './types.ts';
 
 /** How far "what do I have on Mondays" looks. */
@@ -42,7 +42,7 @@ function runsOf(when: When, calendar: Calendar): Run[] {
 /** "In the afternoon", "after 3", "before noon". */
 function partOfDay(when: When): HoursOfDay | undefined {
   const parts = when.timings.flatMap(({ dayParts = [] }) => dayParts).filter((part) => part !== 'later');
-  const before = when.before ?? (when.end ? undefined : when.endClock);
+  const before = when.before ?? sameDayEnd(when);
   if (parts.length === 0 && !when.after && !before) return undefined;
   const hours = parts.length > 0 ? parts.flatMap((part) => DAY_PART_HOURS[part].asked) : [0, 24];
   return limitedHours({ ...when, before }, [Math.min(...hours), Math.max(...hours)]);
@@ -52,7 +52,7 @@ function partOfDay(when: When): HoursOfDay | undefined {
 function askedTimes(when: When, hints: Hints): HoursOfDay | undefined {
   const starts = when.timings.flatMap(({ times = [], dayParts }) =>
     readTimes(
-      times.map((time) => ({ end: when.end ? undefined : when.endClock, ...time })),
+      times.map((time) => ({ end: sameDayEnd(when), ...time })),
       { ...hints, dayParts },
     ),
   );

@@ -27,6 +27,9 @@ export interface Request {
   near?: number;
 }
 
+/** "Until 5pm", unless it is the time of "until Sunday at 5pm". */
+export const sameDayEnd = ({ end, endClock }: When): Clock | undefined => (end ? undefined : endClock);
+
 /** As a limit, a bare hour is in the waking day: "after 7" is the evening and "before 9" the morning. */
 const limitAt = (clock: Clock, lastEveningHour: number) =>
   minuteOf(clock) + (isBare(clock) && clock.hour <= lastEveningHour ? 720 : 0);
@@ -76,7 +79,7 @@ export function startsOf(timing: Timing, request: Request, today?: Hints['today'
     askTime(limitedHours(when, DAY_PART_HOURS[part].offered), request, 'What time?', today?.minute);
   }
 
-  const endClock = when.end ? undefined : when.endClock;
+  const endClock = sameDayEnd(when);
   return readTimes(timing.times, { ...hintsFor(timing, request), today }).map(({ minute, durationMin }) => {
     const untilEnd = durationMin ?? (endClock && minutesUntil(endClock, minute));
     // "Between 1 and 5 for 45 minutes" gives a window, not a start.

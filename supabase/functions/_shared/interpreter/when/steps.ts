@@ -8,7 +8,7 @@ import { ask } from './ask.ts';
 import type { Bounds } from './bounds.ts';
 import { DAY_MIN, minutesUntil, readingsOf, readTimes, type Start } from './hours.ts';
 import { repeatsByDay, type Pattern } from './pattern.ts';
-import { hintsFor, startsOf, type Request } from './starts.ts';
+import { hintsFor, sameDayEnd, startsOf, type Request } from './starts.ts';
 import { steadyStrand, type Strand } from './strands.ts';
 
 const LONGEST_STEP_MIN = 10_000;
@@ -34,10 +34,10 @@ export function checkStep(stepMin: number): void {
 
 /** The time at which the steps begin, and for how long they go on. */
 function windowOf(timing: Timing, request: Request): Start | undefined {
-  const { after, before, endClock, end: lastDay } = request.when;
+  const { after, before } = request.when;
   const [time] = timing.times ?? [];
   const start = time?.start ?? after;
-  const end = time?.end ?? (lastDay ? undefined : endClock) ?? before;
+  const end = time?.end ?? sameDayEnd(request.when) ?? before;
   return start && readTimes([{ start, end }], hintsFor(timing, request))[0];
 }
 
@@ -78,9 +78,8 @@ export function steadySteps(
     ? firstAt(window.minute, bounds, request)
     : firstFromNow(stepMin, pattern, bounds, request);
   const begins = window || when.fromNowMin ? first : Math.round(calendar.typedAt / MINUTE) * MINUTE;
-  const untilClock = when.end
-    ? undefined
-    : when.endClock && minutesUntil(when.endClock, (begins % DAY) / MINUTE);
+  const endClock = sameDayEnd(when);
+  const untilClock = endClock && minutesUntil(endClock, (begins % DAY) / MINUTE);
   const lasts = window?.durationMin ?? runsForMin ?? untilClock;
   return {
     strand: steadyStrand(stepMin, first, durationMin),

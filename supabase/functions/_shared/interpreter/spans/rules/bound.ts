@@ -57,6 +57,8 @@ const BOUNDS = [
     startsOn,
   ).where(not(isPossessive)),
   clause('bound', '<days> onwards|onward!', startsOn),
+  clause('bound', 'but? not starting? until|before! <days>', startsOn),
+  clause('bound', 'but? not after|beyond|past! <days>', through),
   clause('time', `${STARTING}|from! at|from? <clock> on? <date>`, (clock, start) => ({
     start,
     times: [{ start: clock }],

@@ -18,6 +18,8 @@ describe('days counted from today', () => {
     ['next week, dentist at 3 on Thursday', 'Thu 21 Jan 15:00'],
     ['a week from Friday at 3', 'Fri 22 Jan 15:00'],
     ['a week on Friday at 3', 'Fri 22 Jan 15:00'],
+    ['this Friday and next at 3', 'Fri 15 Jan 15:00, Fri 22 Jan'],
+    ['Friday at 3, this week and next', 'Fri 15 Jan 15:00, Fri 22 Jan'],
     ['Friday week at 3', 'Fri 22 Jan 15:00'],
     ['next to next Monday at 3', 'Mon 25 Jan 15:00'],
     ['Monday and Wednesday next week at 3', 'Mon 18 Jan 15:00, Wed 20 Jan'],

@@ -177,6 +177,12 @@ const LISTS = [
   ).as(PLAIN),
   phrase('dateRun', '<date> and the? day_after|next_day|following_day', (date) => [date, offset(date, 1)]),
   phrase('dateRun', '<date> and the week_after|following_week|one_after', (date) => [date, offset(date, 7)]),
+  phrase(
+    'dateRun',
+    'this! <weekday> and the? next one? <weekday>?',
+    (weekday, again = weekday) =>
+      again === weekday && [weekdayOn(weekday, 'this'), offset(weekdayOn(weekday), 7)],
+  ),
   phrase('dates', '<dateRun>', same),
   phrase('dates', `<dateRun> ${AND} on? <dates>`, sharingContext),
   phrase(

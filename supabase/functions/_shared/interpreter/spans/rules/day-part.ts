@@ -13,6 +13,11 @@ export const DAY_PART_RULES = [
   phrase('dayPart', 'lunch time', () => 'lunchtime').as(WEAK),
   phrase('dayPart', 'dinner|tea time', () => 'evening').as(WEAK),
   phrase('dayParts', '<dayPart>', listOf),
+  phrase('dayParts', 'morning ,? noon|midday|lunch ,? and <dayPart>', (last) => [
+    'morning',
+    'lunchtime',
+    last,
+  ]),
   phrase('dayParts', '<pluralDayPart>', listOf),
   phrase('dayParts', `<dayParts> ${AND}|,|/ in_the|at? <dayParts>`, joined),
 

@@ -85,6 +85,7 @@ const ROTAS = [
   phrase('repeat', '<number> nights|shifts on! ,|/|and|then? <number> nights|days? off', (on, off) =>
     rota(on, ONE_DAY, off),
   ),
+  phrase('repeat', '<length> on! ,|and|then|,_then? <length> off', (on, off) => rota(1, on, 1, off)),
   phrase('repeat', 'a? <unit> on! ,|/|and? a? <unit> off', (on, off) => rota(1, on, 1, off)),
 ];
 

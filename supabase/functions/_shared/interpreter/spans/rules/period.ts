@@ -147,6 +147,7 @@ const WHOLE = wordSet('all whole entire rest remainder throughout');
 const SOMETIME = 'sometime|some_time|anytime|later|early|late|only|just';
 
 const CLAUSES = [
+  clause('period', 'for? this week and next week?', () => ({ days: [current('week'), current('week', 1)] })),
   clause('length', 'the next! <length>', (lasting) => lasting.unit === 'day' && { lasting }).where(
     (site) => after('me')(site) && !wordsIn(site).includes('nights'),
   ),
