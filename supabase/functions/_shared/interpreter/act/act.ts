@@ -1,6 +1,6 @@
 // What one request comes to.
 import { focusedItems, groupPlans } from '../find/targets.ts';
-import type { ChangeRequest, DoubtRequest, Request } from '../requests.ts';
+import { meansIt, type ChangeRequest, type DoubtRequest, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { says } from '../when/index.ts';
 import { quoted } from '../words/words.ts';
@@ -35,7 +35,12 @@ function meaningOf(request: ChangeRequest, scene: Scene): Request {
         };
   }
   const followsChange = focused.length > 0 && scene.focus?.cause !== 'listed';
-  if (!bare || followsChange || (corrects && (focused.length > 0 || groupPlans(scene.items).length === 1)))
+  if (
+    !bare ||
+    !meansIt(ref) ||
+    followsChange ||
+    (corrects && (focused.length > 0 || groupPlans(scene.items).length === 1))
+  )
     return request;
   if (!anything) return { type: 'talk', about: 'off_topic' };
   if (!time && !repeat) return { type: 'question', ref: { name: '', when } };

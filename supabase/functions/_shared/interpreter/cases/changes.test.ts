@@ -15,6 +15,10 @@ the dentist rang, they've moved me to 11:15
   Event “Dentist”: Thu 14 Jan at 11:15 AM
 lunch is at 1 not 12:30
   Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
+Omar asked to push lunch to 1
+  Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
+the dentist called, now it's 11:40
+  Event “Dentist”: Thu 14 Jan at 11:40 AM
 move the dentist to 11 and lunch to 1
   Event “Dentist”: Thu 14 Jan at 11:00 AM. Event “Lunch with Omar”: Fri 15 Jan at 1:00 PM
 the dentist is on monday at 3

@@ -50,6 +50,14 @@ swim friday 6pm » no, saturday
   Event “Swim”: Sat 16 Jan at 6:00 PM
 swim friday 6pm » 7 not 6
   Event “Swim”: Fri 15 Jan at 7:00 PM
+swim friday 6pm » scratch that, 7
+  Event “Swim”: Fri 15 Jan at 7:00 PM
+swim friday 6pm » darn it I meant saturday
+  Event “Swim”: Sat 16 Jan at 6:00 PM
+swim friday 6pm » sorry, sauna not swim
+  Event “Sauna”: Fri 15 Jan at 6:00 PM
+swim friday 6pm » I have a date tomorrow at 7pm
+  Event “Swim”: Fri 15 Jan at 6:00 PM. Event “Date”: Wed 13 Jan at 7:00 PM
 swim friday 6pm » push it a week
   Event “Swim”: Fri 22 Jan at 6:00 PM
 swim friday 6pm » wait make it 5 and call it Lanes

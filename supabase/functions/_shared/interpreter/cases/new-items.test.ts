@@ -56,6 +56,10 @@ I started a new job, standup is every weekday at 9:15
   Event “Standup”: Every weekday at 9:15 AM
 remind me to renew my passport monday 10am, been putting it off for ages
   Reminder “Renew my passport”: Mon 18 Jan at 10:00 AM
+Would you be so kind as to remind me to wind the clock on Sunday at 9 a.m.?
+  Reminder “Wind the clock”: Sun 17 Jan at 9:00 AM
+um so remind me to call mum at five she's been asking
+  Reminder “Call mum”: Tue 12 Jan at 5:00 PM
 sorry to bother you but could you add coffee with Kim friday at 3
   Event “Coffee with Kim”: Fri 15 Jan at 3:00 PM
 `,

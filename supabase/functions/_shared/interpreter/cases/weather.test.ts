@@ -70,6 +70,12 @@ remind me to check the weather tomorrow at 8am
   Reminder “Check the weather”: Wed 13 Jan at 8:00 AM
 remind me to buy an umbrella at 5pm
   Reminder “Buy an umbrella”: Tue 12 Jan at 5:00 PM
+remind me to freeze the soup at 5pm
+  Reminder “Freeze the soup”: Tue 12 Jan at 5:00 PM
+check the ice maker tomorrow at 5pm
+  Event “Check the ice maker”: Wed 13 Jan at 5:00 PM
+remind me about the snow tyres tomorrow at 9
+  Reminder “Snow tyres”: Wed 13 Jan at 9:00 AM
 sales forecast review friday 2pm
   Event “Sales forecast review”: Fri 15 Jan at 2:00 PM
 remind me at 5pm to ask if the snow boots have come

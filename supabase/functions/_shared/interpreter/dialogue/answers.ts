@@ -15,10 +15,11 @@ import { findSignals, temperatureAt } from '../read/weather/signals.ts';
 import { meansIt, referenceOf, withReference } from '../requests.ts';
 import type { CreateRequest, Reference, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { mergeWhen, says } from '../when/index.ts';
+import { mergeWhen, says, type Slot } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { NO_TIME, Timing } from '../words/timing.ts';
+import { isPunctuation } from '../words/words.ts';
 import { isUnsure } from './chips.ts';
 import { isNewTopic } from './topic.ts';
 
@@ -43,6 +44,14 @@ function carriesOn(plan: CreateRequest, { title, form }: CreateRequest): boolean
   return suppliesSubject || termsOf(title).telling.every((term) => known.includes(term));
 }
 
+/** "AM, worse luck" and "5 suits me fine" open with what was asked for, and are too little for a plan of their own. */
+function isWordyAnswer({ form, when }: CreateRequest, words: Words, expect?: Slot): boolean {
+  const { time, day, repeat } = says(when);
+  const timing = new Timing(trimCourtesy(words), { expect });
+  const opensWithIt = form !== 'command' && timing.spans[0]?.from === 0 && !(time && (day || repeat));
+  return opensWithIt && (!time || isSpeech(timing.rest) || timing.rest.slice(0, 1).some(isPunctuation));
+}
+
 const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene }) => {
   const [first, ...others] = readMessage(
     SUGGESTING.after(trimCourtesy(words)) ?? words,
@@ -62,7 +71,11 @@ const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene })
   const details = first.type === 'change' && meansIt(first.ref) ? first : null;
   const settled = awaits === 'wording' ? { unread: undefined } : {};
   if (request.type === 'create') {
-    const more = details ?? (first.type === 'create' && carriesOn(request, first) ? first : null);
+    const more =
+      details ??
+      (first.type === 'create' && (carriesOn(request, first) || isWordyAnswer(first, words, slot))
+        ? first
+        : null);
     return more && [amend({ ...request, ...settled }, more, slot), ...others];
   }
   if (!details) return null;

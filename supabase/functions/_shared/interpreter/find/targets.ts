@@ -65,7 +65,11 @@ function matchList(ref: Reference, items: Item[]): NameMatch & { together?: bool
   const matches = parts.map((name) => matchName({ ...ref, name }, items));
   const found = [...new Set(matches.flatMap((match) => match.items))];
   const shared = found.some((item) => matches.every((match) => match.items.includes(item)));
-  if (shared) return whole;
+  if (
+    shared ||
+    (whole.sure && !/ and | & /i.test(ref.name) && matches.some(({ items }) => items.length === 0))
+  )
+    return whole;
   return { items: found, sure: matches.every(({ sure }) => sure), together: true };
 }
 

@@ -1,6 +1,6 @@
 import type { Slot } from '../when/index.ts';
 import { ASKING, CORRECTION, NEEDING, trimCourtesy, trimOpening } from '../words/courtesy.ts';
-import { FROM_NOW_ON, JUST_ONCE } from '../words/fragments.ts';
+import { FROM_NOW_ON, JUST_ONCE, NUDGE } from '../words/fragments.ts';
 import { phrase, without, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 
@@ -27,13 +27,34 @@ export interface Clause {
   questionMark: boolean;
 }
 
-const CORRECTS = phrase(`${CORRECTION}|instead|no`);
+const CORRECTS = phrase(`${CORRECTION}|instead|no|(scratch|scrap) that`);
 const SCOPE_FIRST = phrase(`${FROM_NOW_ON}|${JUST_ONCE}|this once|[only] for (this|next) week [only]`);
+const LONGEST_PREAMBLE = 12;
+const MEANT = phrase('i meant [to say]|(scratch|scrap) that (,|-)');
+const COMMAND = phrase(
+  `${NUDGE}|add|schedule|book|create|make|set|put|note|cancel|delete|remove|skip|stop|move|change|reschedule|invite|tell|show|check`,
+);
+const ADDRESSING = phrase(
+  '(would|could|can|will|might) you|you (would|could|can|might)|(trouble|ask|get) you',
+);
+const NO_FLOURISH = phrase("not|never|don't|why|how|what|when");
 const POLITE = phrase(ASKING);
 const NEEDS = phrase(NEEDING);
 
+/** No list holds every flourish: "would you be so kind as to move…", "shoot, I meant Thursday". */
+function pastPreamble(words: Words): Words {
+  const opening = words.slice(0, LONGEST_PREAMBLE);
+  const [meant, command] = [MEANT.find(opening), COMMAND.find(opening)];
+  const preamble = opening.slice(0, meant?.to ?? command?.from ?? 0);
+  const isFlourish =
+    preamble.length > 0 && (meant || (ADDRESSING.occursIn(preamble) && !NO_FLOURISH.occursIn(preamble)));
+  return isFlourish && preamble.length < words.length && !new Timing(preamble).says.anything
+    ? trimOpening(words.slice(preamble.length))
+    : words;
+}
+
 export function clauseOf(typed: Words, link: Link, expect?: Slot): Clause {
-  const words = trimCourtesy(typed);
+  const words = pastPreamble(trimCourtesy(typed));
   const timing = new Timing(words, { expect });
   const plain = trimCourtesy(timing.rest);
   const courtesy = [...without(typed, words), ...without(timing.rest, plain)];

@@ -83,7 +83,8 @@ export function readCreate(clause: Clause, scene: Scene): CreateRequest {
     kind: isReminder ? 'reminder' : 'event',
     alarm,
     cue: WAKING.occursIn(plain) ? 'wake up' : undefined,
-    title: titleWithout([...place.words, ...unread]),
+    // "At the dentist tomorrow at 3" has only its place for a name.
+    title: titleWithout([...place.words, ...unread]) || (opening ? '' : titleWithout(unread)),
     location: place.text,
     when: isReminder ? reminderTime(timing) : timing.when,
     unread: unread.length > 0 ? { text: textOf(unread), title: titleWithout(place.words) } : undefined,

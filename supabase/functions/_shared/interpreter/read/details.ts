@@ -12,7 +12,7 @@ import { findPlace } from './place.ts';
 export const PADDING =
   phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was
   |be|been|will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go [with]|try|say|use
-  |take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about|duh|lol|maybe|perhaps|probably
+  |take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about|duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably
   |like|about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works|(would|will
   |should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no|please|obviously|of course
   |definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only|just|still|also|too|there|time|day|date
@@ -51,7 +51,7 @@ function findOld(words: Words): { cut: Words; old: Words } {
   return { cut: [], old: [] };
 }
 
-/** In a change, "the following week" counts from the item, and not from today. */
+/** In a change, which has a verb, "the following week" counts from the item, and not from today. */
 function withShift(words: Words): Words {
   const found = THE_ONE_AFTER.find(words);
   const unit =

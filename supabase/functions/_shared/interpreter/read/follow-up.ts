@@ -1,15 +1,23 @@
 // Short messages that mean something only after the one before: "what about Friday?", "and Priya", "never mind".
+import { focusedItems } from '../find/targets.ts';
 import { IT, meansIt, referenceOf, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { textOf } from '../text/tokenise.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
+import { NO_TIME } from '../words/timing.ts';
+import { toWords } from '../words/words.ts';
 import { isFriend, namesIn } from './invite.ts';
+import { isSpeech } from './stories.ts';
+import { titleText } from './title.ts';
 
 type FollowUp = (request: Request, last: Request, words: Words, scene: Scene) => Request | null;
 
 const WHAT_ABOUT = phrase('(what|how) about|and');
 const KEEPING = phrase('leave|keep|worry|matter');
 
+const NOT = phrase('not');
+const IT_IS = phrase("it's|it is|it should be");
 const THAT = phrase('that');
 const HOW_TO_UNDO =
   'Nothing more has changed. Say “undo” to take back the last change, or name an item to delete it.';
@@ -28,6 +36,19 @@ const askedAgain: FollowUp = (request, last, words) => {
 const plannedThen: FollowUp = (request, last) => {
   const when = last.type === 'question' && last.focus === 'availability' ? last.ref.when : undefined;
   return request.type === 'create' && !request.lead && when ? { ...request, when } : null;
+};
+
+/** "Sorry, pilates not yoga". */
+const reworded: FollowUp = (request, _, words, scene) => {
+  const [right, wrong] = NOT.split(trimCourtesy(words)).map((side) =>
+    textOf(IT_IS.trimStart(trimCourtesy(side))),
+  );
+  const [item] =
+    request.type === 'talk' && right && wrong && !isSpeech(toWords(right)) ? focusedItems(scene) : [];
+  const at = item?.title.toLowerCase().indexOf(wrong?.toLowerCase() ?? '') ?? -1;
+  if (!item || !wrong || at < 0) return null;
+  const title = item.title.slice(0, at) + right + item.title.slice(at + wrong.length);
+  return { type: 'change', ref: IT, when: NO_TIME, title: titleText(toWords(title)) };
 };
 
 const invitedToo: FollowUp = (request, last, words, scene) => {
@@ -60,6 +81,6 @@ const takenBack: FollowUp = (request, last, words, { focus }) => {
 
 export function followUp(request: Request, last: Request, words: Words, scene: Scene): Request {
   // After a question, the last message has not been carried out.
-  const rules = scene.question ? [askedAgain] : [askedAgain, plannedThen, invitedToo, takenBack];
+  const rules = scene.question ? [askedAgain] : [askedAgain, plannedThen, reworded, invitedToo, takenBack];
   return rules.map((rule) => rule(request, last, words, scene)).find(Boolean) ?? request;
 }

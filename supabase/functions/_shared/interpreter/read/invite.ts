@@ -1,12 +1,14 @@
 // Reads a request to invite friends. The server decides whom each name means.
 import { wordsOf } from '../../memory/keywords.ts';
 import { LIMITS } from '../../schemas/limits.ts';
+import { withinTitle } from '../find/names.ts';
 import { isSaved } from '../find/targets.ts';
 import { IT, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Phrase, type Words } from '../words/phrase.ts';
+import { Timing } from '../words/timing.ts';
 import { shortened } from '../words/words.ts';
 import { clauseOf, type Clause } from './clause.ts';
 import { readCreate } from './create.ts';
@@ -26,13 +28,14 @@ interface Wording {
 }
 
 const WORDINGS: Wording[] = [
+  { opens: phrase('send the'), between: phrase('(invite|invitation) to'), reversed: true },
   { opens: phrase(`send [out] ${INVITE} for`), between: phrase('to'), reversed: true, sure: true },
   {
     opens: phrase(`invite|inv|send [out] ${INVITE} [to]`),
     between: phrase(`[along|over] (to [${COMING}]|for)`),
     sure: true,
   },
-  { opens: phrase('send|shoot|give'), between: phrase(`${INVITE} [to|for]`) },
+  { opens: phrase('send|shoot|give|get|drop'), between: phrase(`${INVITE} [to|for]`) },
   {
     opens: phrase('(ask|see|check) [if|whether]|get|tell'),
     between: phrase(`[(if|whether) (he|she|they)] (to|can|(wants|want|would like) to|wanna) ${COMING}`),
@@ -72,7 +75,14 @@ export function splitInvite(
     const friends = namesIn(reversed ? second : first);
     const known = friends.length > 0 && friends.every((name) => isFriend(name, scene));
     const whole = gap !== null || words[0]?.normal === 'add' || words[0]?.normal === 'include';
-    if (sure || (whole && known) || (gap && SAYS_INVITE.opens(rest.slice(gap.from)))) {
+    // "Add Kieran to trivia" is an invite even when there is no such friend.
+    const toEvent =
+      gap &&
+      words[0]?.normal === 'add' &&
+      first.length === 1 &&
+      !new Timing(rest).says.anything &&
+      withinTitle(textOf(second), scene.items);
+    if (sure || toEvent || (whole && known) || (gap && SAYS_INVITE.opens(rest.slice(gap.from)))) {
       return { friends, naming: reversed ? first : second, known };
     }
   }

@@ -28,6 +28,8 @@ const VERB = phrase('cancel|delete|remove|skip|move|reschedule|change|push|shift
 const LIMITING = phrase(
   "not|no|never|don't|doesn't|won't|isn't|can't|closed|off|away|break|breaks|pause|pauses|skip|skips",
 );
+const REPORTING = phrase('called|rang|phoned|texted|emailed|messaged|moved|changed|rescheduled|postponed');
+const NOW = phrase('now|instead');
 const IF = phrase('if|unless|in case');
 const HAVING_DONE = phrase(
   "[i|we|i've|we've] [have] [already|just] (went to|been to|did|done|got|bought|paid|think|have)|already",
@@ -106,7 +108,9 @@ const guestBefore: Rule = (first, second, scene) => {
 const antecedent: Rule = (first, second, scene) => {
   const { request } = second;
   if (!('ref' in request) || !meansIt(request.ref) || !isAside(first.request)) return null;
-  if (request.type === 'change' && request.bare) return null;
+  // "The vet called, now it's 11:40" is news. "Tennis, it's on Sunday at 3" may be another game.
+  const isNews = REPORTING.occursIn(first.clause.words) || NOW.occursIn(second.clause.typed);
+  if (request.type === 'change' && request.bare && !isNews) return null;
   const { ref } = readReference(HAVING_DONE.cut(first.clause.words), scene);
   // What is not found must not fall back on deleting whatever was last talked about.
   const removes =
@@ -127,17 +131,33 @@ function bothChanges(earlier: ChangeRequest, later: ChangeRequest): ChangeReques
 }
 
 /** "… It will be at the pool", "I can't make the dentist, move it to Friday". */
-const moreAboutIt: Rule = (first, second) => {
+const moreAboutIt: Rule = (first, second, scene) => {
   const [earlier, later] = [first.request, second.request];
   if (!('ref' in later) || !meansIt(later.ref)) return null;
   const isBare = later.type === 'change' && later.bare === true;
+  // "Scratch that, 7pm" removes nothing.
+  if (earlier.type === 'remove' && isBare && meansIt(earlier.ref))
+    return [{ ...second, request: { ...later, corrects: true } }];
   if (earlier.type === 'remove' && !isBare && (later.type === 'remove' || later.type === 'change')) {
     return [referring(second, later, earlier.ref)];
   }
   if (later.type !== 'change') return null;
+  if (earlier.type === 'doubt' && earlier.change)
+    return [{ ...first, request: bothChanges(earlier.change, later) }];
+  if (isIdea(earlier) && (later.leadMin || second.clause.timing.ofKind('shift').length > 0)) return [second];
   if (earlier.type === 'create') return [{ ...first, request: amend(earlier, later) }];
   if (earlier.type === 'change') return [{ ...first, request: bothChanges(earlier, later) }];
-  return isBare && earlier.type !== 'talk' ? [first] : null;
+  if (earlier.type !== 'talk') return isBare ? [first] : null;
+  // "Bought tickets for the panto! It's on Friday at 7": the story names it.
+  const isNamed =
+    isBare &&
+    earlier.about === 'off_topic' &&
+    !later.corrects &&
+    !first.clause.expect &&
+    !first.clause.timing.says.anything;
+  return isNamed && says(later.when).time && (says(later.when).day || says(later.when).repeat)
+    ? [{ ...first, request: amend(readCreate(first.clause, scene), later) }]
+    : null;
 };
 
 /** "Tomorrow at 5. Dentist." */
@@ -163,23 +183,17 @@ const sharedVerb: Rule = (first, second, scene) => {
 /** "I'm away next week, skip guitar" gives the days. "Skip guitar next week, I'm away" gives nothing. */
 const reasonBeside: Rule = (first, second, scene) => {
   const [earlier, later] = [first.request, second.request];
+  const { when, says: said } = first.clause.timing;
   if ('ref' in earlier && later.type === 'create' && later.form === 'sentence') {
     return second.clause.link !== 'and' && !first.clause.expect ? [first] : null;
   }
-  if (
-    earlier.type !== 'create' ||
-    earlier.form !== 'sentence' ||
-    says(earlier.when).time ||
-    !('ref' in later)
-  )
-    return null;
-  if (meansIt(later.ref)) return null;
-  const ref = { ...later.ref, when: earlier.when };
-  const lends =
-    later.type === 'remove' &&
-    !later.ref.when &&
-    says(earlier.when).day &&
-    (!ref.name || isSaved(ref, scene));
+  const isReason =
+    earlier.type === 'talk' ||
+    (earlier.type === 'create' && earlier.form !== 'command' && second.clause.link !== 'and') ||
+    (earlier.type === 'create' && earlier.form === 'sentence');
+  if (!isReason || said.time || !('ref' in later) || meansIt(later.ref)) return null;
+  const ref = { ...later.ref, when };
+  const lends = later.type === 'remove' && !later.ref.when && said.day && (!ref.name || isSaved(ref, scene));
   return [lends && later.ref.scope !== 'following' ? referring(second, later, ref) : second];
 };
 

@@ -6,6 +6,7 @@ import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { DAY_MIN } from '../when/hours.ts';
 import { mergeWhen, type Stretch } from '../when/index.ts';
+import { ME, NUDGE } from '../words/fragments.ts';
 import { phrase, within, without, type Words } from '../words/phrase.ts';
 import { whenOf, type Timing } from '../words/timing.ts';
 import { readReference } from './reference.ts';
@@ -13,7 +14,7 @@ import { tidyTitle, titleText } from './title.ts';
 
 export const THE_EVE = phrase('[on] the (night|evening) before');
 const BEFORE = phrase('before');
-const ANCHOR_ENDS = phrase('to|that|about|so|,|:');
+const ANCHOR_ENDS = phrase(`to|that|about|so|,|:|[please] ${NUDGE} ${ME}`);
 const LEADS_TO_TASK = phrase('to|that|about');
 const ANCHOR_PADDING = phrase(
   '[it] (starts|start|begins|begin|[will] (happen|happens)|is due)|time|hand|each|every|all',
@@ -52,7 +53,7 @@ export function withLead(plan: CreateRequest, subject: Words, timing: Timing, sc
   const task = without(subject, own);
   const title = titleText(tidyTitle(LEADS_TO_TASK.after(task) ?? task, words, true));
   const anchorTitle = titleText(
-    tidyTitle(ANCHOR_PADDING.cut(without(subject, [...task, ...leadWords])), words, false),
+    tidyTitle(ANCHOR_PADDING.cut(anchorWords.filter((word) => timing.rest.includes(word))), words, false),
   );
   const lead = { minutes: found.minutes, eve: found.eve };
   const request = {

@@ -47,7 +47,7 @@ const EVERYTHING = phrase(`${ME}|everything|all|it all`);
 
 const RECALLING =
   phrase(`[tell ${ME}|show ${ME}] (what|how much) [else|all] [do] you (know|remember) [about|of]
-  |what (have|did) i (tell|told) you [about]|what (have you|do you have) (saved|stored|remembered|learned) [about]
+  |what (have|did) i (tell|told|ask|asked) you [to remember] [about]|what (have you|do you have) (saved|stored|remembered|learned) [about]
   |(what's|what is) in [your|my] memory|((show|list|tell) [${ME}]|what are) [all] (my|your) [saved] (memory|memories|facts|preferences)`);
 
 const request = (action: MemoryRequest['action'], words: Words): MemoryRequest => ({

@@ -4,7 +4,8 @@ import { focusedItems, isExactlySaved, isKnown, isSaved } from '../find/targets.
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf, tokenise } from '../text/tokenise.ts';
-import { ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
+import { trimOpening } from '../words/courtesy.ts';
+import { I_WANT, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { afterCommand, type Clause } from './clause.ts';
@@ -12,6 +13,7 @@ import { opensEvent, opensReminder } from './openings.ts';
 import { placeText } from './place.ts';
 import { readReference, readScope } from './reference.ts';
 import { asClock, readSides, splitAfterName, splitAtTo } from './sides.ts';
+import { isSpeech } from './stories.ts';
 import { titleText } from './title.ts';
 
 const MOVING =
@@ -36,7 +38,8 @@ function readNewName(clause: Clause, words: Words, scene: Scene): ChangeRequest 
   const { ref } = readReference(words.slice(0, gap.from), scene);
   const { rest, when } = new Timing(words.slice(gap.to));
   if (rest.length === 0 || !isKnown(ref, scene) || (ref.sort && !ref.name)) return null;
-  if (ABOUT_TIME.occursIn(rest)) return { type: 'change', ref, when, unread: { text: textOf(rest) } };
+  if (ABOUT_TIME.occursIn(rest) || isSpeech(rest))
+    return { type: 'change', ref, when, unread: { text: textOf(rest) } };
   const edit = RENAMING.opens(clause.plain)
     ? { title: titleText(rest) || undefined }
     : { location: placeText(rest) };
@@ -45,7 +48,7 @@ function readNewName(clause: Clause, words: Words, scene: Scene): ChangeRequest 
 
 function readMoving(clause: Clause, scene: Scene): ChangeRequest | null {
   const words = afterCommand(clause, MOVING);
-  if (!words) return null;
+  if (!words || opensEvent(clause.plain)) return null;
   const verb = without(clause.words, words);
   const sides = EXTENDING.opens(verb) && UNTIL.occursIn(words) ? null : splitAtTo(words);
   const renamed = sides ? null : readNewName(clause, words, scene);
@@ -105,11 +108,12 @@ function readSetting(clause: Clause, scene: Scene): ChangeRequest | null {
   return changes && isExactlySaved({ ...ref, when: undefined }, scene) ? change : null;
 }
 
-const REPLACING = phrase('in place of|instead of|to replace');
-const INSTEAD = phrase('instead');
+const REPLACING = phrase('in place of|instead of|rather than|to replace');
+const PREFERRING = "(i'd|i would) (prefer|rather)";
+const INSTEAD = phrase(`instead|${PREFERRING}`);
 const NOW = phrase('(#|am|pm|~day) now');
 const CREATING = phrase(
-  `add|set|make|put|create|book|schedule|do|have|a|an|${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`,
+  `${I_WANT}|${PREFERRING}|add|set|make|put|create|book|schedule|do|have|a|an|${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`,
 );
 
 /** "A 5am alarm in place of my 9pm one", "gym at 7 instead of 6", "guitar at 6 from now on". */
@@ -119,8 +123,9 @@ function readReplacement({ words, typed, corrects }: Clause, scene: Scene): Chan
     old || readScope(fresh).scope === 'following' || INSTEAD.occursIn(typed) || NOW.closes(words);
   if (!replaces && !corrects) return null;
   const timing = new Timing(fresh);
+  const free = trimOpening(readScope(timing.rest).rest);
   const possessive = timing.wordsOf('date').filter(({ normal }) => normal.endsWith("'s"));
-  const name = [...possessive, ...CREATING.trimStart(timing.rest)];
+  const name = [...possessive, ...without(timing.rest, without(free, CREATING.trimStart(free)))];
   const news = without(fresh, [...timing.rest, ...possessive]);
   const { change, gives } = readSides({ naming: [...name, ...asClock(old ?? [])], news }, scene);
   const twoNames = [name, asClock(old ?? [])].every((side) => readReference(side, scene).ref.name);

@@ -15,8 +15,8 @@ import { phrase, type Words } from '../words/phrase.ts';
 
 const SURE_VERB = `(add|schedule|book|create|make|set|setup|put|pencil|arrange|organise|organize|reserve|insert)`;
 /** Verbs that also begin titles: "pop concert", "block party", "Mark coming over". */
-const LOOSE_VERB = `(pop|stick|plan|block|mark|note|write|jot|log|enter|slot|save|hold|fit|chuck|throw|place|get
-  |give|send|start|have|need|want|include|record|squeeze|lock|program|drop|turn|keep|leave)`;
+const LOOSE_VERB = `(pop|stick|plan|block|mark|note|write|jot|log|enter|slot|save|hold|fit|chuck|whack|bung|throw|place|get
+  |give|send|start|have|need|want|include|record|fix|line|squeeze|lock|program|drop|turn|keep|leave)`;
 const ARTICLE = '(a|an|the|my|our|another|some|one)';
 const VERB = `((${SURE_VERB}|${LOOSE_VERB}) [${ME}] [up|in|down|out|off|on|aside]|${I_WANT}|(make|send|set) _)`;
 const QUALITY =
@@ -28,7 +28,7 @@ const WHICH_REPEATS = `{for (${ME}|myself)|set [up]|scheduled|[that|which|to] [i
 
 const REMINDING = `([${FROM_NOW_ON} [,] [${ASKING}]] ${NUDGE} ${ME} [again]|[${VERB}] [${ARTICLE}|#] ${QUALITY} (reminder|reminders) ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] ${QUALITY} (${REMINDER}|heads [-] up|shout|notice|buzz|memo) ${WHICH_REPEATS}
-  |${DO_NOT} let ${ME} (forget|miss|skip)|(keep|start) (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
+  |${DO_NOT} let ${ME} (forget|miss|skip)|[keep|start] (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
   |(be|get) (reminded|notified|alerted|pinged)|[help ${ME}] remember|(make sure|ensure) [that] (i|we) [remember|${DO_NOT} forget]
   |note to self|${I_WANT} reminding|remind (to|about|of|that|my|the))`;
 /** These are reminders only with a task or a time: "tell me to leave", but not "tell me a joke". */
@@ -38,6 +38,11 @@ const WHEN_IT_IS = "when (it's|it is) [time]";
 const REMINDER_OPENING = phrase(
   `${REMINDING} [${WHEN_IT_IS}]|${TELLING} (to|${WHEN_IT_IS})|know ${WHEN_IT_IS}`,
 );
+/** These ask for a reminder whatever leads up to them. */
+const BURIED_REMINDER = phrase(
+  `${NUDGE} ${ME}|be reminded|(a|some) (reminder|reminders) (to|about|for|that)`,
+);
+const NEGATED = phrase("not|never|don't|didn't|no|forgot|had|was|got");
 const BARE_TELLING = phrase(`${TELLING}|remind|${REMINDER}`);
 /** "Remind Dad to…" can only remind the user, so the title keeps who it was for. */
 const REMINDING_OTHERS = phrase('remind _');
@@ -46,9 +51,10 @@ const ALARM_OPENING = phrase(`(${VERB} [${ARTICLE}|#]|[a|an]) ${QUALITY} ${ALARM
 const EVENT_OPENING = phrase(`[${VERB}] [${ARTICLE}] ${QUALITY} ${ENTRY} ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] (time|slot|something|block)|${VERB} [${ARTICLE}] ${QUALITY} _ ${CALLED}
   |${SURE_VERB} [${ME}] [up|in|down|out|off|aside] [for] [${ARTICLE} ${QUALITY}]
-  |${LOOSE_VERB} (${ME} [up|in|down] [for]|in|down|out|off|a|an) [${ARTICLE}] ${QUALITY}
+  |(fix|line) up [${ARTICLE}]|${LOOSE_VERB} (${ME} [up|in|down] [for]|in|down|out|off|a|an) [${ARTICLE}] ${QUALITY}
   |sign ${ME} up for|(mark|show|put) ${ME} [down] as|new (appointment|meeting) :`);
 const ABSENCE = phrase('out of');
+const IN_OR_DOWN = phrase('in|down');
 const LOOSE_OPENING = phrase(`${LOOSE_VERB} [up]`);
 const NO_COMMAND = phrase(`book (club|group|fair|launch|signing|reading|sale|swap|report|review|festival|week)
   |put [the|my] _ (out|away)|put (out|away|up)|(give|send|get) ${ME} (the|my) (reminders|alerts|alarms|events)|make [-] up|set (design|list)|event (planning|planner|setup)
@@ -112,12 +118,15 @@ function readEvent(words: Words, sure: boolean): Opening | null {
 
 /** `plain` is a clause without its dates and times. Null when it holds no command to make something. */
 export function readOpening(plain: Words, polite: boolean): Opening | null {
-  const reminder = readReminder(plain);
+  const buried = BURIED_REMINDER.find(plain);
+  const reminder =
+    readReminder(plain) ??
+    (buried && !NEGATED.occursIn(plain.slice(0, buried.from)) && readReminder(plain.slice(buried.from)));
   if (reminder) return reminder;
 
   const words = trimOpening(ON_REMINDERS.cut(ON_CALENDAR.cut(plain)));
   const filed = words.length < plain.length;
-  const opening = readReminder(words) ?? readEvent(words, filed || polite);
+  const opening = readReminder(words) ?? readEvent(words, filed || polite || IN_OR_DOWN.closes(words));
   const subject = opening?.subject ?? (filed ? pastConnector(words) : words);
 
   if (ON_REMINDERS.occursIn(plain)) return { makes: 'reminder', subject };

@@ -19,7 +19,7 @@ export const EMBEDDED =
   |remind ${ME} [again] (what|what's|when|when's|where|where's|who|who's|how)`);
 /** These make a question of a clause wherever they stand in it. */
 const BURIED =
-  phrase(`(is|are) there|(if|whether) there (is|are)|do i have|to see that|(on|at) what (day|time|date)
+  phrase(`(is|are) there (a|an|any|anything|some|~s|_ ~s)|(if|whether) there (is|are)|do i have|to see that|(on|at) what (day|time|date)
   |availability|(is|are|rooms) available|(open|free|vacant) [_] (rooms|slots)`);
 
 /** Without its date, "Friday is pay day" would open as a question does. */

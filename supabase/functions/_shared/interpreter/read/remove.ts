@@ -79,17 +79,20 @@ const WORDINGS: Wording[] = [
   {
     opens: phrase('drop|scrap|scratch|ditch|kill|bin|trash|axe|nix|destroy|dismiss|disregard|forget [about]'),
   },
-  { opens: phrase("[there's|there (is|are|will be)] no|there (won't be|isn't) [a|any]"), needsName: true },
+  {
+    opens: phrase("[_ [_] (said|says)] [there's|there (is|are|will be)] no|there (won't be|isn't) [a|any]"),
+    needsName: true,
+  },
   {
     opens:
-      phrase(`([i|we] (can't|won't [be [able to]]|will (not|no longer) [be]|${DO_NOT})|[${I_AM}] (not|no longer)
+      phrase(`([i|we] (can't|(won't|shan't) [be [able to]]|(am|are) (unable|not able) to|will (not|no longer) [be]|${DO_NOT})|[${I_AM}] (not|no longer)
       [going to|gonna]) ${GOING} [to]|[i|we] ${DO_NOT} want|no need for`),
     needsName: true,
   },
   {
     holds:
       phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}|(is|are|~'s) off
-      |(isn't|aren't|[is|are] (not|no longer)) (happening|on|running|going ahead|needed)|fell through|bailed on|pulled out of`),
+      |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed)|fell through|bailed on|pulled out of`),
   },
 ];
 

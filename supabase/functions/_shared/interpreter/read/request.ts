@@ -8,6 +8,7 @@ import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { ME } from '../words/fragments.ts';
 import { phrase } from '../words/phrase.ts';
+import { readBuried } from './buried.ts';
 import { clauseOf, type Clause } from './clause.ts';
 import { readCorrection } from './correction.ts';
 import { readCreate } from './create.ts';
@@ -82,6 +83,8 @@ function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Reque
   const text = textOf(clause.words);
   const news = readNews(clause, scene);
   if (news) return news.sure ? news.change : { type: 'doubt', text, plan, change: news.change };
+  const buried = readBuried(clause, scene);
+  if (buried) return buried;
   const likeness = planLikeness(clause);
   if (likeness !== 'talk' && clause.timing.says.time && SOUNDS_CHANGED.occursIn(clause.typed)) {
     const { ref } = readReference(clause.plain, scene);

@@ -28,7 +28,7 @@ const LINKS: [Link, Phrase][] = [
   [
     'pause',
     phrase(
-      `[please] (${NUDGE} ${ME}|(can|could) you|invite)|actually|no wait|it will be|so|before (they|it)`,
+      `[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be|so|before (they|it)`,
     ),
   ],
 ];
@@ -36,12 +36,22 @@ const NO_BREAK_AFTER = phrase(
   "to|that|will|you|please|don't|not|just|also|and|then|but|so|an|the|said|can|i",
 );
 
+const SENTENCE_START = phrase("please|would|could|can|it|it's|the|we|also|thanks|thank|let|tell|check");
+const AN_INVITE = phrase('invite (to|for|list)');
+/** Dictation has no commas: "call mum at five she's been asking". */
+const NEW_SUBJECT = phrase("(i|i'm|i've|we're|he's|she's|they're|it's) _");
 const FURTHERMORE = phrase('[oh] (and|also|plus|then)');
 
 function linkAt(words: Words, index: number): Link | null {
   const [before, mark, word] = [words[index - 2], words[index - 1], words[index]];
   if (!mark || (word?.kind === 'mark' && word.normal !== '+')) return null;
   if (mark.normal === '\n' || (before?.normal === '\n' && mark.kind === 'mark')) return 'line';
+  if (
+    mark.text.endsWith('m.') &&
+    /^\p{Lu}\p{Ll}/u.test(word?.text ?? '') &&
+    SENTENCE_START.lengthAt(words, index) > 0
+  )
+    return 'stop';
   const joined = touches(before, mark) && touches(mark, word);
   if (STOP.covers([mark])) {
     const initial = before?.kind === 'word' && before.text.length === 1 && before.normal !== 'x';
@@ -51,7 +61,7 @@ function linkAt(words: Words, index: number): Link | null {
       : 'stop';
   }
   const link = LINKS.find(([, wording]) => wording.lengthAt(words, index) > 0)?.[0];
-  if (link && !NO_BREAK_AFTER.covers([mark])) return link;
+  if (link && !NO_BREAK_AFTER.covers([mark]) && AN_INVITE.lengthAt(words, index) === 0) return link;
   return PAUSE.covers([mark]) && !(joined && mark.normal !== ',') ? 'pause' : null;
 }
 
@@ -67,7 +77,8 @@ export function segmentsOf({ words, spans }: Timing): Segment[] {
   const segments: Segment[] = [];
   let [from, link]: [number, Link] = [0, 'stop'];
   words.forEach((word, index) => {
-    const next = inside.has(word) ? null : linkAt(words, index);
+    const runsOn = spans.at(-1)?.to === index && NEW_SUBJECT.lengthAt(words, index) > 0;
+    const next = inside.has(word) ? null : (linkAt(words, index) ?? (runsOn ? 'pause' : null));
     if (!next) return;
     segments.push({ link, words: words.slice(from, index) });
     // "…. Also remind me" is a further request, as it is after "and".

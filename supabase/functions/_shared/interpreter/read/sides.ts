@@ -48,7 +48,7 @@ function withOldTime(naming: Words): Words {
 }
 
 function opensWithTime(words: Words): boolean {
-  const { timing, leftover } = readDetails(readScope(words).rest, { expect: 'time' });
+  const { timing, leftover } = readDetails(readScope(words).rest, { expect: 'time', verb: [] });
   const [span] = timing.spans;
   return span !== undefined && !timing.words.slice(0, span.from).some((word) => leftover.includes(word));
 }

@@ -16,6 +16,7 @@ import { opensMemory } from './memory.ts';
 import { opensEvent, opensReminder, readOpening } from './openings.ts';
 import { isQuestion } from './question-forms.ts';
 import { readScope } from './reference.ts';
+import { readRemove } from './remove.ts';
 import { segmentsOf, type Segment } from './segments.ts';
 import { asClock } from './sides.ts';
 import { isSpeech } from './stories.ts';
@@ -29,7 +30,7 @@ const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
 const CLEARING = phrase('everything|all|clear');
 const SENTENCE =
-  phrase(`{and|but|so|also|then|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's|it'll
+  phrase(`{and|but|so|also|then|now|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's|it'll
   |he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our|the) _ [_] [_] (is|are|was|has|will)
   |can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
   |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay|woohoo|ugh|as usual`);
@@ -39,6 +40,7 @@ const CARRIES_ON = phrase('with|at|in|on|for|to|from|about|only|just|except|not|
 const LIMITING = phrase('except|unless|not|only|if|apart');
 const JUST_A_LIMIT = phrase(`{${I_AM}|${I_WILL} be|it|it's|there's|they're}`);
 const ENDS_IN_HOUR = phrase('_ {_} #');
+const RELATIVE = phrase('(which|who) (is|are|will|i|we|runs|meets|starts|comes|takes|happens|lasts)');
 const ADJUNCT = phrase('at|in|with');
 const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const TO = phrase('to');
@@ -57,6 +59,7 @@ interface Shape extends Segment {
   hasTime: boolean;
   hasDay: boolean;
   repeats: boolean;
+  opensWithLead: boolean;
   /** "No class in August", "first one on 2 February". */
   limits: boolean;
   /** It ends on its date or time, so nothing more of its title can follow. */
@@ -74,6 +77,7 @@ function shapeOf(segments: Segment[], kinds: Map<Token | undefined, SpanKind>): 
     empty: withoutMarks(words).length === 0,
     hasTime: has(['time', 'fromNow']),
     hasDay: has(DAY_KINDS),
+    opensWithLead: kinds.get(words[0]) === 'lead',
     repeats: has(['repeat']),
     limits: has(['exclusion', 'bound']),
     closed: kinds.has(words.at(-1)),
@@ -88,14 +92,19 @@ function hasSubject({ plain }: Shape): boolean {
 /** In "remind me to call the bank and cancel my card", cancelling is part of the task. */
 function beginsCommand(open: Shape, next: Shape, scene: Scene): boolean {
   const { plain } = next;
-  if (opensReminder(plain) || opensMemory(plain)) return true;
+  // "20 minutes before the dentist remind me to…"
+  if (opensReminder(plain) || opensMemory(plain)) return !open.opensWithLead;
   const inTask = opensReminder(open.plain) && !ASKS_OUTRIGHT.opens(next.words);
   if (inTask && !hasSubject(open)) return false;
   const invite = splitInvite(plain, scene);
   if (invite) return !inTask || (invite.known && open.closed);
+  if (RELATIVE.opens(plain)) return false;
   // "When and where is…" is one question.
   if (isQuestion(next) || SHOWING.opens(plain)) return inTask ? open.closed : open.words.length > 1;
-  if (!EDITING.opens(plain) && !opensEvent(plain)) return false;
+  if (!EDITING.opens(plain) && !opensEvent(plain)) {
+    const mayRemove = !inTask && !EDITING.opens(open.plain) && namesItem(textOf(plain), scene.items);
+    return mayRemove && readRemove(clauseOf(next.words, next.link), scene) !== null;
+  }
   if (!inTask || (open.hasTime && (next.hasTime || next.hasDay))) return true;
   const onSchedule = ABOUT_SCHEDULE.occursIn(plain) || namesItem(textOf(plain.slice(1)), scene.items);
   return open.closed && (onSchedule || next.link === 'pause');
@@ -132,7 +141,7 @@ function partsFromSpeech(open: Shape, next: Shape): boolean {
     return open.closed && hasSubject(open) && isSpeech(next.plain) && !LIMITING.opens(next.plain);
   return (
     isSpeech(open.plain) &&
-    hasSubject(next) &&
+    (hasSubject(next) || isSpeech(next.plain)) &&
     !readOpening(open.plain, false) &&
     !HAS_PLAN.opens(open.plain) &&
     !WITH.occursIn(open.plain)

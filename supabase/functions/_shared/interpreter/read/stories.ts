@@ -2,6 +2,7 @@
 import { I_AM, WEEKDAY } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import type { Clause } from './clause.ts';
+import { PLAN_STATEMENT } from './title.ts';
 
 const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed|took|ran|felt
   |fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to|been up|got (up|home|back|in))`;
@@ -16,7 +17,7 @@ const NOT_PAST =
 
 const REMARK =
   phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|hope|i (wish|thought|hate|love|miss|wonder|feel|bet)|feels|seems
-  |imagine|what if|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|(,|so|that's|is) (insane|crazy)
+  |imagine|what if|whoever|(anyone|anybody|everyone|people) who|should be (illegal|banned)|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|(,|so|that's|is) (insane|crazy)
   |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
     (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
     |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)
@@ -37,6 +38,8 @@ const PLACING =
   |away|off|out|open|up|set|held|when|gonna|and|but|so)|(that|which|who|when|if|what) [_] (is|are)|there (is|are)|it is (my|our|the|~'s)`);
 const OPENS_DESCRIBING = phrase('(is|are) (a|an|so|such|no|like|way|just)');
 
+const PROSE_LENGTH = 6;
+const PLANNING = phrase(`${PLAN_STATEMENT}|(is|are|~'s) ~ing`);
 const SPEECH =
   phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|me|it|it's|it'll|he|he's|she|she's|they|they're|they've
   |that's|there's|is|are|was|were|been|has|had|will|can't|won't|don't|isn't|~'s ~ing|thing|things|news|again|treat|rang|called|texted|joined`);
@@ -66,5 +69,9 @@ export function planLikeness(clause: Clause): 'plan' | 'doubtful' | 'talk' {
   if (DESCRIBING.occursIn(PLACING.cut(plain)) || (OPENS_DESCRIBING.opens(plain) && !timing.says.day)) {
     return timing.says.day && timing.says.time ? 'doubtful' : 'talk';
   }
-  return HEDGE.occursIn(plain) ? 'doubtful' : 'plan';
+  // A whole sentence with an hour in it, but no day and nothing like "I have", is seldom a plan.
+  const isProse = !timing.says.day && !timing.says.repeat && plain.length >= PROSE_LENGTH && isSpeech(plain);
+  return HEDGE.occursIn(plain) || (isProse && !clause.needs && !PLANNING.occursIn(plain))
+    ? 'doubtful'
+    : 'plan';
 }

@@ -37,8 +37,8 @@ const OPENING: [SmallTalk, Phrase][] = [
   ['greeting', phrase("how (are|r) (you|things)|how's it going|how have you been|nice to meet you")],
   [
     'goodbye',
-    phrase(`bye|goodbye|good night|goodnight|gn|cya|ttyl|gtg|(see|catch) you|(talk|speak|chat) (to you|soon|later)
-      |(that's|that is|that'll be) (all|everything)|have a (good|nice|great|lovely) (day|night|evening|weekend|week|one)`),
+    phrase(`bye|goodbye|good night|goodnight|gn|cya|ttyl|gtg|brb|[i'll] [be] back (in|soon|later)|(see|catch) you|(talk|speak|chat) (to you|soon|later)
+      |(that's|that is|that'll be) (all|everything|it for)|have a (good|nice|great|lovely) (day|night|evening|weekend|week|one)`),
   ],
   [
     'thanks',

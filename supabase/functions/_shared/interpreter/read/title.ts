@@ -25,7 +25,7 @@ const LEAD_IN =
   phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
   |${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]|is|are|will be|a|an|the|my|our|and|then|to|about
   |that|only|but|also|please|for|${FROM_NOW_ON}|(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like
-  |turns out|fyi|just (found out|heard)|expecting|should [probably]|(i've|we've) [just] started|(been|got) invited to|invited to|[almost] forgot`);
+  |turns out|you know|note that|fyi|just (found out|heard)|expecting|should [probably]|(i've|we've) [just] started|(been|got) invited to|invited to|[almost] forgot`);
 
 const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's|starts|start
   |starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating|recurring|lasts|lasting

@@ -4,7 +4,8 @@ export const ME = '(me|us)';
 export const I_AM = "(i'm|i am|we're|we are)";
 export const I_WILL = "(i'll|ill|i will|we'll|we will)";
 export const I_HAVE = "((i|we) [also|now|still] (have [got]|got)|(i've|we've) [also|now] [got])";
-export const I_WANT = "([i|we] [really|also|just] (need|want|would (like|love))|(i'd|id|we'd) (like|love))";
+export const I_WANT =
+  "([i|we] [really|also|just] (need|want|(would|should) (like|love))|(i'd|id|we'd) (like|love))";
 export const DO_NOT = "(don't|do not)";
 export const DETERMINER = '(a|an|the|my|our|this|that|another|some)';
 

@@ -34,6 +34,7 @@ const SLIPS = formsOf({
   please: 'pleae plese pleas plase pleease',
   okay: 'k kk okk oki',
   with: 'w',
+  show: 'gimme',
   yes: 'yeah yep yup yea yeh yh aye',
   no: 'nope nah naw',
   actually: 'actualy acutally',
@@ -59,11 +60,15 @@ function respelled(token: Token, index: number, all: Words): Token {
   return { ...token, normal: SLIPS.get(normal) ?? nearestWord(normal, COMMAND_WORDS) ?? normal };
 }
 
-/** Drops emoji and mends slips in command words. A title still shows what was typed. */
+const HESITATIONS = wordSet('um umm uh uhh erm');
+
+/** Drops emoji and "um"s, and mends slips in command words. A title still shows what was typed. */
 export function toWords(text: string): Words {
   const tokens = tokenise(text);
   const thumbsUp = tokens.length === 1 && text.includes('👍');
-  return thumbsUp ? tokenise('okay') : tokens.filter((token) => token.kind !== 'emoji').map(respelled);
+  return thumbsUp
+    ? tokenise('okay')
+    : tokens.filter(({ kind, normal }) => kind !== 'emoji' && !HESITATIONS.has(normal)).map(respelled);
 }
 
 const PUNCTUATION = new Set([...',.;:!?-…\n*•']);

@@ -5,7 +5,7 @@ import { phrase, type Phrase } from '../../words/phrase.ts';
 
 export const SIGNAL = '§';
 
-const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|would|be|going|gonna|to|there|there's|there'll|are|any|a|an|the
+const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|shall|would|be|going|gonna|to|there|there's|there'll|are|any|a|an|the
   |chance|risk|sign|possibility|of|for|likely|looks|look|looking|like|i|i'll|ill|i'm|we|we'll|need|should|bring|take|pack|wear
   |expected|due|supposed|meant|set|about|temperature|temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get
   |getting|turns|rises|climbs|stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
@@ -64,7 +64,7 @@ export const FORMS: Form[] = [
   },
   IF_FORM,
   {
-    wording: phrase(`${NOTIFY} (about|of|for|on|re|to) ${ARTICLES} ${SIGNALS} ${TAIL}`),
+    wording: phrase(`(${NOTIFY} (about|of|for|on|re)|alert ${ME} to) ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: false,
   },

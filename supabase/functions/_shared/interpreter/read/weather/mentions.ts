@@ -2,13 +2,13 @@
 import { withinTitle } from '../../find/names.ts';
 import type { Scene } from '../../scene.ts';
 import { isContentWord } from '../../spans/site.ts';
-import { textOf } from '../../text/tokenise.ts';
+import { textOf, type Token } from '../../text/tokenise.ts';
 import { trimCourtesy } from '../../words/courtesy.ts';
 import { ME, NUDGE } from '../../words/fragments.ts';
 import { phrase, without, type Phrase, type Words } from '../../words/phrase.ts';
 import { Timing } from '../../words/timing.ts';
 import { runsOf } from '../../words/words.ts';
-import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, WITH_LEAD, type Form } from './forms.ts';
+import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, NOTIFY, WITH_LEAD, type Form } from './forms.ts';
 import { PAUSE, type Outline } from './outline.ts';
 
 /** One wording, such as "check for rain or snow". */
@@ -18,6 +18,11 @@ export interface Mention {
 }
 
 const REMINDING_TO = phrase(`remind ${ME} {_} to [ask [_]]`);
+const REMINDING = phrase('remind');
+const NOTIFYING = phrase(NOTIFY);
+const NO_NOUN =
+  phrase(`${NOTIFY}|~ly|beforehand|ahead|prior|first|too|also|instead|again|though|tho|then|right|just|early|during|anymore
+  |please|thanks|cheers|each|every|whenever|whether|near|around|like|say|pre`);
 const CHECKING = phrase('check');
 const NO_REQUEST_AFTER = phrase('even|take|taking');
 const ASKING_WHETHER = phrase('does|do i have a|did (i|you)|have (i|you)|is there a|which');
@@ -58,6 +63,22 @@ function isRequest({ tokens: said }: Mention, outline: Outline): boolean {
   return CHECKING.opens(said) && !new Timing([...reminding, ...task]).says.anything;
 }
 
+const isInTitle = ({ normal }: Token, { items }: Scene): boolean =>
+  withinTitle(normal.replace(/'s$/, ''), items);
+
+/** "Snow boots", but not "snow tomorrow" or "rain tennis". */
+function describesNoun(said: Words, { words, signals }: Outline, scene: Scene): boolean {
+  const after = words.slice(signals.get(said.at(-1))?.to ?? words.length);
+  const [next] = after;
+  return (
+    next !== undefined &&
+    isContentWord(next) &&
+    !isInTitle(next, scene) &&
+    !NO_NOUN.opens(after) &&
+    new Timing(after).spans[0]?.from !== 0
+  );
+}
+
 function inForms(outline: Outline, scene: Scene): Mention[] {
   const { tokens } = outline;
   const mentions: Mention[] = [];
@@ -68,30 +89,39 @@ function inForms(outline: Outline, scene: Scene): Mention[] {
     const said = tokens.slice(from, from + length);
     const onwards = fromSignal(said, outline);
     if (!form || length === 0 || (form.reports && !PLAINLY_WEATHER.opens(onwards))) continue;
-    // "Snow tubing" may be a title.
-    if (onwards.length < 2 || !withinTitle(textOf(onwards, 0, 2), scene.items))
-      mentions.push({ form, tokens: said });
+    // "Snow tubing" may be a title, and "check the ice maker" or "remind me about the umbrella" a task.
+    const isTitle = onwards.length > 1 && withinTitle(textOf(onwards, 0, 2), scene.items);
+    const isThing =
+      form !== IF_FORM &&
+      (ONLY_WEATHER.opens(onwards)
+        ? !PLAINLY_WEATHER.opens(onwards) && describesNoun(said, outline, scene)
+        : describesNoun(said, outline, scene) || REMINDING.opens(said));
+    if (!isTitle && !isThing) mentions.push({ form, tokens: said });
     from += length - 1;
   }
   return mentions;
 }
 
-/** A signal with a noun beside it describes that noun: "snow boots", "sales forecast". */
-function standsApart(said: Words, { words, signals }: Outline): boolean {
-  const [first, last] = [signals.get(said[0]), signals.get(said.at(-1))];
-  if ((first && isContentWord(words[first.from - 1])) || new Timing(said).says.anything) return false;
-  return !last || !isContentWord(words[last.to]) || new Timing(words.slice(last.to)).spans[0]?.from === 0;
+function standsApart(said: Words, outline: Outline, scene: Scene): boolean {
+  const first = outline.signals.get(said[0]);
+  const followsNoun = first && isContentWord(outline.words[first.from - 1]);
+  return !followsNoun && !describesNoun(said, outline, scene) && !new Timing(said).says.anything;
 }
 
 /** Wordings that no form lists. */
-function looseMentions(outline: Outline, found: Mention[]): Mention[] {
+function looseMentions(outline: Outline, found: Mention[], scene: Scene): Mention[] {
   const free = runsOf(without(outline.tokens, tokensOf(found)), outline.tokens);
   const matches = (wording: Phrase) =>
     free
       .flatMap((run) => wording.findAll(run).map(({ from, to }) => run.slice(from, to)))
-      .filter((said) => standsApart(said, outline));
+      .filter((said) => standsApart(said, outline, scene));
 
-  const ifs = matches(LOOSE_IF).filter((said) => ONLY_WEATHER.opens(fromSignal(said, outline)));
+  const ifs = matches(LOOSE_IF)
+    .filter(
+      (said) => ONLY_WEATHER.opens(fromSignal(said, outline)) || NOTIFYING.closes(before(said, outline)),
+    )
+    // In "if the parade's going to be cold" the name is left to find the item by.
+    .map((said) => said.filter((token) => outline.signals.has(token) || !isInTitle(token, scene)));
   if (ifs.length > 0 || NUDGING.occursIn(outline.words))
     return ifs.map((tokens) => ({ form: IF_FORM, tokens }));
   // A further check needs no verb of its own: "…and for snow before the gym".
@@ -117,7 +147,7 @@ export function findMentions(outline: Outline, scene: Scene): Mention[] {
   const removal = worded.some(({ form }) => form.action === 'remove') ? [] : bareRemoval(said, outline);
   if (removal.length > 0) return removal;
 
-  const mentions = [...worded, ...looseMentions(outline, worded)]
+  const mentions = [...worded, ...looseMentions(outline, worded, scene)]
     .filter((mention) => isRequest(mention, outline))
     .map(({ form, tokens }) => ({ form, tokens: [...remindingWords(tokens, outline), ...tokens] }));
   if (mentions.length > 0 || !scene.focus || !FOLLOW_UP.covers(said)) return mentions;

@@ -47,7 +47,7 @@ const BELOW = phrase(
   'below|under|beneath|sub [-]|<|(less|lower|colder|cooler) than|(drops|drop|falls|fall|dips|dip|down) to',
 );
 const ABOVE = phrase(
-  'above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|hits|hit|reaches|reach|tops|up to',
+  'above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|crosses|cross|touches|passes|beyond|(climbs|rises) to|hits|hit|reaches|reach|tops|up to',
 );
 const OR_BELOW = phrase('(or|and) (below|under|less|lower|colder|cooler)');
 const OR_ABOVE = phrase('(or|and) (above|over|more|higher|hotter|warmer|up)|+|plus');

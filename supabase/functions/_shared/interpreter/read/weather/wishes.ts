@@ -15,6 +15,7 @@ const REJECTING = phrase(
   `${SIGNAL} {,|check|alert|warning} (not|instead of|rather than) {for|if|it|it's|the|a}`,
 );
 const REPLACED_BY = phrase(`${SIGNAL} [_] (to|with|for) [a|an|the] ${SIGNAL}`);
+const REJECTED_FIRST = phrase(`not ${SIGNAL} {,|but|-} ${SIGNAL}`);
 const INSTEAD = phrase('instead');
 const WARNING = phrase('warning|warnings|alert|alerts|watch');
 const NEGATED = phrase("unless|not|isn't|doesn't|won't|whether");
@@ -24,7 +25,8 @@ const ALSO = phrase('also|too|as well|plus');
 
 function actionOf({ form, tokens }: Mention, index: number, { words }: Outline): WeatherWish['action'] {
   const replaced = form.action === 'change' && REPLACED_BY.lengthAt(tokens, index) > 0;
-  if (replaced || REJECTING.closes(tokens.slice(0, index))) return 'remove';
+  if (replaced || REJECTING.closes(tokens.slice(0, index)) || REJECTED_FIRST.lengthAt(tokens, index - 1) > 0)
+    return 'remove';
   return form.action === 'add' && INSTEAD.occursIn(words) ? 'change' : form.action;
 }
 
