@@ -23,7 +23,7 @@ insert into public.personas (id, name, style_instruction, sample_line, position)
 
 create table public.profiles (
   id uuid primary key references auth.users on delete cascade,
-  display_name text not null check (char_length(display_name) between 2 and 40),
+  display_name text not null check (display_name ~ '^[^[:cntrl:]]{2,40}$'),
   username text not null unique check (username ~ '^[a-z0-9_]{3,20}$'),
   named boolean not null default false,
   time_zone text,

@@ -1,5 +1,6 @@
 -- Small parts that the other functions share.
 -- A refusal raises the code PT plus an HTTP status, with a message that is fit to show to the user.
+-- PostgREST also puts that message in the HTTP status line, so it must never hold a line break.
 
 -- The caller. A deleted account's token stays valid until it expires, so the profile must still be there.
 create function private.me() returns uuid

@@ -19,7 +19,7 @@ create function private.create_profile() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
   v_given_name text := btrim(new.raw_user_meta_data ->> 'display_name');
-  v_name text := case when char_length(v_given_name) between 2 and 40 then v_given_name end;
+  v_name text := case when v_given_name ~ '^[^[:cntrl:]]{2,40}$' then v_given_name end;
   v_zone text := private.known_zone(new.raw_user_meta_data ->> 'time_zone');
 begin
   begin
@@ -67,7 +67,7 @@ begin
 
   select key into v_problem from jsonb_object_keys(p_changes) key where not (v_old - 'id' - 'named') ? key;
   if found then
-    raise sqlstate 'PT400' using message = format('“%s” is not a setting.', left(v_problem, 40));
+    raise sqlstate 'PT400' using message = format('%s is not a setting.', to_json(left(v_problem, 40)));
   end if;
 
   v_zone := private.known_zone(p_changes ->> 'timeZone');
@@ -90,7 +90,7 @@ begin
     home_lon = (v_new ->> 'homeLon')::double precision
   where id = v_me;
 
-  if v_new -> 'eventLeadMin' <> v_old -> 'eventLeadMin' then
+  if exists (select from unnest(array['eventLeadMin', 'homeLat', 'homeLon']) key where v_new -> key <> v_old -> key) then
     perform private.refresh_alerts_for(v_me);
   end if;
   return public.my_profile();
@@ -100,7 +100,7 @@ exception when integrity_constraint_violation or data_exception then
     raise sqlstate 'PT409' using message = 'That username is taken. Try another.';
   end if;
   raise sqlstate 'PT400' using message = case v_problem
-    when 'profiles_display_name_check' then 'A name has 2 to 40 characters.'
+    when 'profiles_display_name_check' then 'A name has 2 to 40 characters, on one line.'
     when 'profiles_username_check' then 'A username has 3 to 20 letters, digits or underscores.'
     when 'profiles_weather_lead_min_check' then 'A lead time is from 1 minute to 24 hours.'
     when 'profiles_event_lead_min_check' then 'An event alert comes at most 24 hours ahead.'

@@ -24,6 +24,8 @@ begin
         where later.item_id = part.id and later.starts_at > p_alert.starts_at
           and later.user_id = p_alert.user_id and later.slot in ('start', p_alert.slot)
           and later.state <> 'cancelled' and (later.fire_at <= p_now or later.attempts > 0)
+          -- An alert that was sent for a time that has since been moved does not count.
+          and (later.starts_at < w.opens_at or later.starts_at = any (w.starts))
       )
     )
   );
@@ -140,6 +142,7 @@ begin
 end $$;
 
 -- A failed push is tried again after 1, 2 and 4 minutes, less a little so that it catches that minute's tick.
+-- One that went through is sent even if its row was cancelled meanwhile, or an undo would send it again.
 create function public.settle_alerts(p_lease uuid, p_now timestamptz, p_rows jsonb)
 returns void language plpgsql security definer set search_path = '' set jit = off as $$
 begin
@@ -151,7 +154,7 @@ begin
       when r.ok or n.attempts >= private.most_pushes() then n.fire_at
       else p_now + 2 ^ (n.attempts - 1) * interval '1 minute' - interval '10 seconds' end
   from jsonb_to_recordset(p_rows) r (id uuid, ok boolean)
-  where n.id = r.id and n.lease = p_lease;
+  where n.id = r.id and (r.ok or n.lease = p_lease);
 end $$;
 
 -- Leases the windows that are running out. One that is never topped up falls due again.
@@ -191,7 +194,7 @@ begin
     resume_at = moved.resume_at, top_up_at = moved.top_up_at
   from jsonb_populate_recordset(null::private.alert_windows, p_windows) moved
   where w.item_id = moved.item_id and w.item_id = any (v_items);
-  perform private.queue_alerts(v_items, null, p_now, true);
+  perform private.queue_alerts(item, null, p_now, true) from unnest(v_items) item;
 end $$;
 
 -- Chat keeps the record. The queue only needs a finished row until its occurrence is well past.

@@ -141,6 +141,9 @@ begin
     select * into v_sent_invites, v_stopped_notices from private.save_guests(p_user, p_changes, v_undone, p_now);
     perform private.rebuild_alerts(p_changes -> 'windows', p_now);
   end if;
+  if p_changes #>> '{profile,home}' is not null then
+    perform private.refresh_alerts_for(p_user, null, p_now);
+  end if;
 
   if v_turn is not null then
     v_reply := private.save_reply(p_user, v_turn, p_now);

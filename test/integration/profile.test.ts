@@ -90,6 +90,7 @@ describe('saving settings', () => {
     [{ timeZone: 'posixrules' }, 'time zone'],
     [{ timeZone: null }, 'time zone'],
     [{ displayName: ' x ' }, '2 to 40'],
+    [{ displayName: 'Sam\r\nLee' }, 'one line'],
     [{ username: 'no spaces' }, '3 to 20'],
     [{ weatherLeadMin: 0 }, '1 minute to 24 hours'],
     [{ eventLeadMin: 1441 }, '24 hours'],
@@ -99,12 +100,15 @@ describe('saving settings', () => {
     [{ homeLat: null }, 'not valid'],
     [{ id: crypto.randomUUID() }, 'not a setting'],
     [{ pushToken: 'abc' }, 'not a setting'],
+    [{ 'two\r\nlines': true }, 'not a setting'],
   ])('refuses %j and keeps the rest', async (changes, reason) => {
     const before = await profileOf(ann.client);
 
     const { status, error } = await save(ann, { clock24: true, ...changes });
 
     expect([status, error.message]).toEqual([400, expect.stringContaining(reason)]);
+    // PostgREST copies it into the HTTP status line.
+    expect(error.message).not.toMatch(/[\r\n]/);
     expect(await profileOf(ann.client)).toEqual(before);
   });
 

@@ -75,6 +75,36 @@ test('an alert deleted while a tick holds it is not sent', async () => {
   expect([rows.length, pushed(), await pendingTimes(user)]).toEqual([1, [], []]);
 });
 
+test('an alert that is skipped during its push, and then restored, is not pushed again', async () => {
+  const { user, itemId } = await secondWeekOfGuitar();
+  const today = { scope: 'one', occurrence: '2027-01-19' } as const;
+  push.answer = () => plan(user, remove(itemId, today)).then(() => 200);
+  await tick('2027-01-19T16:50');
+  push.answer = () => 200;
+  await plan(user, update(itemId, { ...today, restore: true }));
+  await tick('2027-01-19T16:51');
+  expect(push.sent).toHaveLength(1);
+});
+
+test('an event that is brought forward after its alert is pushed again, also when the tick is late', async () => {
+  const user = await newPhoneUser();
+  const itemId = await plan(user, event('Call', '2027-01-12T15:00'));
+  await tick('2027-01-12T14:50');
+  await plan(user, update(itemId, { time: '14:51' }));
+  await tick('2027-01-12T14:51');
+  expect(pushed()).toEqual(['Call · Today at 3:00 PM', 'Call · Today at 2:51 PM']);
+});
+
+test.each(SCOPES)('a rename of $scope while a push is failing keeps its retries', async (scope) => {
+  const { user, itemId } = await secondWeekOfGuitar();
+  push.answer = () => 503;
+  await tick('2027-01-19T16:50');
+  await plan(user, update(itemId, { ...scope, title: 'Bass' }));
+  push.answer = () => 200;
+  await tick('2027-01-19T16:51');
+  expect(push.sent).toHaveLength(1);
+});
+
 test('skips, moves, restores and retimes change the queue at once', async () => {
   const user = await newPhoneUser();
   const itemId = await plan(user, GUITAR);

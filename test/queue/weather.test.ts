@@ -1,12 +1,16 @@
 import { expect, test } from 'vitest';
+import { MINUTE } from '../../supabase/functions/_shared/time/local.ts';
+import { isoOf } from '../../supabase/functions/_shared/time/zone.ts';
 import { DRY, WET } from '../fakes/forecast.ts';
 import { functionEnv } from '../support/stack.ts';
-import { check, event, reminder } from './calls.ts';
-import { alertLines, forecast, newPhoneUser, plan, push, pushed, tick } from './world.ts';
+import { check, event, reminder, update } from './calls.ts';
+import { alertLines, clock, forecast, newPhoneUser, plan, push, pushed, tick } from './world.ts';
 
 const RAIN = 'Rain likely (80%) — take an umbrella';
 const NO_RAIN = 'Dry — no umbrella needed';
 const UNKNOWN = "Couldn't check weather";
+
+const weatherPushed = () => push.sent.map(({ body }) => body.split('\n')[1]);
 
 test.each([
   { wording: 'check', sky: WET, status: 200, result: RAIN, alerts: true },
@@ -98,4 +102,32 @@ test("with a day's lead, each reminder carries its own occurrence's result", asy
     `Cycle · Tomorrow at 8:00 AM\nLondon: ${NO_RAIN}`,
     `Cycle · Tomorrow at 8:00 AM\nLondon: ${RAIN}`,
   ]);
+});
+
+test.each([
+  ['the plan', (itemId) => update(itemId, { location: 'Roundhay Park, Leeds' })],
+  ['home', (itemId) => check({ itemId, homeCity: 'Leeds', alwaysAlert: false })],
+])('when %s moves to another city, the check runs again and the old result is dropped', async (_, move) => {
+  const user = await newPhoneUser();
+  const itemId = await plan(user, reminder('Run', '2027-01-12T17:00'), check({ alwaysAlert: false }));
+  forecast.weather = (_hour, { lat }) => (lat > 53 ? WET : DRY);
+  await tick('2027-01-12T16:00');
+  await plan(user, move(itemId));
+  await tick('2027-01-12T16:01');
+  await tick('2027-01-12T17:00');
+  expect(weatherPushed()).toEqual([`Leeds: ${RAIN}`, `Leeds: ${RAIN}`]);
+});
+
+test('a new home in Settings runs the check again', async () => {
+  // Settings are saved by the database's own clock.
+  clock.now = Date.now();
+  const user = await newPhoneUser();
+  await plan(user, reminder('Run', isoOf(clock.now + 30 * MINUTE)), check());
+  forecast.weather = (_hour, { lat }) => (lat > 53 ? WET : DRY);
+  await tick();
+  const p_changes = { homeCity: 'Leeds', homeLat: 53.8, homeLon: -1.55 };
+  await user.client.rpc('save_profile', { p_changes }).throwOnError();
+  clock.now += MINUTE;
+  await tick();
+  expect(weatherPushed()).toEqual([`London: ${NO_RAIN}`, `Leeds: ${RAIN}`]);
 });

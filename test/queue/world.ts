@@ -75,7 +75,8 @@ export async function plan(account: Account, ...calls: PlanCall[]) {
   const { data } = await account.client.rpc('list_friends').throwOnError();
   const planner = new Planner({ user, now: clock.now, items, friends: data.friends });
   for (const call of calls) expect(planner.apply(call)).toHaveProperty('itemIds');
-  await commitChanges(service, { userId: account.id, now: clock.now, items: planner.changes() });
+  const changes = { items: planner.changes(), profile: { home: planner.home } };
+  await commitChanges(service, { userId: account.id, now: clock.now, ...changes });
   const active = planner.changes().filter(({ after }) => after.status === 'active');
   return (active.findLast(({ before }) => !before) ?? active.at(-1))?.after.id as string;
 }
