@@ -16,5 +16,9 @@ begin
       where project.name = 'project_url' and secret.name = 'secret_key'
     $job$);
     perform cron.schedule('prune-alerts', '17 3 * * *', 'select private.prune_alerts(now())');
+    -- Cron logs each run, and nothing else ever deletes from that log.
+    perform cron.schedule('prune-cron-log', '27 3 * * *', $job$
+      delete from cron.job_run_details where end_time < now() - interval '7 days'
+    $job$);
   end if;
 end $migration$;

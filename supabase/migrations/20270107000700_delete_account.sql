@@ -21,6 +21,13 @@ language plpgsql security definer set search_path = '' set jit = off set stateme
 declare
   v_email text := (select email from auth.users where id = p_user);
 begin
+  -- These two of Auth's tables have no foreign key to the user. They go first, so that the slow search
+  -- holds no lock that a tick could be waiting for.
+  delete from auth.flow_state where user_id = p_user;
+  delete from auth.audit_log_entries
+  where p_user::text in (payload ->> 'actor_id', payload #>> '{traits,user_id}')
+    or v_email in (payload ->> 'actor_username', payload #>> '{traits,user_email}');
+
   perform private.lock_user(p_user);
 
   -- The user's events go with them, and a guest should not turn up to one.
@@ -36,12 +43,6 @@ begin
 
   -- Every table of Brolly's hangs from the profile.
   delete from public.profiles where id = p_user;
-
-  -- These two of Auth's tables have no foreign key to the user.
-  delete from auth.flow_state where user_id = p_user;
-  delete from auth.audit_log_entries
-  where p_user::text in (payload ->> 'actor_id', payload #>> '{traits,user_id}')
-    or v_email in (payload ->> 'actor_username', payload #>> '{traits,user_email}');
   delete from auth.users where id = p_user;
 end $$;
 

@@ -2,7 +2,7 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { createScheduleHandler } from '../../supabase/functions/schedule/handler.ts';
 import { newAccount } from '../support/accounts.ts';
 import { callHandler } from '../support/functions.ts';
-import { functionEnv } from '../support/stack.ts';
+import { functionEnv, stack } from '../support/stack.ts';
 
 const realFetch = fetch;
 const dropped = () => Promise.reject(new TypeError('fetch failed'));
@@ -29,4 +29,15 @@ test.each([
     status: 503,
     body: { error: { code: 'unavailable' } },
   });
+});
+
+test('a function still works once the keys named "default" have been rotated out', async () => {
+  const env = {
+    ...functionEnv,
+    SUPABASE_PUBLISHABLE_KEYS: JSON.stringify({ spring: stack.publishableKey }),
+    SUPABASE_SECRET_KEYS: JSON.stringify({ spring: stack.secretKey }),
+  };
+  const handler = createScheduleHandler({ env, clock: Date.now });
+
+  expect(await callHandler(handler, await newAccount(), { op: 'invites' })).toMatchObject({ status: 200 });
 });

@@ -19,10 +19,11 @@ export interface Backend {
   identify(request: Request): Promise<Caller>;
 }
 
+/** The names do not matter: rotating a key replaces the one named "default" with another. */
 const keysByName = z
   .string()
-  .transform((text): unknown => JSON.parse(text))
-  .pipe(z.object({ default: z.string() }).catchall(z.string()));
+  .transform((text) => Object.values<unknown>(JSON.parse(text)))
+  .pipe(z.tuple([z.string()], z.string()));
 
 /** Supabase gives these to every function. */
 const settings = z.object({
@@ -36,10 +37,10 @@ const STATELESS = { auth: { persistSession: false, autoRefreshToken: false } };
 export function connectBackend(env: Record<string, string>): Backend {
   const {
     SUPABASE_URL: url,
-    SUPABASE_PUBLISHABLE_KEYS: publishable,
-    SUPABASE_SECRET_KEYS: secret,
+    SUPABASE_PUBLISHABLE_KEYS: [publishableKey],
+    SUPABASE_SECRET_KEYS: secretKeys,
   } = settings.parse(env);
-  const { auth } = createClient(url, publishable.default, STATELESS);
+  const { auth } = createClient(url, publishableKey, STATELESS);
 
   async function identify(request: Request): Promise<Caller> {
     const token = /^Bearer (\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
@@ -47,7 +48,7 @@ export function connectBackend(env: Record<string, string>): Backend {
 
     const { data, error } = await auth.getUser(token);
     if (!error) {
-      const db = createClient(url, publishable.default, { accessToken: async () => token });
+      const db = createClient(url, publishableKey, { accessToken: async () => token });
       return { id: data.user.id, db };
     }
     // An outage of Auth must never look like a revoked session.
@@ -60,8 +61,8 @@ export function connectBackend(env: Record<string, string>): Backend {
   }
 
   return {
-    service: createClient(url, secret.default, STATELESS),
-    secretKeys: Object.values(secret),
+    service: createClient(url, secretKeys[0], STATELESS),
+    secretKeys,
     identify,
   };
 }
