@@ -92,8 +92,9 @@ declare
 begin
   perform private.lock_pair(v_me, p_friend);
   delete from public.friendships
-  where requester_id = v_me and addressee_id = p_friend and state <> 'rejected'
-    or requester_id = p_friend and addressee_id = v_me and state = 'accepted';
+  where (requester_id, addressee_id) in ((v_me, p_friend), (p_friend, v_me)) and state = 'accepted';
+  -- The row stays, or asking and taking back in turn would push to a stranger without end.
+  update public.friendships set state = 'rejected' where requester_id = v_me and addressee_id = p_friend;
 
   perform private.cancel_invites(array(
     select id from public.invites where (from_id, to_id) in ((v_me, p_friend), (p_friend, v_me))

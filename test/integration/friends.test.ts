@@ -80,6 +80,17 @@ test('after a rejection, asking again raises no second notice', async () => {
   expect(await systemLines(sam)).toHaveLength(1);
 });
 
+test('taking a request back and sending it again raises no second notice', async () => {
+  await ask(ann, sam.username);
+  await remove(ann, sam);
+  expect([await listOf(ann), await listOf(sam)]).toEqual([NOBODY, NOBODY]);
+
+  await ask(ann, sam.username);
+
+  expect((await listOf(sam)).incoming).toEqual([person(ann)]);
+  expect(await systemLines(sam)).toHaveLength(1);
+});
+
 test('whoever rejected a request can send their own', async () => {
   await ask(ann, sam.username);
   await answer(sam, ann, false);
