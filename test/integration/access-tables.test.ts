@@ -41,9 +41,10 @@ test('every table has row-level security, and the private schema is closed', asy
   ).toEqual([]);
   expect(
     await sql`
-    select role from unnest(array['anon', 'authenticated']) role
-    where has_schema_privilege(role, 'private', 'usage')`,
+    select relname from pg_class, unnest(array['anon', 'authenticated']) role
+    where relnamespace = 'private'::regnamespace and has_table_privilege(role, oid, 'select, insert, update, delete')`,
   ).toEqual([]);
+  expect((await cast.owner.client.schema('private').rpc('me')).error.code).toBe('PGRST106');
 });
 
 describe.each(Object.keys(READABLE))('%s', (table) => {
