@@ -42,6 +42,8 @@ export interface Unread {
 export interface Lead {
   /** After it is negative. 0 when the user has yet to say how long. */
   minutes: number;
+  /** The further leads of "a day before and an hour before". */
+  more?: number[];
   anchor?: Reference;
   anchorTitle?: string;
   /** "The night before at 8": the lead gives only the day, and the request's own time the hour. */

@@ -8,7 +8,7 @@ import { answer } from './answer.ts';
 import { change } from './change.ts';
 import { create, type NewItem } from './create.ts';
 import { invite } from './invite.ts';
-import { createWithLead } from './lead.ts';
+import { createWithLeads } from './lead.ts';
 import { remember } from './memory.ts';
 import { askConsent, type Outcome } from './outcome.ts';
 import { remove } from './remove.ts';
@@ -66,11 +66,13 @@ function settleDoubt({ text, plan, change: instead }: DoubtRequest): Outcome {
 
 /** `made` is what an earlier part of the same message created. */
 export function act(asked: Request, scene: Scene, made?: NewItem): Outcome {
+  // Details for a new item have been worked into it. Any left over must not fall on an older one.
+  if (made && asked.type === 'change' && meansIt(asked.ref)) return {};
   const request = asked.type === 'change' ? meaningOf(asked, scene) : asked;
   if ('unread' in request && request.unread) return askAboutUnread(request, request.unread);
   switch (request.type) {
     case 'create':
-      return request.lead ? createWithLead(request, request.lead, scene, made) : create(request, scene);
+      return request.lead ? createWithLeads(request, request.lead, scene, made) : create(request, scene);
     case 'change':
       return change(request, scene);
     case 'remove':

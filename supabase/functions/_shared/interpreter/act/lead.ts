@@ -15,7 +15,7 @@ import { says, type Plan } from '../when/index.ts';
 import { shortened } from '../words/words.ts';
 import { choosePlan, liveItems } from './choose.ts';
 import { creation, planOf, type NewItem } from './create.ts';
-import { askAbout, type Outcome } from './outcome.ts';
+import { askAbout, callsOf, type Outcome } from './outcome.ts';
 
 interface Anchor {
   title: string;
@@ -94,8 +94,7 @@ function beforeAnchor(anchor: Anchor, request: CreateRequest, { minutes, eve }: 
   return remindBefore(anchor, minutes + earlier, request, scene);
 }
 
-/** `made` is what an earlier part of the same message created, which "it" then means. */
-export function createWithLead(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
+function createWithLead(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
   if (lead.minutes === 0) return askLead('');
   const { time, day } = says(request.when);
   const anchor = lead.anchor ?? ((time || day) && !lead.eve ? null : IT);
@@ -112,4 +111,11 @@ export function createWithLead(request: CreateRequest, lead: Lead, scene: Scene,
   return anchor && (namesSaved || anchor.itemIds || (anchor.next && !anchor.name))
     ? beforeSaved(request, lead, anchor, scene)
     : beforeOwnTime(request, lead, scene);
+}
+
+/** `made` is what an earlier part of the same message created, which "it" then means. */
+export function createWithLeads(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
+  const each = [lead.minutes, ...(lead.more ?? [])];
+  const outcomes = each.map((minutes) => createWithLead(request, { ...lead, minutes }, scene, made));
+  return outcomes.find(({ calls }) => !calls) ?? { calls: callsOf(outcomes) };
 }

@@ -16,6 +16,8 @@ remind me tomorrow
   answers: `
 physio tomorrow » I think it's at 2pm
   Event “Physio”: Wed 13 Jan at 2:00 PM
+physio tomorrow » 2pm for an hour at the eastern clinic
+  Event “Physio”: Wed 13 Jan at 2:00 PM; 1 hour; at Eastern clinic
 physio tomorrow » dunno » 4ish
   Event “Physio”: Wed 13 Jan at 4:00 PM
 physio tomorrow » 2pm with Dr Lee, and remind me an hour before

@@ -82,6 +82,12 @@ tomorrow: standup 9:30, client call 11, yoga 6pm
   Event “Standup”: Wed 13 Jan at 9:30 AM. Event “Client call”: Wed 13 Jan at 11:00 AM. Event “Yoga”: Wed 13 Jan at 6:00 PM
 remind me at 6pm to start dinner, then at 7pm to call gran
   Reminder “Start dinner”: Tue 12 Jan at 6:00 PM. Reminder “Call gran”: Tue 12 Jan at 7:00 PM
+swimming wednesdays at 5pm for Emma and thursdays at 6pm for Jack
+  Event “Swimming for Emma”: Every Wednesday at 5:00 PM. Event “Swimming for Jack”: Every Thursday at 6:00 PM
+remind me at 5 to call Jo, and again at 6
+  Reminder “Call Jo”: Tue 12 Jan at 5:00 PM + Tue 12 Jan at 6:00 PM
+squash on monday at 6pm. Also wednesday
+  Event “Squash”: Mon 18 Jan at 6:00 PM + Wed 13 Jan at 6:00 PM
 remind me at 3 to ring the shop and cancel my order
   Reminder “Ring the shop and cancel my order”: Tue 12 Jan at 3:00 PM
 physio friday 3pm, remind me 30 min before and check the weather
@@ -92,6 +98,10 @@ optician tomorrow, and remind me at 5pm to call mum
   'reminders before something': `
 remind me 30 minutes before the dentist
   Reminder “Dentist in 30 minutes”: Thu 14 Jan at 9:00 AM
+physio friday at 3 with a reminder the day before and an hour before
+  Event “Physio”: Fri 15 Jan at 3:00 PM. Reminder “Physio in 1 day”: Thu 14 Jan at 3:00 PM. Reminder “Physio in 1 hour”: Fri 15 Jan at 2:00 PM
+physio friday at 3, remind me in the morning
+  Event “Physio”: Fri 15 Jan at 3:00 PM. Asks [8:00 AM] [9:00 AM] [10:00 AM] [11:00 AM]
 remind me before the dentist » an hour
   Reminder “Dentist in 1 hour”: Thu 14 Jan at 8:30 AM
 ping me an hour before every guitar lesson to tune up

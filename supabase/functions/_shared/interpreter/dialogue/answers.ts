@@ -38,9 +38,9 @@ const FOR_GOOD = phrase("stop [it]|end it|(i'm|i am) quitting|i quit|[the] rest"
 const LONGEST_SHORT_ANSWER = 8;
 
 /** "Remind me at 5" and "the dentist is at 3" carry on about the dentist. "Gym at 6" does not. */
-function carriesOn(plan: CreateRequest, { title, form }: CreateRequest): boolean {
-  const known = termsOf(`${plan.title} ${plan.lead?.anchorTitle ?? ''}`).all;
-  const suppliesSubject = known.length === 0 && form !== 'command' && plan.kind === 'reminder';
+function carriesOn(plan: CreateRequest, { title, form, location = '' }: CreateRequest): boolean {
+  const known = termsOf(`${plan.title} ${plan.lead?.anchorTitle ?? ''} ${location}`).all;
+  const suppliesSubject = !plan.title && !plan.lead && form !== 'command' && plan.kind === 'reminder';
   return suppliesSubject || termsOf(title).telling.every((term) => known.includes(term));
 }
 
@@ -158,7 +158,8 @@ const readThreshold: Reader = ({ words, request, scene }) => {
 const readLead: Reader = ({ words, request }) => {
   const minutes = new Timing(trimCourtesy(words), { expect: 'length' }).amountOf('lead', 'length');
   if (minutes === undefined) return null;
-  if (request.type === 'create') return [{ ...request, lead: { ...request.lead, minutes, eve: false } }];
+  if (request.type === 'create')
+    return [{ ...request, lead: { ...request.lead, minutes, more: [], eve: false } }];
   if (request.type !== 'weather') return null;
   const wishes = request.wishes.map((wish) =>
     leadIsOff(wish) || request.at ? { ...wish, offsetMin: minutes } : wish,

@@ -31,7 +31,10 @@ export function readCorrection({ typed, words, expect, corrects }: Clause): Chan
 
   if (!expect && !corrects && isOwnPlan(details)) return null;
 
-  const namesAnother = timing.ofKind('date', 'repeat', 'time').length > 0 && timing.rest.length <= 1;
+  const namesAnother =
+    timing.ofKind('date', 'repeat', 'time').length > 0 &&
+    timing.rest.length <= 1 &&
+    !IT_IS.opens(timing.rest);
   return {
     type: 'change',
     ref: { ...IT, scope },

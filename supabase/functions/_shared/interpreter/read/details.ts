@@ -1,6 +1,8 @@
 // Reads the new values in a change or an answer: "Friday at 2", "2 hours long at the library".
 import type { ChangeRequest } from '../requests.ts';
+import { isContentWord } from '../spans/site.ts';
 import { textOf, tokenise } from '../text/tokenise.ts';
+import type { Span } from '../when/index.ts';
 import { CORRECTION, THANKS } from '../words/courtesy.ts';
 import { I_WANT } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
@@ -74,11 +76,11 @@ export function readDetails(
   const idle = typed.length > 1 ? IDLE_WORD.wordsIn(MEANT_AS_TIME.cut(typed)) : [];
   const words = without(verb ? withShift(typed) : typed, [...cut, ...idle]);
   const slot = expect ?? (old.length > 0 ? 'time' : undefined);
-  const timing = new Timing(words, {
-    expect: slot,
-    verb,
-    firm: ({ kind }) => slot !== undefined || kind === 'length',
-  });
+  // With no title for them to belong to, doubtful words count, unless they describe a place: "the central library".
+  const firm = ({ kind, to }: Span) =>
+    kind === 'length' ||
+    (slot !== undefined && (!isContentWord(words[to]) || PADDING.lengthAt(words, to) > 0));
+  const timing = new Timing(words, { expect: slot, verb, firm });
   const place = findPlace(runsOf(timing.rest, words), false);
   const rest = GO_WITH.cut(without(timing.rest, place.words));
   const company = findCompany(runsOf(rest, words));

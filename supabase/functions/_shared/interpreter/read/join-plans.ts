@@ -7,7 +7,7 @@ import { collectWhen, mergeWhen, says, type When } from '../when/index.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS } from '../words/timing.ts';
 import { shortened } from '../words/words.ts';
-import { amend } from './amend.ts';
+import { amend, withCompany } from './amend.ts';
 import type { Clause } from './clause.ts';
 import { isSpeech } from './stories.ts';
 
@@ -22,7 +22,8 @@ type Plan = Said<CreateRequest>;
 /** Other calendars have a busy or free status. Brolly's events are all busy. */
 const STATUS = phrase('((show|mark|put) (me|it)|be (marked|shown)) [down] as');
 
-const ANOTHER = phrase('[set] (another [one]|one [more]|again|a second one) [for]');
+export const ANOTHER = phrase('[set] (another [one]|one [more]|again|a second one) [for]');
+const FOR = phrase('for');
 const PRONOUN = phrase('it|him|her|them');
 const SOON = phrase("tomorrow|tomorrow's");
 const NEEDS_DAY = phrase('(every|each) (week|month|year)|weekly|monthly|yearly|annually');
@@ -55,7 +56,9 @@ function joinSubjectless(first: Plan, second: Plan): Said[] {
   if (extra.lead && (timed || plan.form === 'command')) {
     return [first, { ...second, request: { ...extra, lead: { ...extra.lead, anchor: IT } } }];
   }
-  if (timed && says(extra.when).time) {
+  // "…, remind me at noon" and "…, remind me in the morning" give the reminder a time of its own.
+  const { time, repeat, anything } = says(extra.when);
+  if (timed && (time || (anything && !repeat && extra.kind === 'reminder'))) {
     return [
       first,
       onDay({ ...second, request: { ...extra, title: extra.alarm ? '' : plan.title } }, dayOf(first)),
@@ -70,10 +73,19 @@ function joinList(first: Plan, second: Plan): Said[] {
   const isEvent =
     EVENT_NOUN.opens(second.clause.plain) ||
     categoryOf(textOf(second.clause.plain, 0, 1), 'event') !== 'event';
+  // "Swimming on Tuesday for Emma and on Thursday for Jack".
+  const [head = '', tail] = first.request.title.split(' for ');
+  const title =
+    tail && FOR.opens(second.clause.plain)
+      ? withCompany(head, textOf(second.clause.plain))
+      : second.request.title;
   const endsWithDay = DAY_KINDS.some((dayKind) => second.clause.timing.spans.at(-1)?.kind === dayKind);
   return [
     says(when).time && endsWithDay ? onDay(first, dayOf(second)) : first,
-    onDay({ ...second, request: { ...second.request, form, kind: isEvent ? 'event' : kind } }, dayOf(first)),
+    onDay(
+      { ...second, request: { ...second.request, form, title, kind: isEvent ? 'event' : kind } },
+      dayOf(first),
+    ),
   ];
 }
 

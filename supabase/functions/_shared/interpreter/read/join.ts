@@ -4,6 +4,7 @@ import {
   meansIt,
   withReference,
   type ChangeRequest,
+  type CreateRequest,
   type ItemRequest,
   type Reference,
   type Request,
@@ -30,6 +31,8 @@ const LIMITING = phrase(
 );
 const REPORTING = phrase('called|rang|phoned|texted|emailed|messaged|moved|changed|rescheduled|postponed');
 const NOW = phrase('now|instead');
+const DIGITS = phrase('#');
+const BUT = phrase('but');
 const IF = phrase('if|unless|in case');
 const HAVING_DONE = phrase(
   "[i|we|i've|we've] [have] [already|just] (went to|been to|did|done|got|bought|paid|think|have)|already",
@@ -54,7 +57,8 @@ const limitInAside: Rule = (first, second, scene) => {
   const { unread } = new Timing([...first.clause.words, ...clause.words]);
   const limits =
     unread.some((word) => clause.words.includes(word)) ||
-    (clause.timing.says.anything && LIMITING.occursIn(clause.words));
+    ((clause.timing.says.anything || DIGITS.occursIn(clause.words)) &&
+      (LIMITING.occursIn(clause.words) || BUT.opens(clause.typed)));
   const isCheck =
     clause.timing.ofKind('lead').length > 0 || (IF.occursIn(clause.words) && holdsSignal(clause.words));
   return (limits && says(request.when).repeat) || isCheck
@@ -130,6 +134,23 @@ function bothChanges(earlier: ChangeRequest, later: ChangeRequest): ChangeReques
   return { ...earlier, ref, title, location, longerMin, unread, when: mergeWhen(earlier.when, later.when) };
 }
 
+function moreAboutNew(first: Said<CreateRequest>, second: Said<ChangeRequest>): Said[] | null {
+  const [plan, details] = [first.request, second.request];
+  const [known, added] = [says(plan.when), says(details.when)];
+  const { link, typed, words } = second.clause;
+  // In a pasted list, a day on a line of its own heads what follows.
+  if (link === 'line' && known.day && !added.time) return null;
+  // "…at 5, and again at 6", "…on Monday. Also Wednesday."
+  const isFurther =
+    (known.time && added.time) || (known.day && added.day) || (known.repeat && (added.repeat || added.day));
+  if (details.adds && isFurther) return [first, { ...second, request: amend(plan, details) }];
+  // "Mondays at 4, but it's 5 in February" holds for only a part of the series.
+  const isPartial = known.repeat && added.day && BUT.opens(typed);
+  return [
+    { ...first, request: isPartial ? { ...plan, unread: { text: textOf(words) } } : amend(plan, details) },
+  ];
+}
+
 /** "… It will be at the pool", "I can't make the dentist, move it to Friday". */
 const moreAboutIt: Rule = (first, second, scene) => {
   const [earlier, later] = [first.request, second.request];
@@ -145,7 +166,8 @@ const moreAboutIt: Rule = (first, second, scene) => {
   if (earlier.type === 'doubt' && earlier.change)
     return [{ ...first, request: bothChanges(earlier.change, later) }];
   if (isIdea(earlier) && (later.leadMin || second.clause.timing.ofKind('shift').length > 0)) return [second];
-  if (earlier.type === 'create') return [{ ...first, request: amend(earlier, later) }];
+  if (earlier.type === 'create')
+    return moreAboutNew({ ...first, request: earlier }, { ...second, request: later });
   if (earlier.type === 'change') return [{ ...first, request: bothChanges(earlier, later) }];
   if (earlier.type !== 'talk') return isBare ? [first] : null;
   // "Bought tickets for the panto! It's on Friday at 7": the story names it.

@@ -13,6 +13,7 @@ import { readReference } from './reference.ts';
 import { tidyTitle, titleText } from './title.ts';
 
 export const THE_EVE = phrase('[on] the (night|evening) before');
+const MOST_LEADS = 5;
 const BEFORE = phrase('before');
 const ANCHOR_ENDS = phrase(`to|that|about|so|,|:|[please] ${NUDGE} ${ME}`);
 const LEADS_TO_TASK = phrase('to|that|about');
@@ -23,8 +24,10 @@ const ANCHOR_PADDING = phrase(
 function findLead(plan: CreateRequest, timing: Timing, scene: Scene): (Lead & Stretch) | null {
   const eve = THE_EVE.find(timing.words);
   if (eve) return { ...eve, minutes: DAY_MIN, eve: true };
-  const [span] = timing.ofKind('lead');
-  if (span?.amount) return { ...span, minutes: span.amount };
+  const spans = timing.ofKind('lead').slice(0, MOST_LEADS);
+  const [minutes, ...more] = spans.flatMap(({ amount }) => amount || []);
+  const last = spans.at(-1);
+  if (last && minutes) return { ...last, minutes, more };
   const before = plan.kind === 'reminder' && !timing.says.anything ? BEFORE.find(timing.words) : null;
   const isSavedItem =
     before && isExactlySaved(readReference(anchorAfter(before, timing.words, scene), scene).ref, scene);
@@ -55,7 +58,7 @@ export function withLead(plan: CreateRequest, subject: Words, timing: Timing, sc
   const anchorTitle = titleText(
     tidyTitle(ANCHOR_PADDING.cut(anchorWords.filter((word) => timing.rest.includes(word))), words, false),
   );
-  const lead = { minutes: found.minutes, eve: found.eve };
+  const lead = { minutes: found.minutes, more: found.more, eve: found.eve };
   const request = {
     ...plan,
     title,

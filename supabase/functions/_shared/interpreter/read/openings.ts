@@ -30,7 +30,7 @@ const REMINDING = `([${FROM_NOW_ON} [,] [${ASKING}]] ${NUDGE} ${ME} [again]|[${V
   |${VERB} [${ARTICLE}] ${QUALITY} (${REMINDER}|heads [-] up|shout|notice|buzz|memo) ${WHICH_REPEATS}
   |${DO_NOT} let ${ME} (forget|miss|skip)|[keep|start] (reminding|nagging|pinging|nudging) ${ME}|([i|we] (${DO_NOT} want to|can't|mustn't|must not|shouldn't)|${DO_NOT}|not [to]) forget
   |(be|get) (reminded|notified|alerted|pinged)|[help ${ME}] remember|(make sure|ensure) [that] (i|we) [remember|${DO_NOT} forget]
-  |note to self|${I_WANT} reminding|remind (to|about|of|that|my|the))`;
+  |note to self|with (a|an) (reminder|alert|alarm)|${I_WANT} reminding|remind (to|about|of|that|my|the))`;
 /** These are reminders only with a task or a time: "tell me to leave", but not "tell me a joke". */
 const TELLING = `((tell|text|message|call|ring|email) ${ME}|let ${ME} know)`;
 const WHEN_IT_IS = "when (it's|it is) [time]";
@@ -64,7 +64,7 @@ const ON_CALENDAR =
   phrase(`(to|on|in|into|onto) ((my|the|our|your) [work|personal|family|google] ${CALENDAR}|calendar|diary) [app]
   |(mark|update|open) [my|the] ${CALENDAR} [and]`);
 const ON_REMINDERS = phrase(`(to|on|in) [my|the] (reminders|reminder list|reminders list)|as a reminder`);
-const TRAILING_NOUN = phrase(`[with a|and a] (reminder|reminders)|alarm`);
+const TRAILING_NOUN = phrase('reminder|reminders|alarm');
 const RINGING = phrase('to (ring|sound|buzz)');
 const ALARM_WORD = phrase('alarm');
 const NO_TRAILING_NOUN = phrase('(smoke|fire|car|burglar|house|the) alarm');

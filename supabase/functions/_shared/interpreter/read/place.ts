@@ -72,5 +72,11 @@ export function findPlace(runs: Words[], task: boolean): { words: Words; text?: 
       if (isPlace(run.slice(0, from), words, name, task)) return { words, text: placeText(name) };
     }
   }
-  return { words: [] };
+  const link = task
+    ? []
+    : runs
+        .flat()
+        .filter(({ kind, text }) => kind === 'address' && !text.includes('@'))
+        .slice(0, 1);
+  return { words: link, text: placeText(link) };
 }

@@ -24,10 +24,12 @@ const BURIED =
 
 /** Without its date, "Friday is pay day" would open as a question does. */
 const DAY_IS = phrase('is|are|was|were|has');
+const LABEL = phrase(`${WH} :`);
 const DAY_THEN_QUESTION = phrase('(is|are|was|were) (there|anything)');
 
 export function isQuestion({ words, plain }: { words: Words; plain: Words }): boolean {
   const opens = (some: Words) => DIRECT.opens(some) || EMBEDDED.opens(some);
+  if (LABEL.opens(words)) return false;
   return (
     opens(trimOpening(words)) || (opens(plain) && (!DAY_IS.opens(plain) || DAY_THEN_QUESTION.opens(plain)))
   );

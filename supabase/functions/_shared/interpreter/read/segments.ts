@@ -28,7 +28,7 @@ const LINKS: [Link, Phrase][] = [
   [
     'pause',
     phrase(
-      `[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be|so|before (they|it)`,
+      `[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be|with (a|an) (reminder|alert|alarm)|so|before (they|it)`,
     ),
   ],
 ];

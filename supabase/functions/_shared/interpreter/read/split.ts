@@ -12,6 +12,7 @@ import { NUMBERED } from './audit.ts';
 import { clauseOf, type Clause } from './clause.ts';
 import { PADDING } from './details.ts';
 import { splitInvite } from './invite.ts';
+import { ANOTHER } from './join-plans.ts';
 import { opensMemory } from './memory.ts';
 import { opensEvent, opensReminder, readOpening } from './openings.ts';
 import { isQuestion } from './question-forms.ts';
@@ -118,7 +119,7 @@ function beginsPlan(open: Shape, next: Shape): boolean {
   return (
     (twoTimes || twoDays) &&
     (hasSubject(open) || opensReminder(open.plain)) &&
-    hasSubject(next) &&
+    (hasSubject(next) || (twoTimes && ANOTHER.covers(next.plain))) &&
     !LIMITING.opens(next.plain)
   );
 }

@@ -1,6 +1,6 @@
 // Tells stories and opinions from plans, when no command says which they are.
 import { I_AM, WEEKDAY } from '../words/fragments.ts';
-import { phrase, type Words } from '../words/phrase.ts';
+import { phrase, without, type Words } from '../words/phrase.ts';
 import type { Clause } from './clause.ts';
 import { PLAN_STATEMENT } from './title.ts';
 
@@ -20,8 +20,8 @@ const REMARK =
   |imagine|what if|whoever|(anyone|anybody|everyone|people) who|should be (illegal|banned)|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|(,|so|that's|is) (insane|crazy)
   |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
     (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
-    |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)
-  |(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
+    |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)`);
+const TELLING_THE_TIME = phrase(`(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
 const NEGATION =
   phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
   |haven't|nothing|nobody`);
@@ -62,16 +62,28 @@ export function isPast({ words, timing }: Clause): boolean {
 
 /** How surely a clause with no command states a plan. */
 export function planLikeness(clause: Clause): 'plan' | 'doubtful' | 'talk' {
-  const { words, plain, timing } = clause;
-  const isAhead = FUTURE.occursIn(words) && timing.says.time;
-  if (isPast(clause)) return isAhead ? 'doubtful' : 'talk';
-  if (REMARK.occursIn(words) || NEGATION.occursIn(plain) || OPENS_NEGATED.opens(plain)) return 'talk';
-  if (DESCRIBING.occursIn(PLACING.cut(plain)) || (OPENS_DESCRIBING.opens(plain) && !timing.says.day)) {
-    return timing.says.day && timing.says.time ? 'doubtful' : 'talk';
+  const { timing, needs } = clause;
+  const { time, day, repeat } = timing.says;
+  // A limit such as "unless it isn't on" is asked about, and says nothing of the plan itself.
+  const { unread } = timing;
+  const [words, plain] = [without(clause.words, unread), without(clause.plain, unread)];
+  if (isPast({ ...clause, words })) return FUTURE.occursIn(words) && time ? 'doubtful' : 'talk';
+  if (TELLING_THE_TIME.opens(words) || OPENS_NEGATED.opens(plain)) return 'talk';
+
+  const isComplete = time && (day || repeat);
+  const isRemark = (some: Words) =>
+    REMARK.occursIn(some) || NEGATION.occursIn(some.filter((word) => plain.includes(word)));
+  if (isRemark(words)) {
+    // "Dinner on Saturday at 7 should be fun" gives a whole plan before it comments on it.
+    const upToTime = without(clause.words.slice(0, timing.spans.at(-1)?.to), unread);
+    return isComplete && day && !isRemark(upToTime) && upToTime.some((word) => plain.includes(word))
+      ? 'doubtful'
+      : 'talk';
   }
+  if (OPENS_DESCRIBING.opens(plain) && !day) return 'talk';
+  if (DESCRIBING.occursIn(PLACING.cut(plain))) return isComplete ? 'doubtful' : 'talk';
+
   // A whole sentence with an hour in it, but no day and nothing like "I have", is seldom a plan.
-  const isProse = !timing.says.day && !timing.says.repeat && plain.length >= PROSE_LENGTH && isSpeech(plain);
-  return HEDGE.occursIn(plain) || (isProse && !clause.needs && !PLANNING.occursIn(plain))
-    ? 'doubtful'
-    : 'plan';
+  const isProse = !day && !repeat && plain.length >= PROSE_LENGTH && isSpeech(plain);
+  return HEDGE.occursIn(plain) || (isProse && !needs && !PLANNING.occursIn(plain)) ? 'doubtful' : 'plan';
 }

@@ -14,7 +14,7 @@ export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
 const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way|heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}
-  |yes|sure|alright|anyway|lol|haha|omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing|before i forget|quick (one|question)
+  |yes|sure|alright|anyway|lol|haha|omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing|(title|what|when|time|date) :|before i forget|quick (one|question)
   |(well|right|great|cool|perfect|nice|awesome|good|fine|now|no|listen|look|first|finally|k) (,|!|.|-)
   |no (wait|sorry|actually|no))`;
 
