@@ -203,7 +203,8 @@ export function referenceOf(request: Request): Reference | undefined {
 }
 
 export function withReference(request: Request, ref: Reference): Request {
-  if (request.type === 'create' && request.lead)
+  if (request.type === 'create' && request.lead) {
     return { ...request, lead: { ...request.lead, anchor: ref } };
+  }
   return 'ref' in request ? { ...request, ref } : request;
 }

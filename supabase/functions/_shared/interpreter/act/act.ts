@@ -40,8 +40,9 @@ function meaningOf(request: ChangeRequest, scene: Scene): Request {
     !meansIt(ref) ||
     followsChange ||
     (corrects && (focused.length > 0 || groupPlans(scene.items).length === 1))
-  )
+  ) {
     return request;
+  }
   if (!anything) return { type: 'talk', about: 'off_topic' };
   if (!time && !repeat) return { type: 'question', ref: { name: '', when } };
   return {

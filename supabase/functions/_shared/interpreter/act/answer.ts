@@ -63,8 +63,9 @@ function pickedByTime(request: QuestionRequest, scene: Scene): QuestionRequest {
   const { ref } = request;
   const onlyTime = ref.when && says(ref.when).time && !says(ref.when).day && !says(ref.when).repeat;
   const search = onlyTime && (ref.name || ref.sort) && !ref.many ? findTargets(ref, scene).value : undefined;
-  if (!search?.sure || search.selection.times.length === 0 || (search.targets.length === 0 && !ref.name))
+  if (!search?.sure || search.selection.times.length === 0 || (search.targets.length === 0 && !ref.name)) {
     return request;
+  }
   // "Is the dentist at 10?" is best answered with when it is.
   const itemIds = search.targets.length > 0 ? search.targets.flatMap(({ items }) => idsOf(items)) : undefined;
   return { ...request, wants: 'first', ref: { ...ref, itemIds, when: undefined } };
@@ -76,14 +77,16 @@ export function answer(asked: QuestionRequest, scene: Scene): Outcome {
   if (ref.unknownDays && !ref.when) return askForDates(ref.unknownDays);
   const { value: period, ask } = ref.when ? resolvePeriod(ref.when, scene.setting) : { value: {} };
   if (ask) return askAbout(ask, 'days');
-  if (freeSlotMin)
+  if (freeSlotMin) {
     return {
       calls: [{ name: 'list_upcoming', args: { ...period, freeSlotMin, about: ref.name || undefined } }],
     };
+  }
 
   const filter = filterFor(request, scene);
-  if (recall && !filter.itemIds?.length)
+  if (recall && !filter.itemIds?.length) {
     return remember({ type: 'memory', action: 'recall', text: recall }, scene);
+  }
   const since = wants === 'latest' ? latestOf(filter, scene) : wants === 'following' ? afterFocus(scene) : {};
   const limit = ref.next ?? (wants ? 1 : undefined);
   return { calls: [{ name: 'list_upcoming', args: { ...filter, ...period, ...since, limit, focus } }] };

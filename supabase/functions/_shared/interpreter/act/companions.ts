@@ -1,4 +1,5 @@
-// "Dentist in 30 minutes" is an item of its own. Left behind when the dentist moves, it would ring at a wrong time.
+// "Dentist in 30 minutes" is an item of its own. Left behind when the dentist moves, it would ring at a
+// wrong time.
 import { hasEnded } from '../../recurrence/expand.ts';
 import type { Item } from '../../schemas/item.ts';
 import type { ToolArguments, ToolCall } from '../../schemas/tools.ts';
@@ -32,8 +33,9 @@ function following(call: ToolCall, item: Item, reminder: Item, now: number): Out
   const shiftMin = minutesMoved(item, call.args);
   const reshapes = call.args.schedules ?? call.args.until;
   if (shiftMin === 0 && !reshapes) return {};
-  if (reshapes || item.rrule || reminder.rrule || Date.parse(reminder.startAt) + shiftMin * MINUTE <= now)
+  if (reshapes || item.rrule || reminder.rrule || Date.parse(reminder.startAt) + shiftMin * MINUTE <= now) {
     return stays;
+  }
   const start = localOf(wallOf(toLocal(Date.parse(reminder.startAt), reminder.timeZone)) + shiftMin * MINUTE);
   return {
     calls: [

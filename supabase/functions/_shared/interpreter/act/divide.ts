@@ -20,8 +20,9 @@ const hoursOf = (starts: string[]) => distinct(starts.map((start) => Number(star
 const apart = (first: number[], second: number[]) => !first.some((value) => second.includes(value));
 
 export function divide(item: Item, selection: Selection, { now, user }: Scene): Division {
-  if (!item.rrule || (selection.weekdays.length + selection.times.length === 0 && !selection.hours))
+  if (!item.rrule || (selection.weekdays.length + selection.times.length === 0 && !selection.hours)) {
     return 'whole';
+  }
   const sample = nextOccurrences({ ...item, exceptions: [] }, now, SAMPLE);
   const startsWhere = (fits: boolean) =>
     sample

@@ -35,8 +35,9 @@ function inviteTo(itemIds: string[], title: string, request: InviteRequest, scen
       itemIds.map((itemId): ToolCall => ({ name: 'invite_friend', args: { itemId, friend } }));
     return { calls: names.flatMap(invite) };
   }
-  if (scene.friends.length === 0)
+  if (scene.friends.length === 0) {
     return { remark: 'Your friends list is empty. You can add people by username in Friends.' };
+  }
   const chips = scene.friends.slice(0, MOST_CHIPS).map(({ displayName }) => displayName);
   return { question: { text: `Who should I invite to ${quoted(title)}?`, awaits: 'friends', chips } };
 }

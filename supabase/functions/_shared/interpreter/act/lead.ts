@@ -62,8 +62,9 @@ function remindBefore(
 
 function beforeOwnTime(request: CreateRequest, { minutes, anchorTitle = '' }: Lead, scene: Scene): Outcome {
   const { value, ask } = planOf(request, scene);
-  if (value)
+  if (value) {
     return remindBefore({ title: anchorTitle, series: seriesOf(value, scene) }, minutes, request, scene);
+  }
   const why = anchorTitle ? `“${anchorTitle}” isn't in your schedule, so I need to know when it is. ` : '';
   return askAbout({ ...ask, question: why + ask.question });
 }

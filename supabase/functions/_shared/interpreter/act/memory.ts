@@ -15,8 +15,9 @@ const call = (args: ToolArguments<'save_memory'>): Outcome => ({ calls: [{ name:
 export function remember(request: MemoryRequest, { facts }: Scene): Outcome {
   const { action, text } = request;
   if (action === 'save') {
-    if (text.length <= LIMITS.factLength)
+    if (text.length <= LIMITS.factLength) {
       return call({ action, text: capitalised(text).replace(/\bi\b(?!\.)/g, 'I') });
+    }
     return {
       remark: `A fact holds up to ${LIMITS.factLength} characters, so I haven't saved that. Can you shorten it?`,
     };
@@ -29,13 +30,14 @@ export function remember(request: MemoryRequest, { facts }: Scene): Outcome {
   if (action === 'recall' || found.length <= 1) return call({ action, factIds });
 
   const all = { label: 'Forget them all', request: { ...request, factIds } };
-  if (!text)
+  if (!text) {
     return askConsent(
       `Should I forget ${countOf(found.length, 'fact')}?`,
       all.label,
       all.request,
       'No, keep them',
     );
+  }
   const each = found.slice(0, MOST_CHOICES).map((fact) => ({
     label: shortened(fact.text, LONGEST_LABEL),
     request: { ...request, factIds: [fact.id] },

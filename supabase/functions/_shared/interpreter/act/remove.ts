@@ -57,8 +57,9 @@ function ending(item: Item, all: boolean, selection: Selection, scene: Scene): T
 }
 
 function removalOf(target: Target, { ref }: RemoveRequest, selection: Selection, scene: Scene): Outcome {
-  if (target.occurrences.length > 0)
+  if (target.occurrences.length > 0) {
     return { calls: skips(target, selection, Boolean(ref.next ?? ref.exceptWhen)) };
+  }
   if (ref.scope === 'one') {
     return {
       calls: skips(
@@ -71,10 +72,11 @@ function removalOf(target: Target, { ref }: RemoveRequest, selection: Selection,
   const calls = liveItems(target, scene.now).map((item) =>
     ending(item, ref.scope !== 'following', selection, scene),
   );
-  if (calls.includes(null))
+  if (calls.includes(null)) {
     return {
       remark: `I can't take only those out of ${quoted(target.title)}. Tell me its new days and times.`,
     };
+  }
   return { calls: calls.flatMap((each) => each ?? []) };
 }
 
@@ -119,8 +121,9 @@ export function remove(request: RemoveRequest, scene: Scene): Outcome {
   // Words that were not understood may have limited it.
   const settled =
     !search.loose && (ref.scope ?? selection.onwards ?? request.confirmed ?? (ref.name && ref.many));
-  if (repeats(target) && target.occurrences.length === 0 && !settled)
+  if (repeats(target) && target.occurrences.length === 0 && !settled) {
     return askScope(request, target, 'cancel', scene);
+  }
 
   const outcomes = targets.map((one) => removalOf(one, request, selection, scene));
   return outcomes.find(({ remark }) => remark) ?? { calls: callsOf(outcomes) };

@@ -33,8 +33,9 @@ export function restore(request: RestoreRequest, scene: Scene): Outcome {
   if (ask) return askAbout(ask, 'days');
   const exceptionsOf = (item: Item) => exceptionsOn(search.selection.ranges, item, scene);
   const items = candidatesFor(ref, scene).items.filter((item) => exceptionsOf(item).length > 0);
-  if (items.length === 0)
+  if (items.length === 0) {
     return { remark: "I can't find a skipped or moved date to put back, so nothing has changed." };
+  }
 
   const refer = ({ itemIds }: Reference) => ({ ...request, ref: { ...ref, itemIds } });
   const which =

@@ -1,4 +1,5 @@
-// Carries out a message's requests in order. The first that needs an answer asks, and others that do wait behind it.
+// Carries out a message's requests in order. The first that needs an answer asks, and others that do wait
+// behind it.
 import type { ModelAnswer } from '../../schemas/model.ts';
 import type { ToolCall } from '../../schemas/tools.ts';
 import { termsOf } from '../find/terms.ts';

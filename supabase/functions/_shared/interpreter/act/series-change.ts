@@ -1,4 +1,5 @@
-// A change to a whole series, or to the rest of it. A plan may be several items, and a change may be to part of one.
+// A change to a whole series, or to the rest of it. A plan may be several items, and a change may be to part
+// of one.
 import { nextOccurrences } from '../../recurrence/expand.ts';
 import { formatRule, parseRule } from '../../recurrence/rule.ts';
 import { toSeries } from '../../recurrence/series.ts';
@@ -20,7 +21,10 @@ const ASK_PATTERN: Ask = {
   chips: [],
 };
 
-/** The same rhythm on another day or at another time: "sorry, I meant Wednesday". Null when it has several days. */
+/**
+ * The same rhythm on another day or at another time: "sorry, I meant Wednesday". Null when it has several
+ * days.
+ */
 function restarted(series: Series, present: number, { date, time }: Move): Schedule | null {
   const local = toLocal(present, series.timeZone);
   const start = `${date ?? dateOf(local)}T${time ?? timeOf(local)}`;
@@ -116,11 +120,12 @@ export function changeSeries(
     made.push(...(fresh ?? []).map((schedule) => ({ schedule, from: item })));
     const schedules = fresh && [...fresh, ...(kept ? [kept] : [])];
     if (schedules?.length === 0) calls.push({ name: 'delete_item', args: which });
-    else
+    else {
       calls.push({
         name: 'update_item',
         args: { ...which, ...move, schedules, ...detailsFor(item, request) },
       });
+    }
   }
   return { calls };
 }

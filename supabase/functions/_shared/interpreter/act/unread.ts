@@ -22,8 +22,9 @@ export function askAboutUnread(
 ): Outcome {
   const settled = { ...request, unread: undefined };
   const cause = `I didn't understand ${quoted(text)}, so nothing is saved yet.`;
-  if (settled.type === 'remove')
+  if (settled.type === 'remove') {
     return askConsent(`${cause} Should I go ahead without it?`, GO_AHEAD, settled, 'Never mind');
+  }
 
   const [slot, wayOn = 'Can you give it as a date or a time?'] =
     LIMITERS.find(([, , limiter]) => limiter.occursIn(toWords(text))) ?? [];

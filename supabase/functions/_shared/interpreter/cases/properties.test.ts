@@ -99,8 +99,9 @@ describe('the way a request is dressed changes nothing', () => {
   ])('%s', async (request) => {
     const plain = (await gistOf(request)).toLowerCase();
     expect(plain).not.toBe('nothing changes');
-    for (const dress of dressings)
+    for (const dress of dressings) {
       expect((await gistOf(dress(request))).toLowerCase(), dress(request)).toBe(plain);
+    }
   });
 });
 

@@ -44,7 +44,10 @@ function carriesOn(plan: CreateRequest, { title, form, location = '' }: CreateRe
   return suppliesSubject || termsOf(title).telling.every((term) => known.includes(term));
 }
 
-/** "AM, worse luck" and "5 suits me fine" open with what was asked for, and are too little for a plan of their own. */
+/**
+ * "AM, worse luck" and "5 suits me fine" open with what was asked for, and are too little for a plan of
+ * their own.
+ */
 function isWordyAnswer({ form, when }: CreateRequest, words: Words, expect?: Slot): boolean {
   const { time, day, repeat } = says(when);
   const timing = new Timing(trimCourtesy(words), { expect });
@@ -79,8 +82,9 @@ const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene })
     return more && [amend({ ...request, ...settled }, more, slot), ...others];
   }
   if (!details) return null;
-  if (request.type === 'snooze')
+  if (request.type === 'snooze') {
     return [{ ...request, until: mergeWhen(request.until ?? NO_TIME, details.when, slot) }];
+  }
   if (request.type !== 'change') return null;
   const when = mergeWhen(request.when, details.when, slot);
   const ref = { ...request.ref, scope: details.ref.scope ?? request.ref.scope };
@@ -158,8 +162,9 @@ const readThreshold: Reader = ({ words, request, scene }) => {
 const readLead: Reader = ({ words, request }) => {
   const minutes = new Timing(trimCourtesy(words), { expect: 'length' }).amountOf('lead', 'length');
   if (minutes === undefined) return null;
-  if (request.type === 'create')
+  if (request.type === 'create') {
     return [{ ...request, lead: { ...request.lead, minutes, more: [], eve: false } }];
+  }
   if (request.type !== 'weather') return null;
   const wishes = request.wishes.map((wish) =>
     leadIsOff(wish) || request.at ? { ...wish, offsetMin: minutes } : wish,

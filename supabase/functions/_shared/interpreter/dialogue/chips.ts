@@ -24,8 +24,9 @@ const POSITIONS: [number, Phrase][] = [
 /** Without "one", these also answer "Which day of the month?" and "When?". */
 const ALSO_A_DATE = phrase('[the] (first|second|third|last [day])|later');
 
-const AGREEING = `yes|y|sure|okay|alright|please|correct|right|that's right|exactly|confirm|confirmed|definitely|absolutely
-  |of course|fine|go (ahead|on|for it)|do it|please do|sounds good|that one|that's (it|the one|fine)|i'm sure|i am|${THANKS}
+const AGREEING = `yes|y|sure|okay|alright|please|correct|right|that's right|exactly|confirm|confirmed
+  |definitely|absolutely|of course|fine|go (ahead|on|for it)|do it|please do|sounds good|that one
+  |that's (it|the one|fine)|i'm sure|i am|${THANKS}
   |(delete|remove|clear|cancel|add|forget) [it|them|everything] [all|both]|all [of them]|both`;
 const YES = phrase(`(${AGREEING}) {${AGREEING}}`);
 const NO = phrase(`{${CORRECTION}|oh|hmm} (no|${DO_NOT}|neither|none|keep (it|them))
@@ -54,8 +55,9 @@ export function pickChip(text: string, chips: string[], byPosition = true): numb
 
   const said = withoutMarks(trimCourtesy(words));
   const position = POSITIONS.find(([, wording]) => wording.covers(said))?.[0];
-  if (position === undefined || position >= chips.length || (!byPosition && ALSO_A_DATE.covers(said)))
+  if (position === undefined || position >= chips.length || (!byPosition && ALSO_A_DATE.covers(said))) {
     return -1;
+  }
   return position < 0 ? chips.length - 1 : position;
 }
 

@@ -13,8 +13,9 @@ const PICKING = phrase('one');
 function standsAlone(request: Request, words: Words, asked?: Request): boolean {
   if (request.type === 'memory') return true;
   if (request.type === 'question') return ASKING.occursIn(words) && !SUGGESTING.occursIn(words);
-  if (request.type !== 'create')
+  if (request.type !== 'create') {
     return 'ref' in request && request.ref.name !== '' && request.type !== asked?.type;
+  }
   const { time, day, repeat } = says(request.when);
   return (
     request.form === 'command' ||

@@ -74,8 +74,9 @@ function scoresFor(text: string, items: Item[]): Map<Item, number> {
 
   const matches = new Map<Item, string[]>();
   for (const term of name.all) {
-    for (const item of new Set(index.holders.get(term)))
+    for (const item of new Set(index.holders.get(term))) {
       matches.set(item, [...(matches.get(item) ?? []), term]);
+    }
   }
   return new Map(
     [...matches].map(([item, matched]) => [

@@ -68,8 +68,9 @@ function matchList(ref: Reference, items: Item[]): NameMatch & { together?: bool
   if (
     shared ||
     (whole.sure && !/ and | & /i.test(ref.name) && matches.some(({ items }) => items.length === 0))
-  )
+  ) {
     return whole;
+  }
   return { items: found, sure: matches.every(({ sure }) => sure), together: true };
 }
 
@@ -152,12 +153,13 @@ function narrow(candidates: Item[], ref: Reference, selection: Selection, scene:
   const live = preferLive(candidates, now);
   const items = ref.when ? live.filter((item) => nextOccurrences(item, now, SAMPLE).some(fits)) : live;
   const next = ref.next ?? (ref.when && ref.scope === 'one' ? 1 : 0);
-  if (next)
+  if (next) {
     return plansOf(
       earliestAcross(items, now, Infinity, next + SAMPLE)
         .filter(fits)
         .slice(0, next),
     );
+  }
 
   // After a list, "all of them" is what was listed. After one occurrence, it is the series.
   const pointed = meansIt(ref) ? nthOf(focusedOccurrences(items, scene), ref) : [];
@@ -168,7 +170,10 @@ function narrow(candidates: Item[], ref: Reference, selection: Selection, scene:
   return isMeant ? plansOf(pointed) : groupPlans(items);
 }
 
-/** The week after, when one day was named by its weekday. Read a day later, "today" or a date would not give that. */
+/**
+ * The week after, when one day was named by its weekday. Read a day later, "today" or a date would not give
+ * that.
+ */
 function weekOn({ when }: Reference, { ranges: [range] }: Selection, { setting }: Scene): Selection | null {
   if (!when || !range) return null;
   const dayAfter = toInstant(`${addDays(range.from, 1)}T12:00`, setting.timeZone);

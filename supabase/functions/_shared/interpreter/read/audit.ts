@@ -8,8 +8,8 @@ const ASKING = phrase('(ask|see|check|tell|know|find out) [_] (if|when)');
 /** "…, client call 11" may be a second plan. "…, room 11" is not. */
 const STRAY_HOUR = phrase('(,|and|then) _ {_} (1|2|3|4|5|6|7|8|9|10|11|12)');
 export const NUMBERED =
-  phrase(`(room|table|gate|court|floor|level|year|grade|chapter|unit|part|round|week|day|session|no|number|screen
-  |studio|pitch|field|platform|terminal|for|of|x) #`);
+  phrase(`(room|table|gate|court|floor|level|year|grade|chapter|unit|part|round|week|day|session|no
+  |number|screen|studio|pitch|field|platform|terminal|for|of|x) #`);
 
 function conditionIn(title: Words): Words {
   const found = CONDITION.find(title);

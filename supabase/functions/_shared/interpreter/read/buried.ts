@@ -1,4 +1,5 @@
-// A verb of change that stands somewhere else than first: "Omar asked to push lunch to 1", "gym cancel for tomorrow".
+// A verb of change that stands somewhere else than first: "Omar asked to push lunch to 1", "gym cancel for
+// tomorrow".
 import { isExactlySaved } from '../find/targets.ts';
 import type { ChangeRequest, RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -19,9 +20,9 @@ const VERBS = formsOf({
 });
 const NEEDING = phrase('[needs|need|has|have|wants|is|are|should|must|will] [to] [be]');
 const TO = phrase('to|until|by|back|forward|earlier|later');
-const NOT_MEANT = phrase(
-  "not|never|don't|didn't|won't|can't|shouldn't|no|without|thinking|tempted|like|should|rather|hate|keep|keeps|always|why",
-);
+const NOT_MEANT =
+  phrase(`not|never|don't|didn't|won't|can't|shouldn't|no|without|thinking|tempted|like|should|rather
+  |hate|keep|keeps|always|why`);
 
 /** It counts only when the words beside the verb are exactly the name of a saved item. */
 export function readBuried({ words, link }: Clause, scene: Scene): ChangeRequest | RemoveRequest | null {

@@ -31,9 +31,9 @@ const CORRECTS = phrase(`${CORRECTION}|instead|no|(scratch|scrap) that`);
 const SCOPE_FIRST = phrase(`${FROM_NOW_ON}|${JUST_ONCE}|this once|[only] for (this|next) week [only]`);
 const LONGEST_PREAMBLE = 12;
 const MEANT = phrase('i meant [to say]|(scratch|scrap) that (,|-)');
-const COMMAND = phrase(
-  `${NUDGE}|add|schedule|book|create|make|set|put|note|cancel|delete|remove|skip|stop|move|change|reschedule|invite|tell|show|check`,
-);
+const COMMAND =
+  phrase(`${NUDGE}|add|schedule|book|create|make|set|put|note|cancel|delete|remove|skip|stop|move
+  |change|reschedule|invite|tell|show|check`);
 const ADDRESSING = phrase(
   '(would|could|can|will|might) you|you (would|could|can|might)|(trouble|ask|get) you',
 );

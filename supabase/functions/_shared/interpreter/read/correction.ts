@@ -9,13 +9,16 @@ import { readScope } from './reference.ts';
 
 const ALSO = phrase('also|too|as well|plus');
 const PREFERRING = phrase('better|make it');
-const OWN_PLAN = phrase(
-  `${I_HAVE}|i'll|i will|${I_WANT} (a|an|to)|(a|my) date|pick|take|put|go (to|up|back)|back|that's it|maybe|perhaps`,
-);
+const OWN_PLAN =
+  phrase(`${I_HAVE}|i'll|i will|${I_WANT} (a|an|to)|(a|my) date|pick|take|put|go (to|up|back)|back
+  |that's it|maybe|perhaps`);
 const IT_IS = phrase("it|it's|it'll|that|that's");
 const AND = phrase('[oh] and');
 
-/** "I have a date tomorrow at 7" and "back in 10 minutes" are all small words, and still not about the last item. */
+/**
+ * "I have a date tomorrow at 7" and "back in 10 minutes" are all small words, and still not about the last
+ * item.
+ */
 function isOwnPlan({ timing: { rest, says }, location }: Details): boolean {
   return OWN_PLAN.occursIn(rest) || (location !== undefined && says.day && says.time && !IT_IS.opens(rest));
 }

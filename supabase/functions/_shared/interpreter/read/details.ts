@@ -12,13 +12,16 @@ import { findPlace } from './place.ts';
 
 /** What people put around a day or a time when they give one. */
 export const PADDING =
-  phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was
-  |be|been|will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go [with]|try|say|use
-  |take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about|duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably
-  |like|about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works|(would|will
-  |should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no|please|obviously|of course
-  |definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only|just|still|also|too|there|time|day|date
-  |starts|start|begins|last|lasts|takes|goes|runs|long|repeat|repeats|repeating|recurring|again|back|forward|up|after that|thereafter|(it's|it is|that) a (course|class|session|thing)|thing|a bit|a little|slightly`);
+  phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was|be
+  |been|will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go [with]
+  |try|say|use|take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about
+  |duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably|like
+  |about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works
+  |(would|will|should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no
+  |please|obviously|of course|definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only
+  |just|still|also|too|there|time|day|date|starts|start|begins|last|lasts|takes|goes|runs|long|repeat
+  |repeats|repeating|recurring|again|back|forward|up|after that|thereafter
+  |(it's|it is|that) a (course|class|session|thing)|thing|a bit|a little|slightly`);
 
 const INSTEAD_OF = phrase('not|instead of|rather than|in place of');
 /** "Now" and "one" that are no times: "it's at the pool now", "the evening one". */
@@ -76,7 +79,8 @@ export function readDetails(
   const idle = typed.length > 1 ? IDLE_WORD.wordsIn(MEANT_AS_TIME.cut(typed)) : [];
   const words = without(verb ? withShift(typed) : typed, [...cut, ...idle]);
   const slot = expect ?? (old.length > 0 ? 'time' : undefined);
-  // With no title for them to belong to, doubtful words count, unless they describe a place: "the central library".
+  // With no title for them to belong to, doubtful words count, unless they describe a place: "the central
+  // library".
   const firm = ({ kind, to }: Span) =>
     kind === 'length' ||
     (slot !== undefined && (!isContentWord(words[to]) || PADDING.lengthAt(words, to) > 0));

@@ -59,17 +59,21 @@ const invitedToo: FollowUp = (request, last, words, scene) => {
     : null;
 };
 
-/** Second thoughts take back what was just done, and no more. They never sound as if they had when they have not. */
+/**
+ * Second thoughts take back what was just done, and no more. They never sound as if they had when they have
+ * not.
+ */
 const takenBack: FollowUp = (request, last, words, { focus }) => {
   const drops = request.type === 'talk' && request.about === 'dropped' && !KEEPING.occursIn(words);
   const removesIt =
     request.type === 'remove' && meansIt(request.ref) && !request.ref.sort && !request.ref.when;
   if (!drops && !removesIt) return null;
   if (last.type === 'memory' && last.action === 'save') return { ...last, action: 'forget' };
-  if (focus?.cause === 'created')
+  if (focus?.cause === 'created') {
     return last.type === 'talk' || last.type === 'question'
       ? null
       : { type: 'remove', ref: { ...IT, scope: referenceOf(request)?.scope ?? 'all' } };
+  }
   if (last.type === 'weather' && last.wishes.every(({ action }) => action === 'add')) {
     return { type: 'weather', ref: IT, wishes: last.wishes.map(({ rule }) => ({ action: 'remove', rule })) };
   }

@@ -9,12 +9,14 @@ import { tidyTitle, titleText } from './title.ts';
 const USUAL_SLOT_MIN = 60;
 const SLOT = '(time|times|slot|slots|gap|gaps|window|opening|openings|spot|break|block [of time]|room)';
 
-const SEEKING = phrase(`(when|what time|what day) (should|can|could|shall) (i|we)
-  |do (i|we) have time (for|to)|when (am i|are we|${I_AM}) [next] (free|available)
+const SEEKING = phrase(`(when|what time|what day) (should|can|could|shall) (i|we)|do (i|we) have time (for|to)
+  |when (am i|are we|${I_AM}) [next] (free|available)
   |when do (i|we) have [a|an|any|some] ([free|spare] ${SLOT}|free|spare)
-  |(find|suggest|pick|recommend|propose|look for) [${ME}] [a|an|some|the] {good|best|free|open|spare} ${SLOT}
+  |(find|suggest|pick|recommend|propose|look for) [${ME}] [a|an|some|the] {good|best|free|open
+    |spare} ${SLOT}
   |(what's|when's|(what|when) (is|would be)) (a|the|my) (good|best|better|next|free) [free] (${SLOT}|day)
-  |(any|do (i|we) have [a|an|any]|for an) ((free|spare|open) ${SLOT}|gap|gaps|opening|openings|block [of time])`);
+  |(any|do (i|we) have [a|an|any]|for an) ((free|spare|open) ${SLOT}|gap|gaps|opening|openings
+    |block [of time])`);
 /** These seek a slot only when a length follows. */
 const FINDING = phrase(`find [${ME}]|when do (i|we) have`);
 const FREE = phrase('free|spare');

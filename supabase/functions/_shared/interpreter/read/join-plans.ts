@@ -95,7 +95,10 @@ const titleWithReason = ({ title }: CreateRequest, reason: CreateRequest, words:
     ? shortened(`${title} (${reason.title})`, LIMITS.titleLength)
     : title;
 
-/** "Dad's birthday is 3 March, remind me at 9 to call him", but not "my exam is tomorrow, remind me to study at 7pm". */
+/**
+ * "Dad's birthday is 3 March, remind me at 9 to call him", but not "my exam is tomorrow, remind me to study
+ * at 7pm".
+ */
 function lendsDay({ clause }: Plan, { request, clause: own }: Plan): boolean {
   const { day, repeat } = says(request.when);
   if (day || own.timing.ofKind('fromNow').length > 0) return false;

@@ -20,6 +20,7 @@ import { readCreate } from './create.ts';
 import { isIdea, joinPlans, type Said } from './join-plans.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
+import { isPast } from './stories.ts';
 import { holdsSignal } from './weather/signals.ts';
 
 /** Gives what two neighbouring clauses come to, or null when it has nothing to say about them. */
@@ -48,7 +49,10 @@ const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
   request: { ...request, ref: { ...ref, scope: request.ref.scope ?? ref.scope } },
 });
 
-/** "Yoga every Tuesday at 6pm. Not in the holidays, though." The limit is quoted back, and never lost as chatter. */
+/**
+ * "Yoga every Tuesday at 6pm. Not in the holidays, though." The limit is quoted back, and never lost as
+ * chatter.
+ */
 const limitInAside: Rule = (first, second, scene) => {
   const [{ request }, { clause }] = [first, second];
   const findsNothing = second.request.type === 'remove' && !isKnown(second.request.ref, scene);
@@ -78,8 +82,9 @@ const nameInReason: Rule = (first, second, scene) => {
 /** "I have the dentist on Thursday, remind me an hour before" makes no second dentist. */
 const leadOnSaved: Rule = (first, second, scene) => {
   const { request } = second;
-  if (request.type !== 'create' || !request.lead || request.lead.anchor || !isAside(first.request))
+  if (request.type !== 'create' || !request.lead || request.lead.anchor || !isAside(first.request)) {
     return null;
+  }
   const { ref } = readReference(first.clause.words, scene);
   return isExactlySaved(ref, scene) ? [{ ...second, request: withReference(request, ref) }] : null;
 };
@@ -94,7 +99,13 @@ const twoPlans: Rule = (first, second, scene) => {
     later.kind === 'reminder' &&
     second.clause.link !== 'and' &&
     !says(later.when).day;
-  const earlier = isSubject ? readCreate(first.clause, scene) : first.request;
+  const isStory =
+    first.request.type === 'talk' &&
+    first.request.about === 'off_topic' &&
+    !later.title &&
+    !later.alarm &&
+    !isPast(first.clause);
+  const earlier = isSubject || isStory ? readCreate(first.clause, scene) : first.request;
   return earlier.type === 'create'
     ? joinPlans({ ...first, request: earlier }, { ...second, request: later })
     : null;
@@ -157,17 +168,20 @@ const moreAboutIt: Rule = (first, second, scene) => {
   if (!('ref' in later) || !meansIt(later.ref)) return null;
   const isBare = later.type === 'change' && later.bare === true;
   // "Scratch that, 7pm" removes nothing.
-  if (earlier.type === 'remove' && isBare && meansIt(earlier.ref))
+  if (earlier.type === 'remove' && isBare && meansIt(earlier.ref)) {
     return [{ ...second, request: { ...later, corrects: true } }];
+  }
   if (earlier.type === 'remove' && !isBare && (later.type === 'remove' || later.type === 'change')) {
     return [referring(second, later, earlier.ref)];
   }
   if (later.type !== 'change') return null;
-  if (earlier.type === 'doubt' && earlier.change)
+  if (earlier.type === 'doubt' && earlier.change) {
     return [{ ...first, request: bothChanges(earlier.change, later) }];
+  }
   if (isIdea(earlier) && (later.leadMin || second.clause.timing.ofKind('shift').length > 0)) return [second];
-  if (earlier.type === 'create')
+  if (earlier.type === 'create') {
     return moreAboutNew({ ...first, request: earlier }, { ...second, request: later });
+  }
   if (earlier.type === 'change') return [{ ...first, request: bothChanges(earlier, later) }];
   if (earlier.type !== 'talk') return isBare ? [first] : null;
   // "Bought tickets for the panto! It's on Friday at 7": the story names it.
@@ -185,8 +199,9 @@ const moreAboutIt: Rule = (first, second, scene) => {
 /** "Tomorrow at 5. Dentist." */
 const timeBeforePlan: Rule = ({ request: earlier, clause }, second) => {
   const later = second.request;
-  if (earlier.type !== 'change' || !earlier.bare || clause.expect || later.type !== 'create' || later.lead)
+  if (earlier.type !== 'change' || !earlier.bare || clause.expect || later.type !== 'create' || later.lead) {
     return null;
+  }
   if (says(later.when).time && says(earlier.when).time) return null;
   return [
     { ...second, request: amend(later, earlier), day: says(earlier.when).time ? undefined : earlier.when },

@@ -49,8 +49,9 @@ export function withLead(plan: CreateRequest, subject: Words, timing: Timing, sc
   const leadWords = within(words, [found]);
   const anchorWords = anchorAfter(found, words, scene);
   // An event is never moved by a lead that hangs on nothing.
-  if (plan.kind === 'event' && anchorWords.length === 0)
+  if (plan.kind === 'event' && anchorWords.length === 0) {
     return { ...plan, unread: { text: textOf(leadWords) } };
+  }
 
   const own = [...leadWords, ...anchorWords];
   const task = without(subject, own);

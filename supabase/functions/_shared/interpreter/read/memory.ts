@@ -17,20 +17,28 @@ const NOT_FORGETTING = phrase(`(${DO_NOT} forget|fyi) [:|,] [that]`);
 const NO_FACT = phrase(`to|${ME}|when|how|what`);
 
 const HABIT = '(usually|normally|always|never|often|generally|typically|mostly|rarely|tend to)';
-const FACT = phrase(`(i|we) {really|also|much|just|do|now|still|generally|usually|actually|definitely}
-    ([${DO_NOT} [really]|no longer] (prefer|like|love|enjoy|eat|drink|drive|live)|hate|dislike|avoid|can't (stand|eat)|${HABIT})
-  |(i'd|i would) (rather|prefer)|prefer|(i|we) work (from home|remotely|at|for|as|in|nights|best|part|full|#)|(i|we) moved to
-  |${I_AM} [not|no longer|also|now|really] [more of] [a|an] ((free|available|busy) (before|after|in the|on ~days)|allergic|intolerant|lactose|gluten|vegetarian|vegan|pescatarian|diabetic|coeliac|celiac
-    |teetotal|left - handed|(morning|evening|night) person|night owl|early (bird|riser)|based|from|${HABIT}|most _)
-  |(my|our) [_] [_] (name|birthday|anniversary|address|postcode|email|number|size|job|age|favourite _|favorite _|fave _) [_] (is|are)
-  |(my|our) [_] _ is (called|named|allergic|vegetarian|vegan)|my name's|(i|we) have [a|an|#|two|three] (dog|dogs|cat|cats|kids|children|son|daughter|_ allergy)
-  |(mornings|afternoons|evenings|weekends|weekdays) (work|suit|are [usually] (best|better|good|bad|easier|ideal))`);
+const FACT = phrase(`(i|we) {really|also|much|just|do|now|still|generally|usually|actually
+    |definitely} ([${DO_NOT} [really]|no longer] (prefer|like|love|enjoy|eat|drink|drive|live)|hate
+    |dislike|avoid|can't (stand|eat)|${HABIT})
+  |(i'd|i would) (rather|prefer)|prefer
+  |(i|we) work (from home|remotely|at|for|as|in|nights|best|part|full|#)|(i|we) moved to
+  |${I_AM} [not|no longer|also|now|really] [more of] [a|an] ((free|available|busy) (before|after|in the
+    |on ~days)|allergic|intolerant|lactose|gluten|vegetarian|vegan|pescatarian|diabetic|coeliac|celiac
+    |teetotal|left - handed|(morning|evening|night) person|night owl|early (bird|riser)|based|from
+    |${HABIT}|most _)
+  |(my|our) [_] [_] (name|birthday|anniversary|address|postcode|email|number|size|job|age|favourite _
+    |favorite _|fave _) [_] (is|are)
+  |(my|our) [_] _ is (called|named|allergic|vegetarian|vegan)|my name's
+  |(i|we) have [a|an|#|two|three] (dog|dogs|cat|cats|kids|children|son|daughter|_ allergy)
+  |(mornings|afternoons|evenings|weekends|weekdays) (work|suit|are [usually] (best|better|good|bad|easier
+    |ideal))`);
 const PERSON_FACT =
-  phrase(`(my|our) [_] (wife|husband|partner|girlfriend|boyfriend|son|daughter|boss|manager|doctor|gp|dentist|vet|teacher
-  |coach|dog|cat|sister|brother|mum|mom|dad|gym|office|school|car) (is|lives|likes|loves|hates|prefers|works|doesn't|can't) _`);
-const RULE =
-  phrase(`(no|never|${DO_NOT}|avoid) [schedule|book|put|plan|suggest|scheduling|booking] [${ME}|any]
-  (meetings|calls|appointments|anything|things|events|plans|early _|late _) [for ${ME}] (before|after|in the|on (weekends|~days))`);
+  phrase(`(my|our) [_] (wife|husband|partner|girlfriend|boyfriend|son|daughter|boss|manager|doctor|gp
+  |dentist|vet|teacher|coach|dog|cat|sister|brother|mum|mom|dad|gym|office|school|car) (is|lives|likes
+  |loves|hates|prefers|works|doesn't|can't) _`);
+const RULE = phrase(`(no|never|${DO_NOT}|avoid) [schedule|book|put|plan|suggest|scheduling|booking] [${ME}
+  |any] (meetings|calls|appointments|anything|things|events|plans|early _|late _) [for ${ME}] (before
+  |after|in the|on (weekends|~days))`);
 const LIKES_IT = phrase(
   `(i|we) [really] (like|love|hate) (it|that|this|{_} (you|your)|~days|weekends|my life)`,
 );
@@ -38,17 +46,20 @@ const SIGHING = phrase('ugh|argh|lol|omg|haha');
 const LIKING = phrase("(i|we) [really|much] [don't] (prefer|like|love|hate)");
 const LASTING_DAY = phrase('birthday|anniversary|prefer|person|best');
 
-const FORGETTING =
-  phrase(`(forget|unlearn|stop remembering) [about|that|what i (said|told you) [about]|everything [you know] about|the (fact|thing|bit) (that|about)]
-  |(delete|remove|erase|clear|wipe|drop|reset) [all] [the|my|that|your] (fact|facts|memory|memories|preference|preferences) [that|about|of|for]`);
+const FORGETTING = phrase(`(forget|unlearn|stop remembering) [about|that|what i (said|told you) [about]
+    |everything [you know] about|the (fact|thing|bit) (that|about)]
+  |(delete|remove|erase|clear|wipe|drop|reset) [all] [the|my|that|your] (fact|facts|memory|memories
+    |preference|preferences) [that|about|of|for]`);
 const FROM_MEMORY = phrase('from [your|my] memory|preference');
 const DELETING = phrase('delete|remove|erase|drop');
 const EVERYTHING = phrase(`${ME}|everything|all|it all`);
 
 const RECALLING =
   phrase(`[tell ${ME}|show ${ME}] (what|how much) [else|all] [do] you (know|remember) [about|of]
-  |what (have|did) i (tell|told|ask|asked) you [to remember] [about]|what (have you|do you have) (saved|stored|remembered|learned) [about]
-  |(what's|what is) in [your|my] memory|((show|list|tell) [${ME}]|what are) [all] (my|your) [saved] (memory|memories|facts|preferences)`);
+  |what (have|did) i (tell|told|ask|asked) you [to remember] [about]
+  |what (have you|do you have) (saved|stored|remembered|learned) [about]
+  |(what's|what is) in [your|my] memory
+  |((show|list|tell) [${ME}]|what are) [all] (my|your) [saved] (memory|memories|facts|preferences)`);
 
 const request = (action: MemoryRequest['action'], words: Words): MemoryRequest => ({
   type: 'memory',

@@ -25,9 +25,9 @@ const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const NOUN_TOO = phrase('shift|update');
 const EXTENDING = phrase('extend');
 const RENAMING = phrase('change|update|edit|swap|correct');
-const ABOUT_TIME = phrase(
-  'time|(another|other|different|better|same) (day|date|slot)|week|after|before|later|earlier|whenever|sometime',
-);
+const ABOUT_TIME =
+  phrase(`time|(another|other|different|better|same) (day|date|slot)|week|after|before|later|earlier
+  |whenever|sometime`);
 const TO = phrase('to');
 const UNTIL = phrase('until');
 
@@ -38,8 +38,9 @@ function readNewName(clause: Clause, words: Words, scene: Scene): ChangeRequest 
   const { ref } = readReference(words.slice(0, gap.from), scene);
   const { rest, when } = new Timing(words.slice(gap.to));
   if (rest.length === 0 || !isKnown(ref, scene) || (ref.sort && !ref.name)) return null;
-  if (ABOUT_TIME.occursIn(rest) || isSpeech(rest))
+  if (ABOUT_TIME.occursIn(rest) || isSpeech(rest)) {
     return { type: 'change', ref, when, unread: { text: textOf(rest) } };
+  }
   const edit = RENAMING.opens(clause.plain)
     ? { title: titleText(rest) || undefined }
     : { location: placeText(rest) };
@@ -112,9 +113,8 @@ const REPLACING = phrase('in place of|instead of|rather than|to replace');
 const PREFERRING = "(i'd|i would) (prefer|rather)";
 const INSTEAD = phrase(`instead|${PREFERRING}`);
 const NOW = phrase('(#|am|pm|~day) now');
-const CREATING = phrase(
-  `${I_WANT}|${PREFERRING}|add|set|make|put|create|book|schedule|do|have|a|an|${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`,
-);
+const CREATING = phrase(`${I_WANT}|${PREFERRING}|add|set|make|put|create|book|schedule|do|have|a|an
+  |${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`);
 
 /** "A 5am alarm in place of my 9pm one", "gym at 7 instead of 6", "guitar at 6 from now on". */
 function readReplacement({ words, typed, corrects }: Clause, scene: Scene): ChangeRequest | null {

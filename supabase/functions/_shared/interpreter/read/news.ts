@@ -83,8 +83,9 @@ export function readNews(clause: Clause, scene: Scene): News | null {
   if (!gives || (details.leftover.length > 0 && !sides.said)) return null;
 
   const changed = sides.said || clause.corrects || SIGN_OF_CHANGE.occursIn(clause.typed);
-  if (!ref.name && !ref.sort)
+  if (!ref.name && !ref.sort) {
     return changed && (ref.when ?? ref.points ?? sides.said) ? { change, sure: true } : null;
+  }
   if (!changed) {
     const named = isExactlySaved({ ...ref, when: undefined }, scene);
     return named
@@ -96,7 +97,8 @@ export function readNews(clause: Clause, scene: Scene): News | null {
         }
       : null;
   }
-  // "Yoga every Tuesday at 6, it ends in March" gives a whole schedule, so it is new unless that is the saved one.
+  // "Yoga every Tuesday at 6, it ends in March" gives a whole schedule, so it is new unless that is the
+  // saved one.
   const givesOwnTime = ref.when !== undefined && says(ref.when).time && says(ref.when).repeat;
   return (givesOwnTime ? isSaved(ref, scene) : isKnown(ref, scene)) ? { change, sure: true } : null;
 }

@@ -12,16 +12,18 @@ const PLACE_ENDS = phrase(`with|for|to|about|regarding|that|which|because|so|if|
 
 /** "At" that belongs to a verb or an idiom. */
 const NO_PLACE_BEFORE =
-  phrase(`look|looks|looking|be|being|arrive|arriving|stay|staying|stop|good|better|aim|laugh
-  |wave|shout|yell|glance|check|hand|turn|fill|send|bring|sign|log|clock|call|pop|drop|tune|move|moving|weigh|lie
-  |sleep|plug|phone|dial|take|put|pay|invest|interested|enrol|enroll|-`);
+  phrase(`look|looks|looking|be|being|arrive|arriving|stay|staying|stop|good|better|aim|laugh|wave
+  |shout|yell|glance|check|hand|turn|fill|send|bring|sign|log|clock|call|pop|drop|tune|move|moving|weigh
+  |lie|sleep|plug|phone|dial|take|put|pay|invest|interested|enrol|enroll|-`);
 const NO_PLACE =
   phrase(`at (least|most|all|once|last|first|some point|(the|that|this|a) [_] (time|moment|latest
-  |earliest|end|start|beginning)|about|around|it|me|him|her|them|risk|ease|time|dawn|daybreak|dusk|sunrise|sunset|bedtime)
+    |earliest|end|start|beginning)|about|around|it|me|him|her|them|risk|ease|time|dawn|daybreak|dusk
+    |sunrise|sunset|bedtime)
   |in the (meantime|end|future|spring|summer|autumn|fall|winter|world)`);
 
-const VENUE = `(room|rm|office|hall|building|lab|library|park|studio|gym|cafe|café|cafeteria|canteen|centre|center
-  |lobby|auditorium|boardroom|theatre|theater|church|square|town|city|pub|bar|restaurant|hotel|lounge|suite)`;
+const VENUE = `(room|rm|office|hall|building|lab|library|park|studio|gym|cafe|café|cafeteria|canteen
+  |centre|center|lobby|auditorium|boardroom|theatre|theater|church|square|town|city|pub|bar|restaurant
+  |hotel|lounge|suite)`;
 const INDOORS = phrase(`in ((the|my|our) _|[_] [_] ${VENUE})`);
 const ONLINE = phrase(
   '(on|via|over) (zoom|[ms|microsoft] teams|skype|google meet|facetime|discord|webex|slack)',
@@ -47,8 +49,9 @@ function isPlace(before: Words, place: Words, name: Words, task: boolean): boole
   if (
     NO_PLACE_BEFORE.closes(before) &&
     (task || before.length === 1 || before.at(-2)?.normal === 'to' || preposition === 'in')
-  )
+  ) {
     return false;
+  }
   if (preposition === 'in') return !task && (INDOORS.opens(place) || namesTown(name));
   return name.some(({ kind }) => kind !== 'digits') && (!task || before.length !== 1);
 }

@@ -8,19 +8,20 @@ import { opensEvent } from './openings.ts';
 const WH = "(what|what's|what've|what're|when|when's|where|where's|who|who's|which|how|how's|why)";
 const INVERSION = `((do|have|should|shall|am|would|don't|haven't) (i|we|you)|will (i|we|it|there|my|the)
   |do (the|my) _ have|is|isn't|are|aren't|was|were|does|did|has)`;
-const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME}|let ${ME} (know|see)|show|list [out|off]
-  |display|view|read [out]|(pull|bring|open|look) up|pull|open|search|find [out]|look (for|at)|[double] check|see|know
-  |retrieve|confirm|verify|review|summarise|summarize|go (over|through)|(run|walk|take) ${ME} through|get ${ME} (my|the)
-  |do you (know|remember)|any idea|i (forgot|forget|wonder|can't remember))`;
+const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME}|let ${ME} (know|see)|show
+  |list [out|off]|display|view|read [out]|(pull|bring|open|look) up|pull|open|search|find [out]
+  |look (for|at)|[double] check|see|know|retrieve|confirm|verify|review|summarise|summarize
+  |go (over|through)|(run|walk|take) ${ME} through|get ${ME} (my|the)|do you (know|remember)|any idea
+  |i (forgot|forget|wonder|can't remember))`;
 
 const DIRECT = phrase(`${WH}|${INVERSION}|[got] (any|anything)`);
 export const EMBEDDED =
   phrase(`${TELLING} [[my|the] ${CALENDAR}] [(and|to) (see|tell ${ME})] (${WH}|if|whether)
   |remind ${ME} [again] (what|what's|when|when's|where|where's|who|who's|how)`);
 /** These make a question of a clause wherever they stand in it. */
-const BURIED =
-  phrase(`(is|are) there (a|an|any|anything|some|~s|_ ~s)|(if|whether) there (is|are)|do i have|to see that|(on|at) what (day|time|date)
-  |availability|(is|are|rooms) available|(open|free|vacant) [_] (rooms|slots)`);
+const BURIED = phrase(`(is|are) there (a|an|any|anything|some|~s|_ ~s)|(if|whether) there (is|are)|do i have
+  |to see that|(on|at) what (day|time|date)|availability|(is|are|rooms) available
+  |(open|free|vacant) [_] (rooms|slots)`);
 
 /** Without its date, "Friday is pay day" would open as a question does. */
 const DAY_IS = phrase('is|are|was|were|has');
@@ -50,19 +51,22 @@ export const HEADING =
 export const MY_WEEK = phrase('my (day|week|weekend|month|[weekly|daily] plan)');
 export const AM_I_FREE = phrase('free|busy|available');
 export const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
-export const ABOUT_EVERYTHING = phrase(`(what|what's|what is|what else is) (on|next|up next|happening|going on
-  |coming [up]|planned|scheduled|booked|left|due|there|lined up|in store|first|after|the plan)
-  |what [else] (do|did|have|am|are|will) (i|we)|what (${I_HAVE}|${I_AM})|what've|anything|everything|something (on|planned)
-  |((am|are|will) (i|we) [be]|${I_AM}) (free|busy|available|booked|around)|how busy|(look|looks|looking) like|how's my
-  |(where|who) (am|do) i`);
+export const ABOUT_EVERYTHING =
+  phrase(`(what|what's|what is|what else is) (on|next|up next|happening|going on|coming [up]|planned
+    |scheduled|booked|left|due|there|lined up|in store|first|after|the plan)
+  |what [else] (do|did|have|am|are|will) (i|we)|what (${I_HAVE}|${I_AM})|what've|anything|everything
+  |something (on|planned)|((am|are|will) (i|we) [be]|${I_AM}) (free|busy|available|booked|around)|how busy
+  |(look|looks|looking) like|how's my|(where|who) (am|do) i`);
 export const ABOUT_ONE =
-  phrase(`(when|when's|what time|what day|what date|where|where's) [is|are|was|does|do] (my|our|the next)
-  |(when|what time|what day) [and where] (is|do i|am i|are we|does the)|when's|(do|did) (i|we) have|have (i|we) got
-  |how long (until|before)`);
+  phrase(`(when|when's|what time|what day|what date|where|where's) [is|are|was|does|do] (my|our
+    |the next)
+  |(when|what time|what day) [and where] (is|do i|am i|are we|does the)|when's|(do|did) (i|we) have
+  |have (i|we) got|how long (until|before)`);
 export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any");
 export const ABOUT_THE_WORLD =
-  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i|should (i|we) (cancel|move|skip|go|do|get|try)
-  |(do|did|would|are|were|have) you|your|yourself|the process`);
+  phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i
+  |should (i|we) (cancel|move|skip|go|do|get|try)|(do|did|would|are|were|have) you|your|yourself
+  |the process`);
 export const HOW_IT_LOOKS = phrase("(how|how's) [does|is] [my|the] [_] (look|looking|looks)");
 
 export const FOCUSES: [QuestionRequest['focus'], Phrase][] = [
@@ -81,9 +85,8 @@ export const FOCUSES: [QuestionRequest['focus'], Phrase][] = [
   ['count', phrase('how many')],
   [
     'availability',
-    phrase(
-      "(i|we|be|i'm|calendar|schedule) (free|busy|available|booked|around)|(free|clear|open|busy|available) {_} ?",
-    ),
+    phrase(`(i|we|be|i'm|calendar|schedule) (free|busy|available|booked|around)
+  |(free|clear|open|busy|available) {_} ?`),
   ],
   ['where', phrase("where|where's|location|address")],
   ['who', phrase("who|who's|accepted|replied|responded")],
@@ -107,11 +110,13 @@ export const OPEN_ENDED = phrase(
 
 /** The wording of a question, as against the name of what it asks about. */
 export const QUESTION_WORDS =
-  phrase(`${TELLING}|${WH}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was
-  |were|will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|day|days|date|dates|long|soon|far|many|much|more
-  |until|before|left|else|going [on|to]|happening|happen|happens|taking place|coming|lined up|in store|due|doing|look|looks
-  |looking|like|shaping|free|busy|available|clear|around|again|still|already|yet|currently|exactly|supposed to|meant to
-  |want|need [to]|have to|starting|fall|falls|take place|details|detail|info|information|list|summary|overview|rundown
-  |future|ahead|true|exists|include|includes|marked|save|saved|listed|put|add|schedule|schedules|say|says|first|earliest
-  |earlier|rest|name|location|address|attending|invited|accepted|weather|forecast|rain|raining|snowing|an umbrella|meet
-  |program|programme|activities|commitments|engagements|bookings|cancel|cancelled|move|moved|should|expect|any|?`);
+  phrase(`${TELLING}|${WH}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was|were
+  |will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|day|days|date|dates|long
+  |soon|far|many|much|more|until|before|left|else|going [on|to]|happening|happen|happens|taking place
+  |coming|lined up|in store|due|doing|look|looks|looking|like|shaping|free|busy|available|clear|around
+  |again|still|already|yet|currently|exactly|supposed to|meant to|want|need [to]|have to|starting|fall
+  |falls|take place|details|detail|info|information|list|summary|overview|rundown|future|ahead|true|exists
+  |include|includes|marked|save|saved|listed|put|add|schedule|schedules|say|says|first|earliest|earlier
+  |rest|name|location|address|attending|invited|accepted|weather|forecast|rain|raining|snowing|an umbrella
+  |meet|program|programme|activities|commitments|engagements|bookings|cancel|cancelled|move|moved|should
+  |expect|any|?`);

@@ -81,8 +81,9 @@ function wantsOf({ name, many, when, unknownDays }: Reference, plain: Words): Qu
 
 export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | null {
   const { typed, words, plain } = clause;
-  if (forms.AFTER_THAT.covers(withoutMarks(words)))
+  if (forms.AFTER_THAT.covers(withoutMarks(words))) {
     return { type: 'question', ref: { name: '' }, wants: 'following' };
+  }
   const manner = mannerOf(clause);
   const freeTime = manner === 'heading' || (!manner && clause.timing.says.time) ? null : readFreeTime(words);
   if (freeTime || !manner) return freeTime;

@@ -17,8 +17,9 @@ const ON_CALENDAR =
 
 const FOLLOWING = phrase(`${FROM_NOW_ON}|any more|anymore|[this and] [all] (future|following|remaining) [ones]
   |the rest of (them|my)|all the rest|[and] (all|every one|everything|the ones) after [that|it]`);
-const WHOLE_SERIES = phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot
-  |altogether|completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
+const WHOLE_SERIES =
+  phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot|altogether
+  |completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
 const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
 const NOT_A_SCOPE = phrase(
   'all (day|week|weekend|month|hands|morning|afternoon|evening|night)|the following _',
@@ -47,7 +48,8 @@ const ORDINAL = phrase(
 );
 const NEXT = phrase('next|soonest');
 const THOSE_DAYS =
-  phrase(`[on|for|during] ((those|these) (days|dates|weeks|nights|mornings)|(that|the same) (day|week|weekend|month))
+  phrase(`[on|for|during] ((those|these) (days|dates|weeks|nights|mornings)|(that|the same) (day|week
+    |weekend|month))
   |(while|when) (${I_AM}|i|we|he's|she's) {_}`);
 const BEFORE_DAYS = phrase('over|during|for|at|on|in|this|next|until|after');
 const LONGEST_SEASON = 3;
@@ -55,10 +57,11 @@ const EXCEPT = phrase('except [for]|apart from|other than|besides|but (not|keep|
 
 /** Words around a name that are no part of it. */
 const PADDING =
-  phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan|plans
-  |task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest|same|current
-  |scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled|regarding|referencing|that's
-  |i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences|pending|existing|usual|regular|after all|a (bit|little)|slightly|"|'`);
+  phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan
+  |plans|task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest
+  |same|current|scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled
+  |regarding|referencing|that's|i'm|i've|we're|i'd|only|just|again|now|whole|entire|occurrence|occurrences
+  |pending|existing|usual|regular|after all|a (bit|little)|slightly|"|'`);
 const EDGE =
   phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
   |do|me|up|with|there|any|so|but`);

@@ -23,8 +23,8 @@ interface Wording {
 }
 
 const GONE = '(cancelled|deleted|removed|erased|stopped|cleared|scrapped|called off|taken off)';
-const GOING = `(go|going|come|coming|attend|attending|do|doing|have|having|make [it]|making [it]|join|joining|need
-  |needing|take|taking|play|playing|see|seeing|meeting)`;
+const GOING = `(go|going|come|coming|attend|attending|do|doing|have|having|make [it]|making [it]|join
+  |joining|need|needing|take|taking|play|playing|see|seeing|meeting)`;
 
 const WORDINGS: Wording[] = [
   {
@@ -33,9 +33,9 @@ const WORDINGS: Wording[] = [
     implies: { scope: 'following', sort: 'reminder' },
   },
   {
-    opens: phrase(
-      `(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to|${DO_NOT} bother) (${NUDGE}|reminding|wake|waking) ${ME} [up]`,
-    ),
+    opens:
+      phrase(`(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to|${DO_NOT} bother) (${NUDGE}
+  |reminding|wake|waking) ${ME} [up]`),
     sure: true,
     implies: { sort: 'reminder' },
   },
@@ -62,9 +62,9 @@ const WORDINGS: Wording[] = [
     implies: { scope: 'one' },
   },
   {
-    opens:
-      phrase(`stop|end|no more|discontinue|(turn|switch|shut) off|[i|we|i've|we've] [have] (quit|stopped|dropped|(gave|given) up)
-      |${I_AM} (quitting|stopping|dropping|giving up|(done|finished) with)|(i|we) no longer [${GOING}|want]`),
+    opens: phrase(`stop|end|no more|discontinue|(turn|switch|shut) off
+  |[i|we|i've|we've] [have] (quit|stopped|dropped|(gave|given) up)
+  |${I_AM} (quitting|stopping|dropping|giving up|(done|finished) with)|(i|we) no longer [${GOING}|want]`),
     implies: { scope: 'following' },
   },
   {
@@ -84,15 +84,16 @@ const WORDINGS: Wording[] = [
     needsName: true,
   },
   {
-    opens:
-      phrase(`([i|we] (can't|(won't|shan't) [be [able to]]|(am|are) (unable|not able) to|will (not|no longer) [be]|${DO_NOT})|[${I_AM}] (not|no longer)
-      [going to|gonna]) ${GOING} [to]|[i|we] ${DO_NOT} want|no need for`),
+    opens: phrase(`([i|we] (can't|(won't|shan't) [be [able to]]|(am|are) (unable|not able) to|will (not
+    |no longer) [be]|${DO_NOT})|[${I_AM}] (not|no longer) [going to|gonna]) ${GOING} [to]
+  |[i|we] ${DO_NOT} want|no need for`),
     needsName: true,
   },
   {
-    holds:
-      phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}|(is|are|~'s) off
-      |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed)|fell through|bailed on|pulled out of`),
+    holds: phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}
+  |(is|are|~'s) off
+  |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed)|fell through
+  |bailed on|pulled out of`),
   },
 ];
 

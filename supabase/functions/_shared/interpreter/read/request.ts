@@ -50,10 +50,12 @@ const REMINDING_WHEN = phrase(
 );
 
 function readRemark({ words }: Clause, { now, user, style }: Scene): Request | null {
-  if (THE_TIME.covers(words))
+  if (THE_TIME.covers(words)) {
     return { type: 'remark', text: `It's ${formatDayTime(toLocal(now, user.timeZone), style)}.` };
-  if (UNINVITING.opens(words))
+  }
+  if (UNINVITING.opens(words)) {
     return { type: 'remark', text: 'Only Undo takes back an invite, so nothing has changed.' };
+  }
   if (!ANSWERING_INVITE.opens(words)) return null;
   return {
     type: 'remark',
@@ -74,8 +76,9 @@ function readAsked(clause: Clause, scene: Scene): Request | null {
     !timing.says.day &&
     !timing.says.time &&
     factsAbout(text, scene.facts).length > 0;
-  if (!question)
+  if (!question) {
     return remembered || MY_DETAIL.opens(words) ? { type: 'memory', action: 'recall', text } : OFF_TOPIC;
+  }
   return remembered && question.ref.name ? { ...question, recall: text } : question;
 }
 
@@ -98,8 +101,9 @@ function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Reque
 
 function readOrder(clause: Clause, scene: Scene): Request {
   const { plain } = clause;
-  if (opensReminder(plain) && !wantsGone(plain))
+  if (opensReminder(plain) && !wantsGone(plain)) {
     return readEdit(clause, scene) ?? readMove(clause, scene) ?? readCreate(clause, scene);
+  }
 
   const other =
     readEdit(clause, scene) ??

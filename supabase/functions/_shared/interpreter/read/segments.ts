@@ -27,9 +27,8 @@ const LINKS: [Link, Phrase][] = [
   // People often run two sentences together: "the rent is due remind me at 9".
   [
     'pause',
-    phrase(
-      `[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be|with (a|an) (reminder|alert|alarm)|so|before (they|it)`,
-    ),
+    phrase(`[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be
+  |with (a|an) (reminder|alert|alarm)|so|before (they|it)`),
   ],
 ];
 const NO_BREAK_AFTER = phrase(
@@ -50,8 +49,9 @@ function linkAt(words: Words, index: number): Link | null {
     mark.text.endsWith('m.') &&
     /^\p{Lu}\p{Ll}/u.test(word?.text ?? '') &&
     SENTENCE_START.lengthAt(words, index) > 0
-  )
+  ) {
     return 'stop';
+  }
   const joined = touches(before, mark) && touches(mark, word);
   if (STOP.covers([mark])) {
     const initial = before?.kind === 'word' && before.text.length === 1 && before.normal !== 'x';

@@ -84,8 +84,9 @@ function withPeriodNamed({ naming, news }: Sides, scene: Scene): Sides {
   const timing = new Timing(news, { expect: 'time' });
   const ends = timing.spans.filter(({ said }) => said.end ?? said.lasting);
   const period = within(news, [...timing.ofKind('period'), ...ends]);
-  if (period.length === 0 || !timing.says.time || timing.ofKind('date', 'repeat').length > 0)
+  if (period.length === 0 || !timing.says.time || timing.ofKind('date', 'repeat').length > 0) {
     return { naming, news };
+  }
   const { ref } = readReference(naming, scene);
   if (ends.length > 0 && !ref.name) return { naming, news };
   const { items } = candidatesFor(ref, scene);

@@ -31,10 +31,11 @@ const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
 const CLEARING = phrase('everything|all|clear');
 const SENTENCE =
-  phrase(`{and|but|so|also|then|now|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's|it'll
-  |he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our|the) _ [_] [_] (is|are|was|has|will)
-  |can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
-  |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay|woohoo|ugh|as usual`);
+  phrase(`{and|but|so|also|then|now|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's
+    |it'll|he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our
+    |the) _ [_] [_] (is|are|was|has|will)|can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
+  |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay
+  |woohoo|ugh|as usual`);
 const ASKS_OUTRIGHT = phrase(`{and|also|then|plus} (${ASKING}|also)`);
 const CORRECTING = phrase(`{no|oh|,} ${CORRECTION}`);
 const CARRIES_ON = phrase('with|at|in|on|for|to|from|about|only|just|except|not|instead');
@@ -128,8 +129,9 @@ function beginsPlan(open: Shape, next: Shape): boolean {
 function beginsAside(open: Shape, next: Shape, scene: Scene): boolean {
   if (!EDITING.opens(open.plain) && !isQuestion(open)) return false;
   if (KEEPING.opens(next.plain)) return !CLEARING.occursIn(open.plain);
-  if (namesItem(textOf(TO.split(next.plain)[0] ?? []), scene.items))
+  if (namesItem(textOf(TO.split(next.plain)[0] ?? []), scene.items)) {
     return TO.occursIn(open.words) && TO.occursIn(next.words);
+  }
   const isGuest = WITH.occursIn(open.plain) && !open.closed && next.plain.length === 1;
   return next.link === 'pause' && !isGuest && !CARRIES_ON.opens(next.plain) && hasSubject(next);
 }
@@ -138,8 +140,9 @@ function beginsAside(open: Shape, next: Shape, scene: Scene): boolean {
 function partsFromSpeech(open: Shape, next: Shape): boolean {
   const isTimed = ({ hasTime, hasDay, limits }: Shape) => hasTime || hasDay || limits;
   if (next.link !== 'pause' || isTimed(open) === isTimed(next) || CARRIES_ON.opens(next.plain)) return false;
-  if (isTimed(open))
+  if (isTimed(open)) {
     return open.closed && hasSubject(open) && isSpeech(next.plain) && !LIMITING.opens(next.plain);
+  }
   return (
     isSpeech(open.plain) &&
     (hasSubject(next) || isSpeech(next.plain)) &&

@@ -4,23 +4,29 @@ import { phrase, without, type Words } from '../words/phrase.ts';
 import type { Clause } from './clause.ts';
 import { PLAN_STATEMENT } from './title.ts';
 
-const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed|took|ran|felt
-  |fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to|been up|got (up|home|back|in))`;
+const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed
+  |took|ran|felt|fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to
+  |been up|got (up|home|back|in))`;
 const PAST = phrase(`${PAST_VERB}|# [more] (days|sleeps|weeks) (until|to go)
   |(i|we|he|she|they) [just|already|finally|only|almost|nearly] (~ed|left|made|won|lost|drove)`);
 const LAST_DAY = phrase(`yesterday|ago|last (${WEEKDAY}|weekend|week|night|time|year)`);
 const LAST_OF = phrase('last _ (of|in)');
 /** These are past in form and still tell of a plan. */
 const NOT_PAST =
-  phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned|signed|agreed|promised|invited)
-  |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started|(i've|we've|(i|we) (have|just)) [just] (started|joined)|(was|were) (told|asked|booked|invited)`);
+  phrase(`(i|we|he|she|they) [just|already|finally] (need|feed|booked|scheduled|arranged|planned
+    |signed|agreed|promised|invited)
+  |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started
+  |(i've|we've|(i|we) (have|just)) [just] (started|joined)|(was|were) (told|asked|booked|invited)`);
 
-const REMARK =
-  phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|hope|i (wish|thought|hate|love|miss|wonder|feel|bet)|feels|seems
-  |imagine|what if|whoever|(anyone|anybody|everyone|people) who|should be (illegal|banned)|happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous|(,|so|that's|is) (insane|crazy)
-  |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of|kinda}
-    (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best|great|good|bad|nice|fun|awful|terrible
-    |rough|hard|brutal|boring|lovely|beautiful|sunny|raining|snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)`);
+const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|hope
+  |i (wish|thought|hate|love|miss|wonder|feel|bet)|feels|seems|imagine|what if|whoever
+  |(anyone|anybody|everyone|people) who|should be (illegal|banned)
+  |happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous
+  |(,|so|that's|is) (insane|crazy)
+  |(is|are|it's|that's|${I_AM}|be|been) {a|an|such|the|just|always|way|pretty|very|quite|really|so|kind of
+    |kinda} (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best
+    |great|good|bad|nice|fun|awful|terrible|rough|hard|brutal|boring|lovely|beautiful|sunny|raining
+    |snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)`);
 const TELLING_THE_TIME = phrase(`(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
 const NEGATION =
   phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
@@ -34,22 +40,25 @@ const FUTURE = phrase("tomorrow|tomorrow's|tonight|next|this coming|will|going t
 /** "Traffic at 5pm is a nightmare" says what something is like, where "the plumber is coming" does not. */
 const DESCRIBING = phrase('_ (is|are) _');
 const PLACING =
-  phrase(`(is|are) {always|usually|now|also|only|still|actually} (~ing|~ed|at|in|on|with|for|from|to|due|over|here|back|home
-  |away|off|out|open|up|set|held|when|gonna|and|but|so)|(that|which|who|when|if|what) [_] (is|are)|there (is|are)|it is (my|our|the|~'s)`);
+  phrase(`(is|are) {always|usually|now|also|only|still|actually} (~ing|~ed|at|in|on|with|for|from|to
+    |due|over|here|back|home|away|off|out|open|up|set|held|when|gonna|and|but|so)
+  |(that|which|who|when|if|what) [_] (is|are)|there (is|are)|it is (my|our|the|~'s)`);
 const OPENS_DESCRIBING = phrase('(is|are) (a|an|so|such|no|like|way|just)');
 
 const PROSE_LENGTH = 6;
-const PLANNING = phrase(`${PLAN_STATEMENT}|(is|are|~'s) ~ing`);
+const PLANNING = phrase(`${PLAN_STATEMENT}|(is|are|~'s) ~ing|i|we`);
 const SPEECH =
-  phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|me|it|it's|it'll|he|he's|she|she's|they|they're|they've
-  |that's|there's|is|are|was|were|been|has|had|will|can't|won't|don't|isn't|~'s ~ing|thing|things|news|again|treat|rang|called|texted|joined`);
+  phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|me|it|it's|it'll|he|he's|she|she's|they
+  |they're|they've|that's|there's|is|are|was|were|been|has|had|will|can't|won't|don't|isn't|~'s ~ing|thing
+  |things|news|again|treat|rang|called|texted|joined`);
 
 /** True for words that read as something said, and not as the name of something. */
 export const isSpeech = (words: Words): boolean => SPEECH.occursIn(words);
 
 const HEARSAY =
-  phrase(`if|whether|might|maybe|perhaps|probably|possibly|hope|hopefully|hoping|thought|wonder|almost|nearly|glad
-  |wish (i|we|it|they)|should have|(may|could) (be|get|have)|(not|never|isn't|aren't|wasn't|hasn't|haven't|won't) [be|been|getting] ~ed`);
+  phrase(`if|whether|might|maybe|perhaps|probably|possibly|hope|hopefully|hoping|thought|wonder|almost
+  |nearly|glad|wish (i|we|it|they)|should have|(may|could) (be|get|have)
+  |(not|never|isn't|aren't|wasn't|hasn't|haven't|won't) [be|been|getting] ~ed`);
 
 /** "Tennis might be cancelled" and "lunch hasn't been moved" report no change. */
 export const isHearsay = (words: Words): boolean => HEARSAY.occursIn(words);

@@ -14,32 +14,37 @@ import {
   withoutMarks,
 } from '../words/words.ts';
 
-const FUTURE = `(${I_WILL}|${I_AM} (going to|gonna|planning to|supposed to|meant to|due to)|(i|we) (plan to|should))`;
-const HAVING = `(${I_HAVE}|(${FUTURE} [be]|${I_AM}) (have|having|got)|have [got]|having|got|there's|there (is|are|will be))`;
+const FUTURE = `(${I_WILL}|${I_AM} (going to|gonna|planning to|supposed to|meant to|due to)
+  |(i|we) (plan to|should))`;
+const HAVING = `(${I_HAVE}|(${FUTURE} [be]|${I_AM}) (have|having|got)|have [got]|having|got|there's
+  |there (is|are|will be))`;
 const BOOKED = `([i|we|i've|we've|${I_AM}] [have] [just] (booked|scheduled|arranged|signed up) [in] [for])`;
 
 /** Says that the user has a plan, and nothing about what it is. */
-export const PLAN_STATEMENT = `(${HAVING}|${BOOKED}|${FUTURE}|${I_WANT}|${NEEDING}|${I_AM} (~ing|off to|at|due|out))`;
+export const PLAN_STATEMENT = `(${HAVING}|${BOOKED}|${FUTURE}|${I_WANT}|${NEEDING}
+  |${I_AM} (~ing|off to|at|due|out))`;
 
-const LEAD_IN =
-  phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]|${I_AM} (gonna|planning to|supposed to)
-  |${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]|is|are|will be|a|an|the|my|our|and|then|to|about
-  |that|only|but|also|please|for|${FROM_NOW_ON}|(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like
-  |turns out|you know|note that|fyi|just (found out|heard)|expecting|should [probably]|(i've|we've) [just] started|(been|got) invited to|invited to|[almost] forgot`);
+const LEAD_IN = phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]
+  |${I_AM} (gonna|planning to|supposed to)|${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]
+  |is|are|will be|a|an|the|my|our|and|then|to|about|that|only|but|also|please|for|${FROM_NOW_ON}
+  |(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like|turns out
+  |(can't|mustn't|don't want to) miss|you know|note that|fyi|just (found out|heard)|expecting
+  |should [probably]|(i've|we've) [just] started|(been|got) invited to|invited to|[almost] forgot`);
 
-const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's|starts|start
-  |starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating|recurring|lasts|lasting
-  |scheduled|planned|booked|held|(going to|gonna) be) [always|usually])`;
+const LINKING = `([that|which|it|and] [is|are|will|should] [be] [always|usually] (is|are|be|it's|that's
+  |starts|start|starting|begins|beginning|happens|happening|occurs|takes place|falls|repeats|repeating
+  |recurring|lasts|lasting|scheduled|planned|booked|held|(going to|gonna) be) [always|usually])`;
 /** What a date or a time leaves hanging before it: "dinner is [at 7]". */
-const EVENT_HANGING = phrase(
-  `${LINKING}|for|at|on|in|from|by|of|down|set [up]|(is|are|needs) to be (added|scheduled)|(that|which) (goes|runs|will last)|coming up`,
-);
+const EVENT_HANGING =
+  phrase(`${LINKING}|for|at|on|in|from|by|of|down|set [up]|(is|are|needs) to be (added|scheduled)
+  |(that|which) (goes|runs|will last)|coming up`);
 const HANGING =
   phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
   |please|again|so|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
 const AFTERTHOUGHT =
-  phrase(`${I_AM}|${I_WILL} be|there's|they're|it|works|(would|should|will) (work|do)|after that|thereafter|ideally
-  |(is|would be|sounds) (fine|good|great|best|perfect|okay)|i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish`);
+  phrase(`${I_AM}|${I_WILL} be|there's|they're|it|works|(would|should|will) (work|do)|after that
+  |thereafter|ideally|(is|would be|sounds) (fine|good|great|best|perfect|okay)
+  |i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish`);
 const JOINING = phrase('with|for|to|about|at|in|on|from|and');
 const TASK_END = phrase('for|at|from|by|of');
 /** "Do that" and "get it done" lose their sense without the last word. */

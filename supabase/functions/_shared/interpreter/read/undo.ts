@@ -4,9 +4,9 @@ import { Timing } from '../words/timing.ts';
 import { opensEvent, opensReminder } from './openings.ts';
 import { EDITING } from './split.ts';
 
-const UNDO =
-  phrase(`{no|wrong} ((undo|revert|reverse|unsend) {it|that|this|all|the|my|last|previous|one|change|action|thing|move
-  |edit|deletion|delete|invite|event|reminder|what (you|i) [just] did|undo}
+const UNDO = phrase(`{no
+  |wrong} ((undo|revert|reverse|unsend) {it|that|this|all|the|my|last|previous|one|change|action|thing
+    |move|edit|deletion|delete|invite|event|reminder|what (you|i) [just] did|undo}
   |[i] (take|put|bring|change|switch) (it|that|them) back [(how|as|the way|to how) it was]|ctrl [+|-] z)`);
 const PAUSE = phrase(',|.|!|;|-|because|and|then');
 

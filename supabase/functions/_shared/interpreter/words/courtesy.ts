@@ -7,21 +7,28 @@ export const GREETING = `((hi|hey|heyy|hello|hiya|heya|howdy|yo|hola|greetings) 
   |good (morning|afternoon|evening|day)|(morning|afternoon|evening) (!|,))`;
 export const THANKS = `([many] thanks [a lot|so much|a million|again|in advance]|thank you [so much|very much]
   |thankyou|tysm|tia|cheers|ta|much appreciated)`;
-export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (bad|mistake)|on second (thought|thoughts)|correction|on reflection|come to think of it|thinking about it|[i beg your] pardon [me]|apologies|silly me|typo|[that's|it's] [the] wrong [day|time|date|one] (,|!|.|-)|that (clashes|doesn't work|won't work|is wrong)
+export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (bad|mistake)
+  |on second (thought|thoughts)|correction|on reflection|come to think of it|thinking about it
+  |[i beg your] pardon [me]|apologies|silly me|typo
+  |[that's|it's] [the] wrong [day|time|date|one] (,|!|.|-)|that (clashes|doesn't work|won't work|is wrong)
   |change of (plan|plans)|hang on|hold on|i (meant|mean|said) [to say])`;
 
 /** People call any assistant by the name of the one they are used to. */
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
-const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way|heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}
-  |yes|sure|alright|anyway|lol|haha|omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing|(title|what|when|time|date) :|before i forget|quick (one|question)
+const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
+  |heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}|yes|sure|alright|anyway|lol|haha
+  |omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing
+  |(title|what|when|time|date) :|before i forget|quick (one|question)
   |(well|right|great|cool|perfect|nice|awesome|good|fine|now|no|listen|look|first|finally|k) (,|!|.|-)
   |no (wait|sorry|actually|no))`;
 
-export const ASKING = `((can|could|would|will|may|cud) you [be able to|mind]|do you mind|(can|could|may|shall) (i|we)
-  |${I_WANT} you to|(is it|would it be) possible [for you] to|([do you] (think|reckon)|[is there] any (chance|way)) (you|we|i) (can|could)
+export const ASKING = `((can|could|would|will|may|cud) you [be able to|mind]|do you mind
+  |(can|could|may|shall) (i|we)|${I_WANT} you to|(is it|would it be) possible [for you] to
+  |([do you] (think|reckon)|[is there] any (chance|way)) (you|we|i) (can|could)
   |[i was] wondering if (you|we|i) (can|could)|if you (can|could)|you (can|could|may|should)|go ahead and
-  |(make|be) sure (to|you)|let's|let us|how about we|why don't (you|we)|do me a (favour|favor) [and]|please|kindly)`;
+  |(make|be) sure (to|you)|let's|let us|how about we|why don't (you|we)|do me a (favour|favor) [and]
+  |please|kindly)`;
 
 export const NEEDING = `([i|we] [really|also|just|still] (need to|have to|gotta|must)|${I_HAVE} to|i've gotta
   |(${I_AM} (going to|gonna)|i'll|i will) (need|have) to)`;
@@ -31,11 +38,10 @@ const OPENING = phrase(
   `${GREETING}|${THANKS}|${CORRECTION}|${ADDRESSEE}|${INTERJECTION}|${ASKING} {maybe|possibly|quickly}
   |${NEEDING}|${WANTING}`,
 );
-const CLOSING = phrase(
-  `${THANKS}|please|for (me|us)|x|xx|xxx|too|as well|also|tho|though|then|sorry|okay|lol|haha|btw|actually|instead
-  |mate|buddy|if (you can|you could|possible|that's okay|you don't mind)|, (will|would|can|could) you
-  |, ${ADDRESSEE}|oh|and|but`,
-);
+const CLOSING =
+  phrase(`${THANKS}|please|for (me|us)|x|xx|xxx|too|as well|also|tho|though|then|sorry|okay|lol|haha
+  |btw|actually|instead|mate|buddy|if (you can|you could|possible|that's okay|you don't mind)
+  |, (will|would|can|could) you|, ${ADDRESSEE}|oh|and|but`);
 /** In "say thanks" and "thank you cards" the courtesy is the subject. */
 const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);
 const ABOUT_THANKS = phrase('thank you (card|cards|note|notes|letter|letters|gift|dinner|lunch|drinks)');

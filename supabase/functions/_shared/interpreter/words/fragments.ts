@@ -7,7 +7,6 @@ export const I_HAVE = "((i|we) [also|now|still] (have [got]|got)|(i've|we've) [a
 export const I_WANT =
   "([i|we] [really|also|just] (need|want|(would|should) (like|love))|(i'd|id|we'd) (like|love))";
 export const DO_NOT = "(don't|do not)";
-export const DETERMINER = '(a|an|the|my|our|this|that|another|some)';
 
 export const CALENDAR = '(calendar|calendars|schedule|diary|agenda|planner|itinerary|timetable|cal)';
 export const REMINDER = '(reminder|reminders|alert|alerts|notification|notifications|nudge|ping)';
@@ -22,7 +21,7 @@ export const SCHEDULE_NOUN = `(${CALENDAR}|${REMINDER}|${ALARM}|${ENTRY}|plans|a
 /** Verbs that ask to be told something at the right moment. */
 export const NUDGE = '(remind|reminds|ping|alert|nudge|notify|buzz|poke|prompt|bug|nag|beep|warn)';
 
-export const FROM_NOW_ON = `(from (now|here|this point) (on [out]|onward|onwards)|(going|moving) (forward|forwards)
-  |permanently|for good|in [the] future|henceforth)`;
+export const FROM_NOW_ON = `(from (now|here|this point) (on [out]|onward|onwards)
+  |(going|moving) (forward|forwards)|permanently|for good|in [the] future|henceforth)`;
 export const JUST_ONCE = `((just|only) [for] (this|the) once|(just|only) [for] this time|this time [only]
   |as a one [-] off)`;

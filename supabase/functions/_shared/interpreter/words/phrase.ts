@@ -166,8 +166,9 @@ export class Phrase {
 
   trimStart(words: Words): Words {
     let from = 0;
-    for (let length = this.lengthAt(words, 0); length > 0; length = this.lengthAt(words, from))
+    for (let length = this.lengthAt(words, 0); length > 0; length = this.lengthAt(words, from)) {
       from += length;
+    }
     return words.slice(from);
   }
 

@@ -46,8 +46,9 @@ function isNew(plan: CreateRequest, ref: Reference, scene: Scene): boolean {
 function withCheck(host: Said, check: WeatherRequest, asked: boolean, scene: Scene): Request[] {
   const { request, clause } = host;
   const ref = referenceIn(host, scene);
-  if (request.type === 'create' && isNew(request, ref, scene))
+  if (request.type === 'create' && isNew(request, ref, scene)) {
     return [{ ...request, form: 'command' }, check];
+  }
   if (request.type === 'doubt' && !request.change) return [request.plan, check];
   if (request.type === 'talk' && request.about !== 'off_topic') return [check];
   if (request.type === 'invite') return [request, check];

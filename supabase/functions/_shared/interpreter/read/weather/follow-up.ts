@@ -1,4 +1,5 @@
-// Just after a weather check was set, "make it 30 minutes", "actually 3" and "same for the gym" are about that check.
+// Just after a weather check was set, "make it 30 minutes", "actually 3" and "same for the gym" are about
+// that check.
 import { IT, type WeatherRequest, type WeatherWish } from '../../requests.ts';
 import { lastMessage, type Scene } from '../../scene.ts';
 import { trimCourtesy } from '../../words/courtesy.ts';
@@ -10,16 +11,17 @@ import { temperatureAt } from './signals.ts';
 
 const LAST_HOUR = 12;
 const THE_SAME = phrase('[do|add] ([the] same [thing|check]|that|ditto|likewise) (for|to|with|before)');
-const CHANGING = phrase(
-  '{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try|check [it]|tell me]',
-);
+const CHANGING =
+  phrase(`{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try
+  |check [it]|tell me]`);
 
 function changedValue(value: Words, { wishes, rest }: LiftedWeather, scene: Scene): WeatherWish | null {
   const timing = new Timing(value, { expect: 'length' });
   const offsetMin = timing.rest.length === 0 ? timing.amountOf('length', 'lead') : undefined;
   const last = new Timing(rest);
-  if (offsetMin && last.ofKind('length').length === 0)
+  if (offsetMin && last.ofKind('length').length === 0) {
     return { action: 'change', rule: 'weather', offsetMin };
+  }
 
   const rule = wishes.find(({ wish }) => wish.threshold !== undefined)?.wish.rule;
   const temperature = temperatureAt(value, 0, scene.user.units);
@@ -35,12 +37,13 @@ export function readWeatherFollowUp(typed: Words, scene: Scene): WeatherRequest 
   if (!last) return null;
   const words = trimCourtesy(typed);
   const other = THE_SAME.after(words);
-  if (other)
+  if (other) {
     return {
       type: 'weather',
       ref: readReference(other, scene).ref,
       wishes: last.wishes.map(({ wish }) => wish),
     };
+  }
   const wish = changedValue(CHANGING.after(words) ?? words, last, scene);
   return wish && { type: 'weather', ref: IT, wishes: [wish] };
 }

@@ -5,25 +5,32 @@ import { phrase, type Phrase } from '../../words/phrase.ts';
 
 export const SIGNAL = '§';
 
-const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|shall|would|be|going|gonna|to|there|there's|there'll|are|any|a|an|the
-  |chance|risk|sign|possibility|of|for|likely|looks|look|looking|like|i|i'll|ill|i'm|we|we'll|need|should|bring|take|pack|wear
-  |expected|due|supposed|meant|set|about|temperature|temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get
-  |getting|turns|rises|climbs|stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
+const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|shall|would|be|going|gonna|to|there|there's
+  |there'll|are|any|a|an|the|chance|risk|sign|possibility|of|for|likely|looks|look|looking|like|i|i'll|ill
+  |i'm|we|we'll|need|should|bring|take|pack|wear|expected|due|supposed|meant|set|about|temperature
+  |temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get|getting|turns|rises|climbs
+  |stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
   |predict|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
-const TAIL = `{outside|out [there]|[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
+const TAIL = `{outside|out [there]
+  |[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
   |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily|looking}`;
-const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications|heads [-] up|watch|thing|one
-  |threshold|limit|reminder|reminders)`;
-const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}|[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also|if|say} ${SIGNAL}}`;
+const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications
+  |heads [-] up|watch|thing|one|threshold|limit|reminder|reminders)`;
+const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}
+  |[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also
+    |if|say} ${SIGNAL}}`;
 const ARTICLES =
   '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
 
-export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|nudge|update|buzz|remind) ${ME}|let ${ME} know|lemme know|lmk
-  |[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)|(send|give) ${ME} (a|an) (alert|warning|notification)
-  |shout|holler|flag [it]|warn|${I_WANT} (to (know|be (told|warned|alerted))|(a|an) (warning|alert))|(add|set [up]|with) (a|an) (warning|alert))`;
+export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|nudge|update|buzz|remind) ${ME}
+  |let ${ME} know|lemme know|lmk|[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)
+  |(send|give) ${ME} (a|an) (alert|warning|notification)|shout|holler|flag [it]|warn
+  |${I_WANT} (to (know|be (told|warned|alerted))|(a|an) (warning|alert))
+  |(add|set [up]|with) (a|an) (warning|alert))`;
 const CHECK = '((check|checking|look [out]|watch [out]|keep an eye [out]|monitor) [for|on|at|up])';
-const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|forget [about]|clear|(turn|switch|take) off|get rid of
-  |no more|no need (to|for)|[i] (${DO_NOT}|no longer) [need|want|bother [with]|care about]|never mind)`;
+const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|forget [about]|clear
+  |(turn|switch|take) off|get rid of|no more|no need (to|for)
+  |[i] (${DO_NOT}|no longer) [need|want|bother [with]|care about]|never mind)`;
 const CHANGE = '(change|make|move|switch|update|swap|replace|set|do|run|push|bump)';
 
 export interface Form {
@@ -34,7 +41,8 @@ export interface Form {
   reports?: boolean;
 }
 
-const IF = `[but] [only] [${CHECK} [and see|to see]|see|find out] (if|when|whenever|whether|unless|in case|in the event|should|provided|as long as)`;
+const IF = `[but] [only] [${CHECK} [and see|to see]|see|find out] (if|when|whenever|whether|unless|in case
+  |in the event|should|provided|as long as)`;
 export const IF_FORM: Form = {
   wording: phrase(`${IF} {${GLUE}} ${SIGNALS} ${TAIL}|${SIGNAL} permitting`),
   action: 'add',
@@ -43,23 +51,26 @@ export const IF_FORM: Form = {
 
 /** Any words may stand between "if" and a signal that can only be about weather. */
 export const LOOSE_IF = phrase(`${IF} [_] [_] [_] [_] [_] [_] ${SIGNALS} ${TAIL}`);
-/** With a lead in the message, a signal needs no wording at all: "will I need a raincoat? check 20 minutes before". */
-export const WITH_LEAD = phrase(
-  `[${CHECK}|see|find out|${NOTIFY}] {${GLUE}|do|am|how|how's|what's} ${SIGNALS} ${TAIL} {there|is|will be|like|?}`,
-);
+/**
+ * With a lead in the message, a signal needs no wording at all: "will I need a raincoat? check 20 minutes
+ * before".
+ */
+export const WITH_LEAD =
+  phrase(`[${CHECK}|see|find out|${NOTIFY}] {${GLUE}|do|am|how|how's|what's} ${SIGNALS} ${TAIL} {there
+  |is|will be|like|?}`);
 
 /** Where several fit, the longest wins. */
 export const FORMS: Form[] = [
   {
-    wording:
-      phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about|if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]
-      |${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from|on|for]|(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
+    wording: phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about
+    |if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]|${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from
+    |on|for]
+  |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
     action: 'remove',
   },
   {
-    wording: phrase(
-      `${CHANGE} (the|that|my) ((${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]]|check|threshold)`,
-    ),
+    wording: phrase(`${CHANGE} (the|that
+  |my) ((${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]]|check|threshold)`),
     action: 'change',
   },
   IF_FORM,
@@ -69,23 +80,24 @@ export const FORMS: Form[] = [
     alwaysAlert: false,
   },
   {
-    wording: phrase(
-      `(${NOTIFY}|(send|give|show|get|include|attach|add) [${ME}]|${I_WANT}|with|plus|(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`,
-    ),
+    wording: phrase(`(${NOTIFY}|(send|give|show|get|include|attach|add) [${ME}]|${I_WANT}|with|plus
+  |(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: true,
     reports: true,
   },
   { wording: phrase(`${CHECK} ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: true },
   {
-    wording: phrase(
-      `[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}|(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`,
-    ),
+    wording: phrase(`[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}
+  |(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`),
     action: 'add',
   },
 ];
 
-/** A message of weather words alone corrects or adds to the last check: "sorry, snow not rain", "make it below 3". */
+/**
+ * A message of weather words alone corrects or adds to the last check: "sorry, snow not rain", "make it
+ * below 3".
+ */
 export const FOLLOW_UP = phrase(
   `{${CHANGE}|it|that|this|to|for|the|just|only|no|,|also|and|add|what about|${GLUE}} ${SIGNALS} [${NOUN}]`,
 );

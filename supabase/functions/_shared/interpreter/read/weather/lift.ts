@@ -29,15 +29,19 @@ export interface LiftedWeather extends Pick<WeatherRequest, 'city' | 'at'> {
 const NOTIFYING = phrase(`[and] [then] [please] ${NOTIFY}`);
 const REMINDING = phrase(`remind ${ME}`);
 const OWN_SUBJECT = phrase("to|that|about|of|what|what's|when's|where|how");
-const GEAR = `(umbrella|brolly|coat|jacket|raincoat|waterproofs|boots|gloves|hat|scarf|layers|sunscreen|water|one|${SIGNAL})`;
-const ADVICE =
-  phrase(`([and] ${NOTIFY} to|so [that] (i|we) [can|know to|remember to|know whether to|know if i should])
-  ((take|bring|pack|grab|wear|carry) [a|an|my|the|some|extra] ${GEAR}|wrap up [warm]|dress (warmly|warm)|prepare)|so (i|we) know`);
+const GEAR = `(umbrella|brolly|coat|jacket|raincoat|waterproofs|boots|gloves|hat|scarf|layers|sunscreen
+  |water|one|${SIGNAL})`;
+const ADVICE = phrase(`([and] ${NOTIFY} to|so [that] (i|we) [can|know to|remember to|know whether to
+    |know if i should]) ((take|bring|pack|grab|wear|carry) [a|an|my|the|some|extra] ${GEAR}|wrap up [warm]
+    |dress (warmly|warm)|prepare)
+  |so (i|we) know`);
 const ABOUT_A_CHECK = phrase('(the|that|my) (check|threshold)|temperature');
 const CHECKING = phrase(`check [it]|[do] the check|see|find out|give ${ME}|with`);
 const BEFORE =
-  phrase(`before [it starts|it begins|(i|we) (leave|go|head out|set off)|each [one|time]|every one|hand]
-  |beforehand|ahead of time|in advance|first|(each|every) time|[before|for] (both|either|(both|each|all) of them)`);
+  phrase(`before [it starts|it begins|(i|we) (leave|go|head out|set off)|each [one|time]|every one
+    |hand]
+  |beforehand|ahead of time|in advance|first|(each|every) time
+  |[before|for] (both|either|(both|each|all) of them)`);
 const THE_MORNING = phrase('[on|in] (the|that) morning (of|before)|that morning');
 const NOTICE = phrase("['] [of] (notice|warning|lead [time]|heads [-] up)");
 const FOR = phrase('for');
@@ -96,8 +100,9 @@ function townOpening(run: Words): Words {
   if (run[0]?.normal !== 'in') return [];
   for (let length = Math.min(LONGEST_TOWN, run.length - 1); length > 0; length -= 1) {
     const name = run.slice(1, 1 + length);
-    if (name.every(({ kind }) => kind === 'word') && findCities(textOf(name)).length > 0)
+    if (name.every(({ kind }) => kind === 'word') && findCities(textOf(name)).length > 0) {
       return run.slice(0, 1 + length);
+    }
   }
   return [];
 }

@@ -21,8 +21,8 @@ const REMINDING_TO = phrase(`remind ${ME} {_} to [ask [_]]`);
 const REMINDING = phrase('remind');
 const NOTIFYING = phrase(NOTIFY);
 const NO_NOUN =
-  phrase(`${NOTIFY}|~ly|beforehand|ahead|prior|first|too|also|instead|again|though|tho|then|right|just|early|during|anymore
-  |please|thanks|cheers|each|every|whenever|whether|near|around|like|say|pre`);
+  phrase(`${NOTIFY}|~ly|beforehand|ahead|prior|first|too|also|instead|again|though|tho|then|right|just
+  |early|during|anymore|please|thanks|cheers|each|every|whenever|whether|near|around|like|say|pre`);
 const CHECKING = phrase('check');
 const NO_REQUEST_AFTER = phrase('even|take|taking');
 const ASKING_WHETHER = phrase('does|do i have a|did (i|you)|have (i|you)|is there a|which');
@@ -122,8 +122,9 @@ function looseMentions(outline: Outline, found: Mention[], scene: Scene): Mentio
     )
     // In "if the parade's going to be cold" the name is left to find the item by.
     .map((said) => said.filter((token) => outline.signals.has(token) || !isInTitle(token, scene)));
-  if (ifs.length > 0 || NUDGING.occursIn(outline.words))
+  if (ifs.length > 0 || NUDGING.occursIn(outline.words)) {
     return ifs.map((tokens) => ({ form: IF_FORM, tokens }));
+  }
   // A further check needs no verb of its own: "…and for snow before the gym".
   const isFurther = (said: Words) =>
     found.length > 0 && PAUSE.closes(before(said, outline)) && said.length <= 3;

@@ -12,23 +12,27 @@ const FREEZING_C = 0;
 const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [
     { rule: 'any_summary' },
-    phrase(`(weather|forecast) (summary|report|update|updates|forecast|briefing|rundown|overview|outlook|info)|forecast|forecasts
-      |(summary|rundown|overview) of the (weather|forecast)|conditions|the (temperature|temp) outside|how (cold|hot|warm) (it is|it'll be|it will be)
-      |(what|what's|how) {it|it's|it'll|the|weather|weather's|is|will|be|going|gonna|to} (like|looks [like]|looking [like]|doing) [outside|out [there]]
-      |(what|what's|how|how's) the (weather|weather's) {is|will|be|going|gonna|to}`),
+    phrase(`(weather|forecast) (summary|report|update|updates|forecast|briefing|rundown|overview|outlook
+    |info)
+  |forecast|forecasts|(summary|rundown|overview) of the (weather|forecast)|conditions
+  |the (temperature|temp) outside|how (cold|hot|warm) (it is|it'll be|it will be)
+  |(what|what's|how) {it|it's|it'll|the|weather|weather's|is|will|be|going|gonna|to} (like|looks [like]
+    |looking [like]|doing) [outside|out [there]]
+  |(what|what's|how|how's) the (weather|weather's) {is|will|be|going|gonna|to}`),
   ],
   [
     { rule: 'rain' },
-    phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling|showers|pour|pouring|pours|downpour
-      |precipitation|storm|storms|stormy|thunderstorm|thunderstorms|chucking it down|(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella|brolly (check|alert|warning)`),
+    phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling
+  |showers|pour|pouring|pours|downpour|precipitation|storm|storms|stormy|thunderstorm|thunderstorms
+  |chucking it down|(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella
+  |brolly (check|alert|warning)`),
   ],
   [{ rule: 'rain', alwaysAlert: true }, phrase('dry')],
   [{ rule: 'snow' }, phrase("snow|snow's|snows|snowing|snowy|snowed|snowfall|sleet|blizzard|flurries")],
   [
     { rule: 'below_temp', threshold: FREEZING_C },
-    phrase(
-      '[below|under] freezing [cold|point]|frost|frosts|frosty|freeze|freezes|icy|[black] ice|subzero|sub [-] zero',
-    ),
+    phrase(`[below|under] freezing [cold|point]|frost|frosts|frosty|freeze|freezes|icy|[black] ice
+  |subzero|sub [-] zero`),
   ],
   [{ rule: 'below_temp' }, phrase('(cold|chilly|nippy) [weather]|(a|my) (coat|jacket)')],
   [{ rule: 'above_temp' }, phrase('(hot|warm|boiling|scorching) [weather]|heat|heatwave|scorcher')],
@@ -46,16 +50,15 @@ const THE_TEMPERATURE = phrase('(check|me) the (temperature|temp) (before|for|#|
 const BELOW = phrase(
   'below|under|beneath|sub [-]|<|(less|lower|colder|cooler) than|(drops|drop|falls|fall|dips|dip|down) to',
 );
-const ABOVE = phrase(
-  'above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|crosses|cross|touches|passes|beyond|(climbs|rises) to|hits|hit|reaches|reach|tops|up to',
-);
+const ABOVE = phrase(`above|over|>|past|(more|higher|hotter|warmer|greater) than|exceeds|exceed|crosses|cross
+  |touches|passes|beyond|(climbs|rises) to|hits|hit|reaches|reach|tops|up to`);
 const OR_BELOW = phrase('(or|and) (below|under|less|lower|colder|cooler)');
 const OR_ABOVE = phrase('(or|and) (above|over|more|higher|hotter|warmer|up)|+|plus');
 const MINUS = phrase('-|minus|negative');
 const BELOW_ZERO = phrase('below zero');
-const UNIT = phrase(
-  '[°|º|o|degrees|degree|deg|degs] (c|f|celsius|centigrade|fahrenheit|celcius|farenheit|°c|°f)|°|º|degrees|degree|deg|degs',
-);
+const UNIT =
+  phrase(`[°|º|o|degrees|degree|deg|degs] (c|f|celsius|centigrade|fahrenheit|celcius|farenheit|°c|°f)
+  |°|º|degrees|degree|deg|degs`);
 const FAHRENHEIT = phrase('f|°f|fahrenheit|farenheit');
 const CELSIUS = phrase('c|°c|celsius|centigrade|celcius');
 const NO_TEMPERATURE = phrase("%|percent|am|pm|o'clock|minute|minutes|hour|hours|days|weeks|people|mph|km|s");
@@ -64,8 +67,9 @@ const LONGEST_NUMBER = 4;
 /** The longest number that the words open with. Each length is read alone, so that "5" is never a time. */
 function numberAt(words: Words, from: number): { value: number; to: number } | null {
   const first = words[from];
-  if (first?.kind === 'digits')
+  if (first?.kind === 'digits') {
     return Number.isNaN(Number(first.normal)) ? null : { value: Number(first.normal), to: from + 1 };
+  }
   for (let length = Math.min(LONGEST_NUMBER, words.length - from); length > 0; length -= 1) {
     const [span] = readSpans(words.slice(from, from + length));
     const whole = span?.kind === 'number' && span.to - span.from === length;

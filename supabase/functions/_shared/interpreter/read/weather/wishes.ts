@@ -25,8 +25,13 @@ const ALSO = phrase('also|too|as well|plus');
 
 function actionOf({ form, tokens }: Mention, index: number, { words }: Outline): WeatherWish['action'] {
   const replaced = form.action === 'change' && REPLACED_BY.lengthAt(tokens, index) > 0;
-  if (replaced || REJECTING.closes(tokens.slice(0, index)) || REJECTED_FIRST.lengthAt(tokens, index - 1) > 0)
+  if (
+    replaced ||
+    REJECTING.closes(tokens.slice(0, index)) ||
+    REJECTED_FIRST.lengthAt(tokens, index - 1) > 0
+  ) {
     return 'remove';
+  }
   return form.action === 'add' && INSTEAD.occursIn(words) ? 'change' : form.action;
 }
 
@@ -68,8 +73,9 @@ function wishesIn(
       },
     ];
   });
-  if (wishes.length === 0)
+  if (wishes.length === 0) {
     return [{ action: form.action, rule: 'weather', offsetMin: leadAt(tokens[0]?.start ?? 0) }];
+  }
   return wishes.filter((wish) => !isSpelledOut(wish, wishes, !AND.occursIn(tokens.slice(1))));
 }
 
