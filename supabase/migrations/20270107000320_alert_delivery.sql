@@ -103,6 +103,7 @@ end $$;
 
 -- Writes each alert's line to Chat, once, and returns the token for each row that is still to be pushed.
 -- A row that was cancelled since the claim, or whose lease has passed to another tick, is left out.
+-- So is a row whose carrier is, and a later tick sends it by itself.
 create function public.post_alerts(p_lease uuid, p_now timestamptz, p_rows jsonb)
 returns json language plpgsql security definer set search_path = '' set jit = off as $$
 declare
@@ -117,8 +118,10 @@ begin
         when not r.push or p.push_token is null then 'sent'
         when n.attempts >= private.most_pushes() then 'failed'
         else 'pending' end
-    from jsonb_to_recordset(p_rows) r (id uuid, content jsonb, result text, push boolean), public.profiles p
+    from jsonb_to_recordset(p_rows) r (id uuid, carrier uuid, content jsonb, result text, push boolean),
+      public.profiles p
     where n.id = r.id and n.lease = p_lease and p.id = n.user_id
+      and (r.carrier is null or (select lease from public.scheduled_notifications where id = r.carrier) = p_lease)
     returning n.*, p.push_token, r.result as new_result
   ), lines as (
     insert into public.messages (user_id, role, text, action_json, client_id, created_at)

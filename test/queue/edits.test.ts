@@ -141,6 +141,29 @@ test('an edit during a long outage drops none of the missed alerts', async () =>
   expect(pushed()).toEqual(['Late: Vitamins · Today at 9:00 AM']);
 });
 
+test('a reminder that is put off during a long outage does not alert for its old time', async () => {
+  const user = await newPhoneUser();
+  const itemId = await plan(user, reminder('Ring Jo', '2027-01-12T11:00'));
+  setClock('2027-01-12T20:00');
+  await plan(user, update(itemId, { date: '2027-01-13' }));
+  await tick();
+  expect([pushed(), await pendingTimes(user)]).toEqual([[], ['2027-01-13T11:00']]);
+});
+
+test.each(['rain', 'snow'] as const)(
+  'removing the %s check as a tick holds two keeps the other',
+  async (rule) => {
+    const user = await newPhoneUser();
+    const itemId = await plan(user, GUITAR, check(), check({ rule: 'snow' }));
+    const queue = new AlertQueue(service, setClock('2027-01-12T16:00'));
+    const rows = await queue.claim(10);
+    await plan(user, check({ itemId, rule, remove: true }));
+    await deliver(rows, queue, clock.now, env);
+    await tick('2027-01-12T16:02');
+    expect(push.sent).toHaveLength(1);
+  },
+);
+
 test('a top-up made from an older version is dropped', async () => {
   const user = await newPhoneUser();
   const itemId = await plan(user, reminder('Tablets', '2027-03-01T09:00', 'FREQ=DAILY'));

@@ -28,8 +28,12 @@ export interface AlertWindow {
   top_up_at: Instant | null;
 }
 
-/** A top-up passes `from`, to resume where the last window ended. */
-export function alertWindow(item: AlertedItem, now: number, from = now - LOOK_BACK): AlertWindow {
+/** A top-up passes `from`, to resume where the last window ended. A one-time item is listed however old. */
+export function alertWindow(
+  item: AlertedItem,
+  now: number,
+  from = item.rrule ? now - LOOK_BACK : 0,
+): AlertWindow {
   const lead = longestLead(item);
   const { queued, next } = expand(item, from, now + lead + LOOK_AHEAD);
   const runsOutAt = next && Math.min(next.start - lead, queued.at(-1)?.start ?? now);

@@ -29,7 +29,7 @@ export class AlertQueue {
       rows.map(({ id, result }) =>
         id === carrier
           ? { id, result, content, push: canPush && !content.notice.quiet }
-          : { id, result, push: false },
+          : { id, result, carrier, push: false },
       ),
     );
     return rpc(this.service, 'post_alerts', { ...this.now, ...this.lease, p_rows: rows });
