@@ -9,6 +9,7 @@ import { readScope } from './reference.ts';
 
 const ALSO = phrase('also|too|as well|plus');
 const PREFERRING = phrase('better|make it');
+const HALF_OF_DAY = phrase("[it's|that's] (am|pm) [not (am|pm)]");
 const OWN_PLAN =
   phrase(`${I_HAVE}|i'll|i will|${I_WANT} (a|an|to)|(a|my) date|pick|take|put|go (to|up|back)|back
   |that's it|maybe|perhaps`);
@@ -26,7 +27,8 @@ function isOwnPlan({ timing: { rest, says }, location }: Details): boolean {
 export function readCorrection({ typed, words, expect, corrects }: Clause): ChangeRequest | null {
   const { scope, rest } = readScope(words);
   const details = readDetails(rest, {
-    expect: expect ?? (corrects || PREFERRING.occursIn(words) ? 'time' : undefined),
+    expect:
+      expect ?? (corrects || PREFERRING.occursIn(words) || HALF_OF_DAY.covers(words) ? 'time' : undefined),
   });
   const { when, leadMin, location, company, leftover, timing, old } = details;
   const unread = leftover.length > 0 ? timing.unread : [];

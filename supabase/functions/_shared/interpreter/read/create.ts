@@ -2,7 +2,7 @@
 import type { CreateRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
-import type { Span, When } from '../when/index.ts';
+import { mergeWhen, type Span, type When } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { ALARM, ENTRY, I_AM, REMINDER } from '../words/fragments.ts';
 import { phrase, within, without, type Words } from '../words/phrase.ts';
@@ -23,6 +23,7 @@ const GETTING_UP = phrase('(get|wake|be) up');
 const PLANNING = phrase('plan');
 const WAKING = phrase('wake|wakeup|woken|get me up');
 const NAMING = phrase(`[and] (${CALLED}|(name|call) it [as])`);
+const ONGOING = phrase('from now (on|onward|onwards)|going forward|henceforth');
 const TASK_BEGINS = phrase('to');
 
 /** Quoted words are the title, whatever they look like. */
@@ -75,6 +76,7 @@ export function readCreate(clause: Clause, scene: Scene): CreateRequest {
     opening?.makes === 'event' ? subject.slice(NAMING.find(without(subject, quoted))?.to) : subject;
   const titleWithout = (cut: Words) =>
     titleText(without(tidyTitle(without(named, cut), words, isReminder), quoteMarks));
+  const when = isReminder ? reminderTime(timing) : timing.when;
   const isSentence = clause.needs || SENTENCE.occursIn(plain);
 
   const plan: CreateRequest = {
@@ -86,7 +88,7 @@ export function readCreate(clause: Clause, scene: Scene): CreateRequest {
     // "At the dentist tomorrow at 3" has only its place for a name.
     title: titleWithout([...place.words, ...unread]) || (opening ? '' : titleWithout(unread)),
     location: place.text,
-    when: isReminder ? reminderTime(timing) : timing.when,
+    when: ONGOING.occursIn(words) && !timing.says.repeat ? mergeWhen(when, whenOf('recurring')) : when,
     unread: unread.length > 0 ? { text: textOf(unread), title: titleWithout(place.words) } : undefined,
   };
   return withLead(plan, subject, timing, scene);

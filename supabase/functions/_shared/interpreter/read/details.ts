@@ -19,9 +19,12 @@ export const PADDING =
   |about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works
   |(would|will|should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no
   |please|obviously|of course|definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only
-  |just|still|also|too|there|time|day|date|starts|start|begins|last|lasts|takes|goes|runs|long|repeat
+  |just|still|also|too|as well|there|time|day|date|starts|start|begins|last|lasts|takes|goes|runs|long|repeat
   |repeats|repeating|recurring|again|back|forward|up|after that|thereafter
   |(it's|it is|that) a (course|class|session|thing)|thing|a bit|a little|slightly`);
+
+/** "On Thursdays too" keeps the present days. */
+export const AS_WELL = phrase('too|as well|(is|are|be|now) also');
 
 const INSTEAD_OF = phrase('not|instead of|rather than|in place of');
 /** "Now" and "one" that are no times: "it's at the pool now", "the evening one". */

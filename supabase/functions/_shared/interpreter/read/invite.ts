@@ -41,8 +41,11 @@ const WORDINGS: Wording[] = [
     between: phrase(`[(if|whether) (he|she|they)] (to|can|(wants|want|would like) to|wanna) ${COMING}`),
   },
   { opens: phrase('add|include|bring|loop in|put|get'), between: phrase('[along] (to|in|on|into)') },
-  { opens: phrase('ask'), between: phrase('[along] to') },
-  { opens: phrase('can|could|let|have'), between: phrase(COMING) },
+  { opens: phrase('ask'), between: phrase('[along] to|along') },
+  {
+    opens: phrase('can|could|let|have'),
+    between: phrase(`${COMING}|((get|have) ${INVITE}|be (invited|added)) [to|for]`),
+  },
   { opens: phrase('share'), between: phrase('with'), reversed: true },
 ];
 

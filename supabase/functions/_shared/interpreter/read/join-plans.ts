@@ -23,6 +23,8 @@ type Plan = Said<CreateRequest>;
 const STATUS = phrase('((show|mark|put) (me|it)|be (marked|shown)) [down] as');
 
 export const ANOTHER = phrase('[set] (another [one]|one [more]|again|a second one) [for]');
+const SEASON = phrase(`[the|this|my|our] [_] (season|term|semester|course|block|league|comp|programme|program
+  |contract|placement|series|classes|lessons|sessions) [only] [runs|run|goes|go|is|are|lasts|last]`);
 const FOR = phrase('for');
 const PRONOUN = phrase('it|him|her|them');
 const SOON = phrase("tomorrow|tomorrow's");
@@ -101,7 +103,9 @@ const titleWithReason = ({ title }: CreateRequest, reason: CreateRequest, words:
  */
 function lendsDay({ clause }: Plan, { request, clause: own }: Plan): boolean {
   const { day, repeat } = says(request.when);
-  if (day || own.timing.ofKind('fromNow').length > 0) return false;
+  if (own.timing.ofKind('fromNow', 'date', 'period').length > 0) return false;
+  if (clause.timing.says.repeat && !repeat) return true;
+  if (day) return false;
   return repeat
     ? NEEDS_DAY.covers(own.timing.wordsOf('repeat'))
     : !SOON.occursIn(clause.words) && clause.timing.ofKind('date').length > 0;
@@ -134,6 +138,16 @@ function completes({ request: plan }: Plan, { request: next, clause }: Plan): bo
   return added.anything && !added.time && !added.day && !added.repeat;
 }
 
+/** After a series, "the season runs from 14 October to 16 December" bounds it. In other words, it may. */
+function withSeason(first: Plan, second: Plan): Said[] | null {
+  const { words, plain, timing } = second.clause;
+  const bounds = timing.ofKind('period', 'bound').length > 0 && !timing.says.time && !timing.says.repeat;
+  if (!bounds || !says(first.request.when).repeat || second.request.form === 'command') return null;
+  return SEASON.covers(plain)
+    ? merged(first, second)
+    : [{ ...first, request: { ...first.request, unread: { text: textOf(words) } } }];
+}
+
 export function joinPlans(first: Plan, second: Plan): Said[] {
   const [plan, next] = [first.request, second.request];
   const { link, words, plain } = second.clause;
@@ -142,6 +156,9 @@ export function joinPlans(first: Plan, second: Plan): Said[] {
   if (STATUS.opens(words) && !added.time) return [first];
   if (ANOTHER.covers(plain)) return joinList(first, { ...second, request: { ...plan, when: next.when } });
   if (!next.title || (next.lead && !added.time)) return joinSubjectless(first, second);
+
+  const bounded = withSeason(first, second);
+  if (bounded) return bounded;
 
   const isReason = next.form === 'sentence' && !added.time && link !== 'and';
   if (completes(first, second) && !(plan.alarm && isReason)) return merged(first, second);

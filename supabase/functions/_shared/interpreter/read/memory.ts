@@ -11,7 +11,7 @@ import type { Clause } from './clause.ts';
 
 const REMEMBERING =
   phrase(`(remember|memorise|memorize|keep in mind|bear in mind|for (future reference|the record|next time)
-  |(you should|to let you) know|you know ,|know that|[make a|take] note that|note :|(save|store) (this|that) :
+  |(you should|to let you) know|know that|[make a|take] note that|note :|(save|store) (this|that) :
   |(add|save) [this] to [my|your] memory) [this] [:|,] [that]`);
 const NOT_FORGETTING = phrase(`(${DO_NOT} forget|fyi) [:|,] [that]`);
 const NO_FACT = phrase(`to|${ME}|when|how|what`);

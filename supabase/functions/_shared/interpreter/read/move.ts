@@ -9,9 +9,11 @@ import { I_WANT, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { afterCommand, type Clause } from './clause.ts';
+import { AS_WELL } from './details.ts';
 import { opensEvent, opensReminder } from './openings.ts';
 import { placeText } from './place.ts';
 import { readReference, readScope } from './reference.ts';
+import { readRemove } from './remove.ts';
 import { asClock, readSides, splitAfterName, splitAtTo } from './sides.ts';
 import { isSpeech } from './stories.ts';
 import { titleText } from './title.ts';
@@ -113,11 +115,12 @@ const REPLACING = phrase('in place of|instead of|rather than|to replace');
 const PREFERRING = "(i'd|i would) (prefer|rather)";
 const INSTEAD = phrase(`instead|${PREFERRING}`);
 const NOW = phrase('(#|am|pm|~day) now');
-const CREATING = phrase(`${I_WANT}|${PREFERRING}|add|set|make|put|create|book|schedule|do|have|a|an
+const CREATING = phrase(`${I_WANT}|${PREFERRING}|add|set|make|put|create|book|schedule|do|have|give|send|a|an
   |${NUDGE} ${ME} [to|about|of]|wake ${ME} [up]`);
 
 /** "A 5am alarm in place of my 9pm one", "gym at 7 instead of 6", "guitar at 6 from now on". */
-function readReplacement({ words, typed, corrects }: Clause, scene: Scene): ChangeRequest | null {
+function readReplacement(clause: Clause, scene: Scene): ChangeRequest | null {
+  const { words, typed, corrects } = clause;
   const [fresh = [], old] = REPLACING.split(words);
   const replaces =
     old || readScope(fresh).scope === 'following' || INSTEAD.occursIn(typed) || NOW.closes(words);
@@ -133,11 +136,16 @@ function readReplacement({ words, typed, corrects }: Clause, scene: Scene): Chan
     ...change.ref,
     sort: change.ref.sort ?? (opensReminder(timing.rest) ? 'reminder' : undefined),
   };
-  const meant = change.ref.name || change.ref.sort ? isExactlySaved(ref, scene) : scene.focus !== null;
+  // With no repetition of its own, "from now on" can only be about something that repeats already.
+  const isOngoing = ref.scope === 'following' && timing.says.time && !timing.says.repeat;
+  const fits = isOngoing && !readRemove(clause, scene) ? isSaved : isExactlySaved;
+  const meant = change.ref.name || change.ref.sort ? fits(ref, scene) : scene.focus !== null;
   // "Sorry, swim on Saturday" corrects only the swim that was just talked about.
   const inFocus = () =>
     !opensEvent(timing.rest) && ref.name && isExactlySaved(ref, { ...scene, items: focusedItems(scene) });
-  return gives && meant && !twoNames && (replaces || inFocus()) ? { ...change, ref } : null;
+  return gives && meant && !twoNames && (replaces || inFocus())
+    ? { ...change, ref, adds: !old && AS_WELL.occursIn(typed) }
+    : null;
 }
 
 const ARTICLE = phrase('the|my');

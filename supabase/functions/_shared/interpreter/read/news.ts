@@ -9,13 +9,16 @@ import { FROM_NOW_ON } from '../words/fragments.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { wordsBesides, type Clause } from './clause.ts';
+import { AS_WELL } from './details.ts';
 import { readScope } from './reference.ts';
 import { readSides, splitAfterName, splitAtTo, TO, type ReadChange, type Sides } from './sides.ts';
 import { isHearsay } from './stories.ts';
 
 const MOVED = `[is|are|was|has|have|got] [just|now] [been|being|getting] (moved|moving|moves|rescheduled|changed
   |changing|pushed|postponed|shifted|switched|switching|bumped|delayed|brought)`;
-const WAS_MOVED = phrase(MOVED);
+const WAS_MOVED = phrase(
+  `${MOVED}|[has|have] [got|given|gave|offered] [me|us] a (new|different) (time|date|day|slot) [of|,|:|-]`,
+);
 const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED} [me|us]`);
 const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
 const BEING =
@@ -78,7 +81,8 @@ export function readNews(clause: Clause, scene: Scene): News | null {
   const sides = sidesOf(wordsBesides(clause, []));
   if (!sides || isHearsay(clause.words)) return null;
   const read = readSides(sides, scene, sides.verb);
-  const { change, details, gives } = read;
+  const { details, gives } = read;
+  const change = { ...read.change, adds: !sides.said && AS_WELL.occursIn(clause.typed) };
   const { ref } = change;
   if (!gives || (details.leftover.length > 0 && !sides.said)) return null;
 

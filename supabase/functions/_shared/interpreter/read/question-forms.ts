@@ -8,7 +8,7 @@ import { opensEvent } from './openings.ts';
 const WH = "(what|what's|what've|what're|when|when's|where|where's|who|who's|which|how|how's|why)";
 const INVERSION = `((do|have|should|shall|am|would|don't|haven't) (i|we|you)|will (i|we|it|there|my|the)
   |do (the|my) _ have|is|isn't|are|aren't|was|were|does|did|has)`;
-const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME}|let ${ME} (know|see)|show
+const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME} [out|back]|let ${ME} (know|see)|show
   |list [out|off]|display|view|read [out]|(pull|bring|open|look) up|pull|open|search|find [out]
   |look (for|at)|[double] check|see|know|retrieve|confirm|verify|review|summarise|summarize
   |go (over|through)|(run|walk|take) ${ME} through|get ${ME} (my|the)|do you (know|remember)|any idea

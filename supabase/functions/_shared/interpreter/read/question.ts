@@ -1,7 +1,9 @@
 // Reads a question about the schedule.
-import { namesItem } from '../find/names.ts';
+import { namesItem, withinTitle } from '../find/names.ts';
 import type { QuestionRequest, Reference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { isContentWord } from '../spans/site.ts';
+import { textOf } from '../text/tokenise.ts';
 import { phrase, without, type Words } from '../words/phrase.ts';
 import { toWords, withoutMarks } from '../words/words.ts';
 import { wordsBesides, type Clause } from './clause.ts';
@@ -27,11 +29,17 @@ function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manne
   return questionMark && !polite ? 'mark' : null;
 }
 
+/** A title may be made of the words of a question: "Long day", "Date night". */
+function titleWords(words: Words, { items }: Scene): Words {
+  const pairs = words.slice(1).map((_, index) => words.slice(index, index + 2));
+  return pairs.filter((pair) => pair.every(isContentWord) && withinTitle(textOf(pair), items)).flat();
+}
+
 function referenceIn(clause: Clause, scene: Scene): Reference {
   const { words, plain, timing } = clause;
   const from = forms.OPEN_ENDED.occursIn(words) ? [] : forms.FROM.wordsIn(words);
   const asking = [
-    ...forms.QUESTION_WORDS.wordsIn(plain),
+    ...without(forms.QUESTION_WORDS.wordsIn(plain), titleWords(plain, scene)),
     ...words.slice(0, forms.SHOWING.lengthAt(words, 0)),
     ...forms.NO_BOUND.wordsIn(timing.wordsOf('bound')),
     ...from,
@@ -99,7 +107,10 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
         : ref,
     focus: forms.FOCUSES.find(([, wording]) => wording.occursIn(typed))?.[0],
     wants: wantsOf(ref, plain),
-    general: forms.ABOUT_EVERYTHING.occursIn(words) && !NARROWING.occursIn(plain.slice(2)),
+    general:
+      (forms.ABOUT_EVERYTHING.occursIn(words) ||
+        (manner === 'show' && ref.when !== undefined && !ref.many)) &&
+      !NARROWING.occursIn(plain.slice(2)),
   };
   return isAboutSchedule(manner, question, clause, scene) ? question : null;
 }

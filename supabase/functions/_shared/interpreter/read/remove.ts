@@ -92,7 +92,9 @@ const WORDINGS: Wording[] = [
   {
     holds: phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}
   |(is|are|~'s) off
-  |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed)|fell through
+  |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed|being held)
+  |(won't|will not) [be] (held|happen|happening|run|running|on|(take|taking) place|meet|(go|going) ahead)
+  |(is|are) suspended|fell through
   |bailed on|pulled out of`),
   },
 ];

@@ -2,6 +2,7 @@
 import { formatDayTime } from '../../time/format.ts';
 import { toLocal } from '../../time/zone.ts';
 import { factsAbout } from '../find/facts.ts';
+import { namesItem } from '../find/names.ts';
 import { isSaved } from '../find/targets.ts';
 import type { CreateRequest, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -72,7 +73,7 @@ function readAsked(clause: Clause, scene: Scene): Request | null {
 
   const text = textOf(words);
   const remembered =
-    ABOUT_ME.occursIn(words) &&
+    (!question || ABOUT_ME.occursIn(words) || !namesItem(question.ref.name, scene.items)) &&
     !timing.says.day &&
     !timing.says.time &&
     factsAbout(text, scene.facts).length > 0;

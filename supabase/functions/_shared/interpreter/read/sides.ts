@@ -109,7 +109,9 @@ export function readSides(sides: Sides, scene: Scene, verb?: Words): ReadChange 
   const change: ChangeRequest = {
     type: 'change',
     ref: { ...ref, when: oldWhen, scope: scope ?? ref.scope ?? (oneWeek ? 'one' : undefined) },
-    when,
+    // "Starting 1 March, move guitar to Mondays" gives the new days their start.
+    when:
+      (timing.says.repeat || timing.says.day) && ref.when?.start ? { start: ref.when.start, ...when } : when,
     leadMin,
     location,
     company,

@@ -26,7 +26,8 @@ import { PLAN_STATEMENT } from './title.ts';
 
 export const EDITING =
   phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone
-  |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget`);
+  |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget
+  |(take|knock|cross) (it|that|them) (off|out)|(scrap|bin|ditch|axe) (it|them)`);
 const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
 const CLEARING = phrase('everything|all|clear');
@@ -48,6 +49,8 @@ const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const TO = phrase('to');
 const HAS_PLAN = phrase(PLAN_STATEMENT);
 const WITH = phrase('with');
+const HALF_OF_DAY = phrase('[am|pm]');
+const EXCUSE = phrase(`${I_AM}|(i|we) (can't|won't|${DO_NOT})|that's`);
 
 /** A title runs on over at most this many "and"s and commas to reach its date. */
 const LONGEST_REACH = 4;
@@ -152,6 +155,10 @@ function partsFromSpeech(open: Shape, next: Shape): boolean {
   );
 }
 
+/** "PM, I'm on nights": the hour is for the last item, and the rest says why. */
+const correctsHour = (open: Shape, { plain }: Shape): boolean =>
+  HALF_OF_DAY.covers(open.plain) && !open.hasDay && EXCUSE.opens(plain) && !HAS_PLAN.opens(plain);
+
 function beginsClause(
   open: Shape,
   next: Shape,
@@ -162,6 +169,7 @@ function beginsClause(
   if (open.empty || (open.repeats && next.limits && JUST_A_LIMIT.covers(next.plain))) return false;
   if (next.link !== 'pause' && next.link !== 'and') return true;
   if (CORRECTING.opens(next.words)) return open.closed;
+  if (scene.focus && correctsHour(open, next)) return true;
   // "Tomorrow, cancel the gym" and "from now on, …" are one request.
   if (next.empty || (readScope(open.plain).rest.length === 0 && !answering)) return false;
   if (opensMemory(open.plain)) {

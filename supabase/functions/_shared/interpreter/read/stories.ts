@@ -6,10 +6,10 @@ import { PLAN_STATEMENT } from './title.ts';
 
 const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed
   |took|ran|felt|fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to
-  |been up|got (up|home|back|in))`;
+  |(could|should|would) have been|been up|got (up|home|back|in))`;
 const PAST = phrase(`${PAST_VERB}|# [more] (days|sleeps|weeks) (until|to go)
   |(i|we|he|she|they) [just|already|finally|only|almost|nearly] (~ed|left|made|won|lost|drove)`);
-const LAST_DAY = phrase(`yesterday|ago|last (${WEEKDAY}|weekend|week|night|time|year)`);
+const LAST_DAY = phrase(`yesterday|ago|last (${WEEKDAY}|~day's|week's|night's|weekend|week|night|time|year)`);
 const LAST_OF = phrase('last _ (of|in)');
 /** These are past in form and still tell of a plan. */
 const NOT_PAST =

@@ -1,7 +1,7 @@
 // Reads greetings, thanks and the other things that people say and that ask for nothing.
 import type { SmallTalk } from '../../schemas/model.ts';
 import { GREETING, THANKS } from '../words/courtesy.ts';
-import { DO_NOT, I_AM, ME } from '../words/fragments.ts';
+import { DO_NOT, I_AM, ME, WEEKDAY } from '../words/fragments.ts';
 import { phrase, type Phrase } from '../words/phrase.ts';
 import type { Clause } from './clause.ts';
 
@@ -44,7 +44,7 @@ const OPENING: [SmallTalk, Phrase][] = [
     phrase(`bye|goodbye|good night|goodnight|gn|cya|ttyl|gtg|brb|[i'll] [be] back (in|soon|later)
   |(see|catch) you|(talk|speak|chat) (to you|soon|later)
   |(that's|that is|that'll be) (all|everything|it for)
-  |have a (good|nice|great|lovely) (day|night|evening|weekend|week|one)`),
+  |have a (good|nice|great|lovely) (day|night|evening|weekend|week|one|${WEEKDAY})`),
   ],
   [
     'thanks',

@@ -29,7 +29,7 @@ const FUNCTION_WORDS = wordSet(`
 const LABELS = wordSet(`
   room rm gate flight bus route platform terminal floor level suite unit flat apartment seat row court lane
   pitch studio hall building chapter chapters ch page pages section part episode season series grade year
-  number # $ £ € ₹ rs version v size age ages aged phase round table track problems questions top`);
+  number # $ £ € ₹ rs version v size age ages aged phase round table track problems questions top formula`);
 
 export const wordBefore = ({ sentence, from }: Site, distance = 1): string =>
   sentence.tokens[from - distance]?.normal ?? '';

@@ -67,6 +67,8 @@ function followsDay(candidate: Candidate): boolean {
 
 function supportsTime(candidate: Candidate, { schedule, expect }: Surroundings): boolean {
   const words = wordsIn(candidate);
+  const opensRange = looksLikeTime(candidate) && justAfter(candidate)?.said.endClock;
+  if (opensRange && !schedule.some(({ said }) => said.times)) return true;
   if (schedule.some(namesTime)) return isFurtherTime(candidate, expect);
   if (measures(candidate)) {
     // Notes put the time first: "tomorrow 5.30 dentist", "evening 6 call home".
@@ -89,6 +91,7 @@ function supportsTime(candidate: Candidate, { schedule, expect }: Surroundings):
     return looksLikeTime(candidate) || candidate.from === 0 || !!after.said.dayParts;
   if (isBeside(candidate, ({ kind }) => ['zone', 'bound', 'exclusion'].includes(kind))) return true;
   if (words[0] === 'on' || words.includes('and')) return false;
+  if (wordBefore(candidate) === ',' && words[0]?.includes('.')) return schedule.some(namesDay);
   return words.length > 1 && (words.length === 2 || schedule.some(namesDay));
 }
 

@@ -45,6 +45,7 @@ const SPELLINGS: Record<string, string> = {
   except: 'excpt exept execpt',
   excluding: 'excl',
   later: 'l8r',
+  anything: 'owt anythin anyting',
   about: 'abt',
   approximately: 'approx',
   and: '& n',

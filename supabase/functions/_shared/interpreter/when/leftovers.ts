@@ -35,6 +35,7 @@ const DENIES_LAST = wordSet('off closed cancelled canceled holiday skipped');
 const PERIODS = wordSet('days week weeks weekend weekends fortnight month months years');
 const AFTER_PERIOD = wordSet('of out in only on off then and is are');
 const ORDINAL_ENDINGS = wordSet('st nd rd th');
+const DAY_LETTERS = wordSet('m t w r f tu th sa su');
 const CLOCK_ENDINGS = wordSet("am pm o'clock");
 const OPENS_REQUEST = wordSet(
   'remind invite check tell warn let also please add send ping alert then thanks can could it make',
@@ -161,6 +162,10 @@ function isUnknownZone({ word, at, spanBefore }: Leftover): boolean {
   return isOwner && at(1) === 'time' && !!spanBefore?.said.times;
 }
 
+/** "Lab R 2-5pm": a timetable's letter for a weekday, or the name of the lab. */
+const isDayLetter = ({ word, hasDay, repeats, spanAfter, kindAt }: Leftover) =>
+  DAY_LETTERS.has(word) && !hasDay && !!spanAfter?.said.times && (repeats || kindAt(1) === 'digits');
+
 const isSlipFor = (word: string, targets: string[]) =>
   !targets.includes(word) && !NOT_SLIPS.has(word) && !!nearestWord(word, targets);
 
@@ -195,6 +200,7 @@ const SIGNS = [
   isUnknownRepetition,
   isImpossible,
   isUnknownZone,
+  isDayLetter,
   isSlipBeforeDay,
   isSlipForMonth,
   isVague,

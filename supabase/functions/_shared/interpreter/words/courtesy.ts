@@ -17,6 +17,7 @@ export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
 const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
+  |so you know
   |heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}|yes|sure|alright|anyway|lol|haha
   |omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing
   |(title|what|when|time|date) :|before i forget|quick (one|question)

@@ -80,7 +80,8 @@ export const FORMS: Form[] = [
     alwaysAlert: false,
   },
   {
-    wording: phrase(`(${NOTIFY}|(send|give|show|get|include|attach|add) [${ME}]|${I_WANT}|with|plus
+    wording:
+      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${I_WANT}|with|plus
   |(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: true,

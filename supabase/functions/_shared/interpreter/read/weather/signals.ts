@@ -1,6 +1,7 @@
 // The words that name a kind of weather, and the rule that each stands for.
 import { toCelsius, type Units } from '../../../schemas/account.ts';
 import type { WeatherWish } from '../../requests.ts';
+import { tokenise } from '../../text/tokenise.ts';
 import type { Stretch } from '../../when/index.ts';
 import { readSpans } from '../../when/index.ts';
 import { phrase, type Phrase, type Words } from '../../words/phrase.ts';
@@ -64,14 +65,14 @@ const CELSIUS = phrase('c|°c|celsius|centigrade|celcius');
 const NO_TEMPERATURE = phrase("%|percent|am|pm|o'clock|minute|minutes|hour|hours|days|weeks|people|mph|km|s");
 const LONGEST_NUMBER = 4;
 
-/** The longest number that the words open with. Each length is read alone, so that "5" is never a time. */
+/** The longest number that the words open with. Each length is read after a label, so that it is never a time. */
 function numberAt(words: Words, from: number): { value: number; to: number } | null {
   const first = words[from];
   if (first?.kind === 'digits') {
     return Number.isNaN(Number(first.normal)) ? null : { value: Number(first.normal), to: from + 1 };
   }
   for (let length = Math.min(LONGEST_NUMBER, words.length - from); length > 0; length -= 1) {
-    const [span] = readSpans(words.slice(from, from + length));
+    const [span] = readSpans([...tokenise('number'), ...words.slice(from, from + length)]);
     const whole = span?.kind === 'number' && span.to - span.from === length;
     if (whole && span.amount !== undefined) return { value: span.amount, to: from + length };
   }

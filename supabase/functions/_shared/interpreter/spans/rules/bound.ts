@@ -111,6 +111,7 @@ const BOUNDS = [
   )
     .as(PLAIN)
     .inSeries(),
+  clause('bound', `for? a? block|course|pack|series of <number> ${SESSIONS}?`, counted).as(PLAIN).inSeries(),
   clause('bound', `${ENDING} after! <number> more? ${SESSIONS}?`, counted),
   clause('bound', `${ENDING} after|in! <length>`, (lasting) => lasting.unit !== 'minute' && { lasting }),
   clause(

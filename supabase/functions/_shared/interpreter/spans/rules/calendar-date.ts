@@ -61,11 +61,11 @@ const isOrderShown = (place: number) => (site: Site) =>
 /** The number is not the start of "5pm" or "5 days". */
 const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site));
 
-/** In "half 4 May 3rd" the day comes after the month. */
+/** In "half 4 May 3rd" and "Rocky 2 May 3 at 8pm" the day comes after the month. */
 const hasNoDayAfter = (site: Site) =>
   !(
     Number(wordAfter(site)) <= 31 &&
-    ['st', 'nd', 'rd', 'th'].includes(wordAfter(site, 2)) &&
+    ['st', 'nd', 'rd', 'th', 'at'].includes(wordAfter(site, 2)) &&
     site.to - site.from === 2
   );
 
@@ -74,7 +74,8 @@ export function monthLacksDay(site: Site): boolean {
   if (wordBefore(site) === 'with' && wordBefore(site, 2) !== 'starting') return false;
   if (!isBetween(Number(wordBefore(site)), 1, 31) || isLabelled({ ...site, from: site.from - 1 }))
     return true;
-  return BEFORE_HOURS.has(wordBefore(site, 2)) || hasSense(wordBefore(site, 2), 'month');
+  const beforeTime = site.to - site.from === 2 && wordAfter(site) === 'at';
+  return beforeTime || BEFORE_HOURS.has(wordBefore(site, 2)) || hasSense(wordBefore(site, 2), 'month');
 }
 
 /** A full stop that ends "Fri." or "Sept.", and not the sentence. */

@@ -1,4 +1,5 @@
 import { clause, phrase, PLAIN, WEAK } from '../rule.ts';
+import { wordSet, type Site } from '../site.ts';
 import type { Said } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -48,6 +49,12 @@ const SEVERAL_ZONES: [names: string, chips: string[]][] = [
   ['australia|australian|aus|aussie', ['Sydney time', 'Brisbane time', 'Adelaide time', 'Perth time']],
 ];
 
+/** After the time of a call, "4pm Berlin" may name a zone or a place. */
+const HUBS = `London Berlin Paris Amsterdam Madrid Zurich Stockholm Dublin Lisbon Dubai Mumbai Bangalore Singapore
+  Hong_Kong Tokyo Seoul Sydney Melbourne Auckland New_York Boston Toronto Chicago Denver Seattle San_Francisco`;
+const REMOTE = wordSet('call zoom teams webinar sync standup meeting interview demo facetime skype');
+const isRemote = ({ sentence }: Site) => sentence.words.some((word) => REMOTE.has(word));
+
 /** The Etc zones count westwards. */
 const fixedOffset = (hours: number): string[] | false =>
   isBetween(hours, -12, 14) && [`Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`];
@@ -72,7 +79,12 @@ export const ZONE_RULES = [
 
   clause('zone', 'in? <zone>', (zones) => ({ zones })),
   clause('zone', 'in? <zone> standard|daylight|summer? time|time_zone|timezone', (zones) => ({ zones })),
-  clause('zone', 'in? my|our|local|my_local time', () => ({})).as(WEAK),
+  clause('zone', 'in? my|our|local|my_local time', () => ({ zones: [] })).as(WEAK),
+  ...[...wordSet(HUBS)].map((city) =>
+    clause('zone', city.toLowerCase(), () => whichZone([`${city.replace('_', ' ')} time`, 'My time']))
+      .as(WEAK)
+      .where(isRemote),
+  ),
   ...SEVERAL_ZONES.map(([names, chips]) =>
     clause('zone', `in? ${names} time`, () => whichZone(chips)).as(WEAK),
   ),
