@@ -91,6 +91,8 @@ export interface ChangeRequest {
 export interface RemoveRequest {
   type: 'remove';
   ref: Reference;
+  /** It was not put as a command, and holds words that were not understood. */
+  doubtful?: boolean;
   confirmed?: boolean;
   unread?: Unread;
 }

@@ -125,6 +125,8 @@ export function remove(request: RemoveRequest, scene: Scene): Outcome {
     return askScope(request, target, 'cancel', scene);
   }
 
+  if (request.doubtful && !request.confirmed && !ref.itemIds) return listAndAsk(request, each, scene);
+
   const outcomes = targets.map((one) => removalOf(one, request, selection, scene));
   return outcomes.find(({ remark }) => remark) ?? { calls: callsOf(outcomes) };
 }

@@ -32,6 +32,7 @@ const GOING_WITHOUT =
 const BEFORE_NAME =
   phrase(`(${I_AM}|(i|we) live|it's|it is) [based|located|currently] [in|near|at|from]|[based] in|near
   |use|try|invite|my (city|town|home) is|the one in`);
+const BEFORE_CITY = phrase('in|near|outside|around|from');
 const AFTER_NAME = phrase('area|right now|at the moment');
 
 function giveUp(words: Words, scene: Scene, others: Request[] = []): ModelAnswer | null {
@@ -69,6 +70,13 @@ function resumeDraft(text: string, { question, requests }: Draft, scene: Scene):
   return isUnsure(words) || isYes(words) ? run(requests, scene) : null;
 }
 
+/** "I am staying in New Delhi this week". */
+function cityIn(words: Words): string | undefined {
+  const rest = words.slice(BEFORE_CITY.find(words)?.to);
+  const names = [words, ...[3, 2, 1].map((length) => rest.slice(0, length))].map((name) => textOf(name));
+  return rest.length < words.length ? names.find((name) => findCities(name).length > 0) : undefined;
+}
+
 /** The server has calls that lack only a city or a friend. */
 function resumeCalls(
   text: string,
@@ -78,7 +86,8 @@ function resumeCalls(
 ): ModelAnswer | null {
   const words = toWords(text);
   const chip = chips[pickChip(text, chips)] ?? chips[pickByWords(words, chips)];
-  const typed = textOf(AFTER_NAME.trimEnd(BEFORE_NAME.trimStart(trimCourtesy(words))));
+  const said = AFTER_NAME.trimEnd(BEFORE_NAME.trimStart(trimCourtesy(words)));
+  const typed = (waiting.field !== 'friend' && !isNewTopic(words, scene) && cityIn(said)) || textOf(said);
   if (!chip) {
     const dropped = giveUp(words, scene);
     if (dropped || !typed) return dropped;

@@ -31,7 +31,7 @@ const COMPOUND = /\b(pick|drop|stand|check|work|catch|meet)[ -](up|off|out)/gi;
 /** Words that many titles share, and that people swap freely: "swim practice" for "Swimming lesson". */
 const WEAK_WORDS = `appointment lesson class session practice training club group reservation booking visit trip
   date night day time game match cut take taking getting going make buy buying pay paying put out off come coming see
-  have having doing new big little into over after before`;
+  teacher tutor coach instructor trainer have having doing new big little into over after before`;
 
 function stemsOf(text: string): string[] {
   const words = wordsOf(text.replace(/['’]s\b/gi, '').replace(COMPOUND, '$1$2'));

@@ -1,3 +1,4 @@
+import { tokenise } from '../text/tokenise.ts';
 import type { Slot } from '../when/index.ts';
 import { ASKING, CORRECTION, NEEDING, trimCourtesy, trimOpening } from '../words/courtesy.ts';
 import { FROM_NOW_ON, JUST_ONCE, NUDGE } from '../words/fragments.ts';
@@ -27,8 +28,10 @@ export interface Clause {
   questionMark: boolean;
 }
 
-const CORRECTS = phrase(`${CORRECTION}|instead|no|(scratch|scrap) that`);
+const CORRECTS = phrase(`${CORRECTION}|instead|no|update|amend|adjust|(scratch|scrap) that`);
 const SCOPE_FIRST = phrase(`${FROM_NOW_ON}|${JUST_ONCE}|this once|[only] for (this|next) week [only]`);
+const FROM_NOW = phrase('from now');
+const ONWARDS = phrase('on|onward|onwards|until|to|through|-');
 const LONGEST_PREAMBLE = 12;
 const MEANT = phrase('i meant [to say]|(scratch|scrap) that (,|-)');
 const COMMAND =
@@ -53,8 +56,14 @@ function pastPreamble(words: Words): Words {
     : words;
 }
 
+/** An opening "from now" is short for "from now on". */
+function withWholeScope(words: Words): Words {
+  const rest = FROM_NOW.after(words);
+  return rest?.length && !ONWARDS.opens(rest) ? [...tokenise('from now on'), ...rest] : words;
+}
+
 export function clauseOf(typed: Words, link: Link, expect?: Slot): Clause {
-  const words = pastPreamble(trimCourtesy(typed));
+  const words = withWholeScope(pastPreamble(trimCourtesy(typed)));
   const timing = new Timing(words, { expect });
   const plain = trimCourtesy(timing.rest);
   const courtesy = [...without(typed, words), ...without(timing.rest, plain)];

@@ -141,8 +141,14 @@ function completes({ request: plan }: Plan, { request: next, clause }: Plan): bo
 /** After a series, "the season runs from 14 October to 16 December" bounds it. In other words, it may. */
 function withSeason(first: Plan, second: Plan): Said[] | null {
   const { words, plain, timing } = second.clause;
-  const bounds = timing.ofKind('period', 'bound').length > 0 && !timing.says.time && !timing.says.repeat;
-  if (!bounds || !says(first.request.when).repeat || second.request.form === 'command') return null;
+  const known = says(first.request.when);
+  if (!known.repeat || timing.says.repeat || second.request.form === 'command') return null;
+  // "Nights on Mondays, my shift is 10pm to 6am": the series still lacks its time.
+  if (!known.time && timing.says.time && second.request.form === 'sentence' && second.clause.link !== 'and') {
+    const unread = timing.says.day ? { text: textOf(plain) } : undefined;
+    return merged(first, { ...second, request: { ...second.request, unread } });
+  }
+  if (timing.says.time || timing.ofKind('period', 'bound').length === 0) return null;
   return SEASON.covers(plain)
     ? merged(first, second)
     : [{ ...first, request: { ...first.request, unread: { text: textOf(words) } } }];

@@ -21,6 +21,7 @@ import { isIdea, joinPlans, type Said } from './join-plans.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
 import { isPast } from './stories.ts';
+import { PLAN_STATEMENT } from './title.ts';
 import { holdsSignal } from './weather/signals.ts';
 
 /** Gives what two neighbouring clauses come to, or null when it has nothing to say about them. */
@@ -31,6 +32,7 @@ const LIMITING = phrase(
   "not|no|never|don't|doesn't|won't|isn't|can't|closed|off|away|break|breaks|pause|pauses|skip|skips",
 );
 const REPORTING = phrase('called|rang|phoned|texted|emailed|messaged|moved|changed|rescheduled|postponed');
+const HAS_PLAN = phrase(PLAN_STATEMENT);
 const NOW = phrase('now|instead');
 const DIGITS = phrase('#');
 const BUT = phrase('but');
@@ -197,12 +199,14 @@ const moreAboutIt: Rule = (first, second, scene) => {
 };
 
 /** "Tomorrow at 5. Dentist." */
-const timeBeforePlan: Rule = ({ request: earlier, clause }, second) => {
+const timeBeforePlan: Rule = ({ request: earlier, clause }, second, { focus }) => {
   const later = second.request;
   if (earlier.type !== 'change' || !earlier.bare || clause.expect || later.type !== 'create' || later.lead) {
     return null;
   }
-  if (says(later.when).time && says(earlier.when).time) return null;
+  const isExcuse =
+    focus && later.form === 'sentence' && !says(earlier.when).day && !HAS_PLAN.opens(second.clause.typed);
+  if (isExcuse || (says(later.when).time && says(earlier.when).time)) return null;
   return [
     { ...second, request: amend(later, earlier), day: says(earlier.when).time ? undefined : earlier.when },
   ];

@@ -17,7 +17,8 @@ const NOT_FORGETTING = phrase(`(${DO_NOT} forget|fyi) [:|,] [that]`);
 const NO_FACT = phrase(`to|${ME}|when|how|what`);
 
 const HABIT = '(usually|normally|always|never|often|generally|typically|mostly|rarely|tend to)';
-const FACT = phrase(`(i|we) {really|also|much|just|do|now|still|generally|usually|actually
+const FACT = phrase(`(i|we) _ (best|better) (in|at|before|after|when|on)
+  |[these days|nowadays|lately|personally|in general|as a rule|${HABIT}] [,] (i|we) {really|also|much|just|do|now|still|generally|usually|actually
     |definitely} ([${DO_NOT} [really]|no longer] (prefer|like|love|enjoy|eat|drink|drive|live)|hate
     |dislike|avoid|can't (stand|eat)|${HABIT})
   |(i'd|i would) (rather|prefer)|prefer

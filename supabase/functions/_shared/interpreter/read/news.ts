@@ -23,7 +23,10 @@ const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED} [me|us
 const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
 const BEING =
   phrase(`(is|are|will be|should be|needs to be|has to be|(is|are) (going to|gonna) be) [now|actually]
-  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes|will (take|last))|now`);
+  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes [place]
+    |will (take [place]|last|run|go [on]|begin|meet|happen))|(will [now] be|is [now] [being]) held|now`);
+const CAN_IT = phrase('can|could');
+const BE = phrase(`be [${MOVED}] [to]|start|happen|(move|go) to`);
 const END_OF = phrase('end of');
 const CONTRACTED = phrase("~'s (at|on|in|now)");
 const THE_LAST = phrase('[my|the|our] (last|final)');
@@ -50,6 +53,9 @@ function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null 
     const verb = without(words, told);
     return { ...(splitAtTo(told) ?? splitAfterName(told, verb)), said: true, verb };
   }
+  const wish = CAN_IT.after(words);
+  const be = wish && BE.find(wish, 1);
+  if (be) return { naming: wish.slice(0, be.from), news: wish.slice(be.to), said: true, verb: [] };
   const free = readScope(words).rest;
   const moved = WAS_MOVED.find(free, 1);
   const finishing = moved

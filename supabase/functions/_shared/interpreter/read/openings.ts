@@ -52,7 +52,7 @@ const BARE_TELLING = phrase(`${TELLING}|remind|${REMINDER}`);
 /** "Remind Dad to…" can only remind the user, so the title keeps who it was for. */
 const REMINDING_OTHERS = phrase('remind _');
 const ALARM_OPENING = phrase(`(${VERB} [${ARTICLE}|#]|[a|an]) ${QUALITY} ${ALARM} ${WHICH_REPEATS}
-  |[arrange to] (wake ${ME} [up]|get ${ME} up|be woken [up]) [${ALARM}]`);
+  |${I_WANT} waking [up]|[arrange to] (wake ${ME} [up]|get ${ME} up|be woken [up]) [${ALARM}]`);
 const EVENT_OPENING = phrase(`[${VERB}] [${ARTICLE}] ${QUALITY} ${ENTRY} ${WHICH_REPEATS}
   |${VERB} [${ARTICLE}] (time|slot|something|block)|${VERB} [${ARTICLE}] ${QUALITY} _ ${CALLED}
   |${SURE_VERB} [${ME}] [up|in|down|out|off|aside] [for] [${ARTICLE} ${QUALITY}]

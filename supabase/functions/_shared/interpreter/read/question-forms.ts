@@ -44,11 +44,11 @@ export const SURELY_SHOWING = phrase(
   `(tell|show) ${ME} (my|the|all|about)|(find|look up|search for) (my|the)`,
 );
 export const HEADING =
-  phrase(`[i (want|need)] [all [of]] [my|the] {upcoming|future|daily|weekly|pending|remaining}
-  (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms)
+  phrase(`[i (want|need)|give ${ME}|hit ${ME} with] [all [of]] [my|the] {upcoming|future|daily|weekly|pending|remaining}
+  (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms|lineup|line - up|rundown|lowdown)
   |upcoming|coming up|[my|the] next|up next`);
 
-export const MY_WEEK = phrase('my (day|week|weekend|month|[weekly|daily] plan)');
+export const MY_WEEK = phrase('[hit me with] my (day|week|weekend|month|[weekly|daily] plan)');
 export const AM_I_FREE = phrase('free|busy|available');
 export const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 export const ABOUT_EVERYTHING =
@@ -115,7 +115,7 @@ export const QUESTION_WORDS =
   |soon|far|many|much|more|until|before|left|else|going [on|to]|happening|happen|happens|taking place
   |coming|lined up|in store|due|doing|look|looks|looking|like|shaping|free|busy|available|clear|around
   |again|still|already|yet|currently|exactly|supposed to|meant to|want|need [to]|have to|starting|fall
-  |falls|take place|details|detail|info|information|list|summary|overview|rundown|future|ahead|true|exists
+  |falls|take place|details|detail|info|information|list|summary|overview|rundown|lowdown|lineup|line - up|hit ${ME}|future|ahead|true|exists
   |include|includes|marked|save|saved|listed|put|add|schedule|schedules|say|says|first|earliest|earlier
   |rest|name|location|address|attending|invited|accepted|weather|forecast|rain|raining|snowing|an umbrella
   |meet|program|programme|activities|commitments|engagements|bookings|cancel|cancelled|move|moved|should

@@ -15,11 +15,13 @@ import { readReference } from './reference.ts';
 type Manner = 'outright' | 'show' | 'heading' | 'mark';
 
 const NARROWING = phrase('with|about|regarding|called|named');
+const WHAT_OF_DAY = phrase("(what|how) (does|is|has|will)|what's|how's");
 const OWN_PERIOD = phrase('(my|the) (day|week|weekend|month)');
 
 function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manner | null {
   if (forms.isQuestion({ words, plain })) return 'outright';
-  if (forms.SHOWING.opens(plain) || forms.SHOWING.opens(words)) return 'show';
+  if (forms.SHOWING.opens(plain) || forms.SHOWING.opens(words))
+    return forms.HEADING.opens(plain) ? 'heading' : 'show';
   if (questionMark && forms.AM_I_FREE.covers(plain)) return 'outright';
   const isCommand = plain[0]?.normal === 'schedule' && (plain.length > 1 || timing.says.time);
   if (forms.MY_WEEK.covers(words) || (forms.HEADING.opens(plain) && !timing.says.repeat)) {
@@ -51,6 +53,10 @@ function referenceIn(clause: Clause, scene: Scene): Reference {
   return readReference([...without(naming, period), ...current], scene).ref;
 }
 
+/** "What does tomorrow hold?" asks for the day, whatever its other words are. */
+const asksAboutDay = ({ when, name }: Reference, plain: Words): boolean =>
+  when !== undefined && WHAT_OF_DAY.opens(plain) && toWords(name).length <= 2;
+
 function isAboutSchedule(
   manner: Manner,
   { ref, focus }: QuestionRequest,
@@ -71,6 +77,7 @@ function isAboutSchedule(
       onSchedule ||
       pointed ||
       whether ||
+      asksAboutDay(ref, plain) ||
       forms.ABOUT_EVERYTHING.occursIn(words) ||
       forms.ABOUT_ONE.occursIn(words)
     );
@@ -109,6 +116,7 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
     wants: wantsOf(ref, plain),
     general:
       (forms.ABOUT_EVERYTHING.occursIn(words) ||
+        asksAboutDay(ref, plain) ||
         (manner === 'show' && ref.when !== undefined && !ref.many)) &&
       !NARROWING.occursIn(plain.slice(2)),
   };

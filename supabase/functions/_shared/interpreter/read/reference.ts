@@ -60,7 +60,7 @@ const PADDING =
   phrase(`it|this|that|them|those|these|one|ones|item|items|entry|entries|thing|things|stuff|plan
   |plans|task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest
   |same|current|scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled
-  |regarding|referencing|that's|i'm|i've|we're|i'd|only|just|again|too|as well|now|whole|entire|occurrence|occurrences
+  |regarding|referencing|that's|i'm|i've|we're|i'd|not (needed|required)|only|just|again|too|as well|now|whole|entire|occurrence|occurrences
   |pending|existing|usual|regular|after all|a (bit|little)|slightly|"|'`);
 const EDGE =
   phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which

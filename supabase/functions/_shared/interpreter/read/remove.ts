@@ -1,12 +1,15 @@
 // Reads a clause as a request to delete, skip, stop or bring back something.
-import { matchName } from '../find/names.ts';
+import { matchName, namesItem } from '../find/names.ts';
 import { isKnown } from '../find/targets.ts';
 import type { Reference, RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { isContentWord } from '../spans/site.ts';
+import { textOf } from '../text/tokenise.ts';
 import { says } from '../when/index.ts';
-import { CALENDAR, DO_NOT, I_AM, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
+import { CALENDAR, DO_NOT, I_AM, I_WILL, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
+import { toWords } from '../words/words.ts';
 import { afterCommand, wordsBesides, type Clause } from './clause.ts';
 import { readReference } from './reference.ts';
 import { isHearsay } from './stories.ts';
@@ -58,11 +61,14 @@ const WORDINGS: Wording[] = [
     implies: { many: true },
   },
   {
-    opens: phrase(`[${I_AM}] (skip|skipping|pause|suspend)|${I_AM} (gonna|going to) (skip|miss)`),
+    opens: phrase(`[${I_AM}] (skip|skipping|pause|suspend)|${I_AM} (gonna|going to) (skip|miss)
+  |${I_AM} missing|${I_WILL} [have to] (skip|miss|pass on|sit out)|count ${ME} out (of|for)
+  |[i|we] (won't|will not|can't) be (at|in)`),
     implies: { scope: 'one' },
   },
+  { opens: phrase(`[${I_WILL}|${I_AM}] (give|giving)`), holds: phrase('a miss'), implies: { scope: 'one' } },
   {
-    opens: phrase(`stop|end|no more|discontinue|(turn|switch|shut) off
+    opens: phrase(`stop|end|quit|give up|drop out of|no more|discontinue|(turn|switch|shut) off
   |[i|we|i've|we've] [have] (quit|stopped|dropped|(gave|given) up)
   |${I_AM} (quitting|stopping|dropping|giving up|(done|finished) with)|(i|we) no longer [${GOING}|want]`),
     implies: { scope: 'following' },
@@ -71,6 +77,7 @@ const WORDINGS: Wording[] = [
     opens: phrase('take|knock|cross|scratch|strike|turn|switch|call'),
     holds: phrase(`off [of]|out of (my|the) ${CALENDAR}`),
   },
+  { opens: phrase('take (it|that|them)'), holds: phrase('out') },
   {
     opens: phrase('mark|tick|check'),
     holds: phrase('[as] (done|complete|completed|finished)'),
@@ -92,9 +99,9 @@ const WORDINGS: Wording[] = [
   {
     holds: phrase(`[is|are|was|has|have|got|needs to|should|can|to] [been|be|being|got] ${GONE}
   |(is|are|~'s) off
-  |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed|being held)
+  |(isn't|aren't|[is|are] (not|no longer)) (happening|on|there|running|going ahead|needed|required|necessary|being held)
   |(won't|will not) [be] (held|happen|happening|run|running|on|(take|taking) place|meet|(go|going) ahead)
-  |(is|are) suspended|fell through
+  |(is|are|~'s|will be) (suspended|shut|closed)|fell through
   |bailed on|pulled out of`),
   },
 ];
@@ -104,7 +111,8 @@ const ABOUT_SCHEDULE = phrase(
   `${SCHEDULE_NOUN}|everything|(my|the) [whole|entire] (day|week|weekend|morning|afternoon|evening)`,
 );
 const WHOLE_DAY = phrase('(my|the) [whole|entire] day');
-const NO_REMOVAL = phrase(`(drop|stop) (off|by|in|at)|drop _ [_] (off|at)|end of|no (problem|worries|idea|way)
+const NO_REMOVAL =
+  phrase(`(drop|stop) (off|by|in|at)|drop _ [_] (off|at)|end of|no (problem|worries|idea|way|change|changes|rush|news)
   |[i|we] ${DO_NOT} want to`);
 const FROM = phrase('from');
 const UNTIL = phrase('from {_} (to|until|through|-)');
@@ -136,6 +144,17 @@ function withoutFrom(words: Words, scene: Scene): Words {
   return isSeries || ref.scope ? words : without(words, from);
 }
 
+/** A title that only describes the next word: "no gym buddy this week" cancels no gym. */
+function isCompound(name: string, { items }: Scene): boolean {
+  const words = toWords(name);
+  const end = words.findLastIndex((word) => isContentWord(word) && namesItem(word.text, items)) + 1;
+  return (
+    end > 0 &&
+    isContentWord(words[end]) &&
+    matchName({ name: textOf(words, end - 1, end + 1) }, items).loose === true
+  );
+}
+
 function removalIn(words: Words, wording: Wording, clause: Clause, scene: Scene): RemoveRequest | null {
   const { sure, needsName, implies = {} } = wording;
   const { ref, unread } = readReference(
@@ -152,7 +171,8 @@ function removalIn(words: Words, wording: Wording, clause: Clause, scene: Scene)
   // "No more gym this week" ends nothing.
   const implied = ref.when && says(ref.when).day ? undefined : implies.scope;
   const { scope = implied, sort = implies.sort, many = meansAll || undefined } = ref;
-  return { type: 'remove', ref: { ...ref, scope, sort, many }, unread };
+  const doubtful = !sure && isCompound(ref.name, scene);
+  return { type: 'remove', ref: { ...ref, scope, sort, many }, doubtful, unread };
 }
 
 export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {

@@ -3,13 +3,11 @@ import { formatDayTime } from '../../time/format.ts';
 import { toLocal } from '../../time/zone.ts';
 import { factsAbout } from '../find/facts.ts';
 import { namesItem } from '../find/names.ts';
-import { isSaved } from '../find/targets.ts';
-import type { CreateRequest, Request } from '../requests.ts';
+import type { Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { ME } from '../words/fragments.ts';
 import { phrase } from '../words/phrase.ts';
-import { readBuried } from './buried.ts';
 import { clauseOf, type Clause } from './clause.ts';
 import { readCorrection } from './correction.ts';
 import { readCreate } from './create.ts';
@@ -17,18 +15,15 @@ import { readEdit } from './edit.ts';
 import { readInvite } from './invite.ts';
 import { readMemoryCommand, readStatedFact } from './memory.ts';
 import { readMove } from './move.ts';
-import { readNews } from './news.ts';
 import { opensReminder } from './openings.ts';
 import { holdsQuestion, isQuestion } from './question-forms.ts';
 import { readQuestion } from './question.ts';
-import { readReference } from './reference.ts';
 import { readRemove, wantsGone } from './remove.ts';
 import { readRestore } from './restore.ts';
 import { readSnooze } from './snooze.ts';
-import { isPast, planLikeness } from './stories.ts';
+import { OFF_TOPIC, readStatement } from './statement.ts';
+import { isPast } from './stories.ts';
 import { forbids, readSmallTalk } from './talk.ts';
-
-const OFF_TOPIC: Request = { type: 'talk', about: 'off_topic' };
 
 const ABOUT_ME = phrase("i|my|me|i'm|our");
 const MY_DETAIL = phrase("(what's|what is|what are|who's|who is) my");
@@ -39,11 +34,6 @@ const ANSWERING_INVITE = phrase("(accept|decline|reject) (the|my|that|this|it|~'
 const UNINVITING = phrase(
   'uninvite|disinvite|un - invite|(cancel|withdraw|delete|remove|take back) [_] (invite|invitation)',
 );
-/** A statement with one of these may be about a saved item, in a wording that no reader knows. */
-const SOUNDS_CHANGED =
-  phrase(`moved|rescheduled|pushed|postponed|changed|switched|swapped|bumped|delayed|cancelled|instead
-  |can only (do|make)|running (late|behind)|new time`);
-const INSTEAD = phrase('instead');
 const SUGGESTING = phrase('(how|what) about');
 /** "Remind me when my haircut is" asks, and these do not. */
 const REMINDING_WHEN = phrase(
@@ -81,23 +71,6 @@ function readAsked(clause: Clause, scene: Scene): Request | null {
     return remembered || MY_DETAIL.opens(words) ? { type: 'memory', action: 'recall', text } : OFF_TOPIC;
   }
   return remembered && question.ref.name ? { ...question, recall: text } : question;
-}
-
-function readStatement(plan: CreateRequest, clause: Clause, scene: Scene): Request {
-  const text = textOf(clause.words);
-  const news = readNews(clause, scene);
-  if (news) return news.sure ? news.change : { type: 'doubt', text, plan, change: news.change };
-  const buried = readBuried(clause, scene);
-  if (buried) return buried;
-  const likeness = planLikeness(clause);
-  if (likeness !== 'talk' && clause.timing.says.time && SOUNDS_CHANGED.occursIn(clause.typed)) {
-    const { ref } = readReference(clause.plain, scene);
-    const change =
-      ref.name && isSaved(ref, scene) ? ({ type: 'change', ref, when: plan.when } as const) : undefined;
-    if (change || !INSTEAD.occursIn(clause.typed)) return { type: 'doubt', text, plan, change };
-  }
-  if (likeness === 'doubtful' && clause.timing.says.time) return { type: 'doubt', text, plan };
-  return likeness === 'plan' ? plan : OFF_TOPIC;
 }
 
 function readOrder(clause: Clause, scene: Scene): Request {

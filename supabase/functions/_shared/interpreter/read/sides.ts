@@ -82,6 +82,9 @@ export function splitAfterName(words: Words, verb?: Words): Sides {
 /** On a series, "at 6 next week" and "at 6 until March" pick occurrences, and give no new date or end. */
 function withPeriodNamed({ naming, news }: Sides, scene: Scene): Sides {
   const timing = new Timing(news, { expect: 'time' });
+  // "Half an hour later on Saturday"
+  const days = timing.when.shift?.unit === 'minute' ? timing.wordsOf('date', 'period') : [];
+  if (days.length > 0) return { naming: [...naming, ...days], news: without(news, days) };
   const ends = timing.spans.filter(({ said }) => said.end ?? said.lasting);
   const period = within(news, [...timing.ofKind('period'), ...ends]);
   if (period.length === 0 || !timing.says.time || timing.ofKind('date', 'repeat').length > 0) {

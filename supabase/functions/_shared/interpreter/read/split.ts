@@ -3,7 +3,7 @@ import { namesItem } from '../find/names.ts';
 import type { Scene } from '../scene.ts';
 import { textOf, type Token } from '../text/tokenise.ts';
 import type { Slot, SpanKind } from '../when/index.ts';
-import { ASKING, CORRECTION, NEEDING, trimCourtesy } from '../words/courtesy.ts';
+import { ASKING, CORRECTION, NEEDING, trimCourtesy, UPDATING } from '../words/courtesy.ts';
 import { DO_NOT, I_AM, I_WILL, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { DAY_KINDS, Timing } from '../words/timing.ts';
@@ -27,7 +27,7 @@ import { PLAN_STATEMENT } from './title.ts';
 export const EDITING =
   phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone
   |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget
-  |(take|knock|cross) (it|that|them) (off|out)|(scrap|bin|ditch|axe) (it|them)`);
+  |(take|knock|cross) (it|them|that [_] [_]) (off|out)|(scrap|bin|ditch|axe) (it|them)`);
 const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
 const CLEARING = phrase('everything|all|clear');
@@ -50,6 +50,7 @@ const TO = phrase('to');
 const HAS_PLAN = phrase(PLAN_STATEMENT);
 const WITH = phrase('with');
 const HALF_OF_DAY = phrase('[am|pm]');
+const JUST_UPDATE = phrase(UPDATING);
 const EXCUSE = phrase(`${I_AM}|(i|we) (can't|won't|${DO_NOT})|that's`);
 
 /** A title runs on over at most this many "and"s and commas to reach its date. */
@@ -167,6 +168,7 @@ function beginsClause(
   scene: Scene,
 ): boolean {
   if (open.empty || (open.repeats && next.limits && JUST_A_LIMIT.covers(next.plain))) return false;
+  if (JUST_UPDATE.covers(trimCourtesy(next.words))) return false;
   if (next.link !== 'pause' && next.link !== 'and') return true;
   if (CORRECTING.opens(next.words)) return open.closed;
   if (scene.focus && correctsHour(open, next)) return true;

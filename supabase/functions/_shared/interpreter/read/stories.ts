@@ -45,6 +45,8 @@ const PLACING =
   |(that|which|who|when|if|what) [_] (is|are)|there (is|are)|it is (my|our|the|~'s)`);
 const OPENS_DESCRIBING = phrase('(is|are) (a|an|so|such|no|like|way|just)');
 
+const BEING = phrase('is ~ing|has [been]|needs');
+
 const PROSE_LENGTH = 6;
 const PLANNING = phrase(`${PLAN_STATEMENT}|(is|are|~'s) ~ing|i|we`);
 const SPEECH =
@@ -89,6 +91,8 @@ export function planLikeness(clause: Clause): 'plan' | 'doubtful' | 'talk' {
       ? 'doubtful'
       : 'talk';
   }
+  // "This week is dragging"
+  if (!time && timing.ofKind('period').some(({ to }) => BEING.lengthAt(clause.words, to) > 0)) return 'talk';
   if (OPENS_DESCRIBING.opens(plain) && !day) return 'talk';
   if (DESCRIBING.occursIn(PLACING.cut(plain))) return isComplete ? 'doubtful' : 'talk';
 

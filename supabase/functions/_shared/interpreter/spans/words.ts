@@ -31,7 +31,9 @@ const SLIPS = new Map([
 ]);
 
 const TAKES_POSSESSIVE = wordSet('today tomorrow tonight yesterday weekend st nd rd th');
-const NAMES_ONE_DAY = wordSet('cancel skip move delete remove reschedule push change for about');
+const NAMES_ONE_DAY =
+  wordSet(`cancel skip move delete remove reschedule push change for about cancelling skipping
+  moving miss missing make drop scrap ditch bin shift postpone bump attend attending`);
 
 const sameLetters = (word: string, other: string): boolean =>
   [...word].every((letter) => other.includes(letter)) && [...other].every((letter) => word.includes(letter));

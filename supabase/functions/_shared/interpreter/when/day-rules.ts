@@ -240,8 +240,19 @@ function rulesInAllMonths(pattern: Pattern, frame: Frame): DayRule[] {
   return cycleRules(days, step * 7, weekdaysOf(pattern, frame));
 }
 
+/** "6 days a week, Sunday off" names its days by the ones left out. */
+function withDaysLeft(pattern: Pattern, { except }: Frame): Pattern {
+  const { often } = pattern;
+  const weekdays = without(
+    [...WEEKDAYS.keys()],
+    except.flatMap((exclusion) => exclusion.weekdays ?? []),
+  );
+  const fits = often?.unit === 'week' && often.count === weekdays.length && !pattern.weekdays;
+  return fits ? { ...pattern, weekdays } : pattern;
+}
+
 export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
-  const pattern = atQuarterEnds(settleEverySecond(said, frame.firstDay), frame.firstDay);
+  const pattern = atQuarterEnds(settleEverySecond(withDaysLeft(said, frame), frame.firstDay), frame.firstDay);
   const { every, weekdays, nthDays, rota, stepMin, months = ALL_MONTHS } = pattern;
   const isOpen = !(every ?? weekdays ?? nthDays ?? rota ?? stepMin);
   if (isOpen || (every && (every.count < 1 || every.count > LARGEST_INTERVAL))) {

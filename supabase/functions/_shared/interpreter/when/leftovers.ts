@@ -96,6 +96,16 @@ function namesUnknownDays(leftover: Leftover): boolean {
   return isIn(MOVABLE_DAYS, leftover, 1) || (word !== 'on' && SEASONS.has(at(distance)));
 }
 
+/** "…, term 2 only", "…, summer". */
+function trailsSeries(leftover: Leftover): boolean {
+  const { word, at, repeats, spanBefore } = leftover;
+  if (!repeats || !spanBefore || leftover.kindAt(0) === 'mark') return false;
+  const endsInOnly = [1, 2, 3].some(
+    (ahead) => at(ahead) === 'only' && at(ahead - 1) && !isNounAt(leftover, ahead + 1),
+  );
+  return endsInOnly || (SEASONS.has(word) && (!isNounAt(leftover, 1) || SEASONS.has(at(1))));
+}
+
 /** "Except Sundays and bank holidays". */
 function continuesExclusion({ word, at, kindAt, spanBefore }: Leftover): boolean {
   if (spanBefore?.kind !== 'exclusion' || !['and', 'or', 'nor', '/', '+'].includes(word)) return false;
@@ -192,6 +202,7 @@ const isVague = (leftover: Leftover) =>
 const SIGNS = [
   isLimiter,
   namesUnknownDays,
+  trailsSeries,
   continuesExclusion,
   continuesList,
   deniesNearbyDay,

@@ -17,7 +17,7 @@ export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
 const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
-  |so you know
+  |so you know|honestly|tbh|fwiw|ngl|unfortunately|sadly|oh man
   |heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}|yes|sure|alright|anyway|lol|haha
   |omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing
   |(title|what|when|time|date) :|before i forget|quick (one|question)
@@ -27,7 +27,7 @@ const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|bu
 export const ASKING = `((can|could|would|will|may|cud) you [be able to|mind]|do you mind
   |(can|could|may|shall) (i|we)|${I_WANT} you to|(is it|would it be) possible [for you] to
   |([do you] (think|reckon)|[is there] any (chance|way)) (you|we|i) (can|could)
-  |[i was] wondering if (you|we|i) (can|could)|if you (can|could)|you (can|could|may|should)|go ahead and
+  |[i was] wondering if (you|we|i) (can|could)|if you (can|could)|you (can|could|may|should)|any chance of|go ahead and
   |(make|be) sure (to|you)|let's|let us|how about we|why don't (you|we)|do me a (favour|favor) [and]
   |please|kindly)`;
 
@@ -39,10 +39,13 @@ const OPENING = phrase(
   `${GREETING}|${THANKS}|${CORRECTION}|${ADDRESSEE}|${INTERJECTION}|${ASKING} {maybe|possibly|quickly}
   |${NEEDING}|${WANTING}`,
 );
+/** After news of a change: "…, please update it". */
+export const UPDATING = `(update|amend|adjust|correct)
+  [it|that|this|the (time|date|same)|[my|the] (calendar|diary)] [accordingly]`;
 const CLOSING =
   phrase(`${THANKS}|please|for (me|us)|x|xx|xxx|too|as well|also|tho|though|then|sorry|okay|lol|haha
   |btw|actually|instead|mate|buddy|if (you can|you could|possible|that's okay|you don't mind)
-  |, (will|would|can|could) you|, ${ADDRESSEE}|oh|and|but`);
+  |, (will|would|can|could) you|, ${ADDRESSEE}|(,|.|!|-|so|please|kindly) [${ASKING}] ${UPDATING}|oh|and|but`);
 /** In "say thanks" and "thank you cards" the courtesy is the subject. */
 const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);
 const ABOUT_THANKS = phrase('thank you (card|cards|note|notes|letter|letters|gift|dinner|lunch|drinks)');

@@ -81,7 +81,7 @@ export const FORMS: Form[] = [
   },
   {
     wording:
-      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${I_WANT}|with|plus
+      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${I_WANT}|with|plus|let ${ME} (have|see|get)
   |(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: true,
@@ -102,4 +102,10 @@ export const FORMS: Form[] = [
 export const FOLLOW_UP = phrase(
   `{${CHANGE}|it|that|this|to|for|the|just|only|no|,|also|and|add|what about|${GLUE}} ${SIGNALS} [${NOUN}]`,
 );
+/** "The rain alert is no use, remove it": the two halves may stand far apart. */
+export const THE_CHECK = phrase(`(the|that|this|my|those) ${SIGNALS} ${NOUN}`);
+export const UNWANTED = phrase(`[please|so|just|you can|can you] (${REMOVE} (it|that|them)
+    |(turn|switch|take) (it|that|them) off)
+  |([is|are] (not|no longer)|isn't|aren't) (required|needed|necessary|wanted) [any more|anymore]
+  |(can|should) (go|be (removed|deleted|cancelled|stopped))`);
 export const BARE_REMOVAL = phrase(`${REMOVE} ${ARTICLES} ${SIGNAL}`);

@@ -45,6 +45,7 @@ const BEFORE =
 const THE_MORNING = phrase('[on|in] (the|that) morning (of|before)|that morning');
 const NOTICE = phrase("['] [of] (notice|warning|lead [time]|heads [-] up)");
 const FOR = phrase('for');
+const MOVING = phrase('move|make|shift|bring|push|pull|start|starts');
 const LONGEST_TOWN = 3;
 
 /** The words of "tell me", unless they begin a reminder or a question of their own. */
@@ -134,10 +135,16 @@ function readRest(rest: Words, words: Words): Pick<LiftedWeather, 'city' | 'at' 
   };
 }
 
-/** With no time of day for it to be the length of, "2h" is a lead too. So is "3 hours' notice". */
+/** With no time of day for it to be the length of, "2h" is a lead too. So are "3 hours' notice" and "2 hours earlier". */
 function leadsIn(timing: Timing): Lead[] {
   const { words, spans, latent } = timing;
-  const stated = timing.ofKind('lead');
+  const earlier = [...spans, ...latent].flatMap((span) => {
+    const { shift } = span.said;
+    return shift?.unit === 'minute' && shift.count < 0 && !MOVING.occursIn(words)
+      ? { ...span, amount: -shift.count }
+      : [];
+  });
+  const stated = [...timing.ofKind('lead'), ...earlier];
   const lengths = [...spans, ...latent].filter(({ kind }) => kind === 'length');
   const notices = lengths.map((span) => ({ ...span, to: span.to + NOTICE.lengthAt(words, span.to) }));
   const implied = notices.filter(

@@ -8,7 +8,18 @@ import { ME, NUDGE } from '../../words/fragments.ts';
 import { phrase, without, type Phrase, type Words } from '../../words/phrase.ts';
 import { Timing } from '../../words/timing.ts';
 import { runsOf } from '../../words/words.ts';
-import { BARE_REMOVAL, FOLLOW_UP, FORMS, IF_FORM, LOOSE_IF, NOTIFY, WITH_LEAD, type Form } from './forms.ts';
+import {
+  BARE_REMOVAL,
+  FOLLOW_UP,
+  FORMS,
+  IF_FORM,
+  LOOSE_IF,
+  NOTIFY,
+  THE_CHECK,
+  UNWANTED,
+  WITH_LEAD,
+  type Form,
+} from './forms.ts';
 import { PAUSE, type Outline } from './outline.ts';
 
 /** One wording, such as "check for rain or snow". */
@@ -35,6 +46,8 @@ const ADDING = phrase('also|and|add|too|as well|plus|what about');
 const PLAINLY_WEATHER = phrase(
   "weather|forecast|forecasts|conditions|what|what's|how|summary|rundown|overview|the",
 );
+
+const LONGEST_TIME = 4;
 
 export const tokensOf = (mentions: Mention[]): Words => mentions.flatMap(({ tokens }) => tokens);
 
@@ -104,7 +117,9 @@ function inForms(outline: Outline, scene: Scene): Mention[] {
 
 function standsApart(said: Words, outline: Outline, scene: Scene): boolean {
   const first = outline.signals.get(said[0]);
-  const followsNoun = first && isContentWord(outline.words[first.from - 1]);
+  const earlier = outline.words.slice(0, first?.from ?? 0).slice(-LONGEST_TIME);
+  const followsNoun =
+    isContentWord(earlier.at(-1)) && new Timing(earlier).spans.at(-1)?.to !== earlier.length;
   return !followsNoun && !describesNoun(said, outline, scene) && !new Timing(said).says.anything;
 }
 
@@ -141,11 +156,20 @@ function bareRemoval(said: Words, outline: Outline): Mention[] {
   return tokens.length > 0 && isWeather ? [{ form: { action: 'remove' }, tokens }] : [];
 }
 
+function laterRemoval(said: Words): Mention[] {
+  const [check, unwanted] = [THE_CHECK.wordsIn(said), UNWANTED.wordsIn(said)];
+  return check.length > 0 && unwanted.length > 0
+    ? [{ form: { action: 'remove' }, tokens: [...check, ...unwanted] }]
+    : [];
+}
+
 export function findMentions(outline: Outline, scene: Scene): Mention[] {
   const said = trimCourtesy(outline.tokens);
   if (ASKING_WHETHER.opens(said) && outline.leads.length === 0) return [];
   const worded = inForms(outline, scene);
-  const removal = worded.some(({ form }) => form.action === 'remove') ? [] : bareRemoval(said, outline);
+  const removal = worded.some(({ form }) => form.action === 'remove')
+    ? []
+    : [...bareRemoval(said, outline), ...laterRemoval(said)];
   if (removal.length > 0) return removal;
 
   const mentions = [...worded, ...looseMentions(outline, worded, scene)]

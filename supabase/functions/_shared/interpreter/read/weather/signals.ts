@@ -25,7 +25,8 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
     { rule: 'rain' },
     phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling
   |showers|pour|pouring|pours|downpour|precipitation|storm|storms|stormy|thunderstorm|thunderstorms
-  |chucking it down|(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella
+  |(chuck|chucks|chucking|tip|tips|tipping|bucket|bucketing|lash|lashing|piss|pissing|pelting) [it] down
+  |(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella
   |brolly (check|alert|warning)`),
   ],
   [{ rule: 'rain', alwaysAlert: true }, phrase('dry')],

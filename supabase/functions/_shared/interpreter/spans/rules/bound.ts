@@ -7,13 +7,15 @@ import type { Days, Said } from '../values.ts';
 import { offset, TODAY } from '../days.ts';
 import { isBetween } from './number.ts';
 
-const STARTING = 'starting|starts|start|started|beginning|begins|begin|commencing|effective|kicking_off';
+const STARTING =
+  'starting|starts|start|started|beginning|begins|begin|commencing|commences|effective|kicking_off|kicks_off|resumes|resuming|starts_back|starting_back';
 const FIRST_ONE = 'first|next|1_st';
-const ENDING = 'ending|ends|end|finishing|finishes|finish|stopping|stops|stop';
+const ENDING =
+  'ending|ends|end|finishing|finishes|finish|stopping|stops|stop|wraps_up|wrapping_up|concludes|concluding';
 const UNTIL = 'until|up_until|up_to|upto|from_now_until|from_now_to|now_until';
 const THROUGH =
   'through|through_to|through_until|from_now_through|now_through|up_to_and_including|until_and_including';
-const ONE = 'one|session|class|lesson|day|time|date|meeting|shift|dose|payment|occurrence';
+const ONE = 'one|session|class|lesson|day|day_back|night|time|date|meeting|shift|dose|payment|occurrence';
 const SESSIONS =
   'times|occurrences|sessions|classes|lessons|visits|appointments|meetings|doses|payments|treatments|reminders|repeats|installments|instalments';
 

@@ -25,6 +25,7 @@ const MEASURES = wordSet(
 );
 const FRACTIONS = wordSet('1/1 1/2 1/3 1/4 2/3 3/4 24/7');
 const BEFORE_HOURS = wordSet('at to - by until and half past around');
+const SUFFIXES = ['st', 'nd', 'rd', 'th'];
 const NEGATIONS = wordSet('not except excluding skip skipping');
 
 function numeric(digits: string, separator: string): Days | false {
@@ -65,13 +66,15 @@ const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site));
 const hasNoDayAfter = (site: Site) =>
   !(
     Number(wordAfter(site)) <= 31 &&
-    ['st', 'nd', 'rd', 'th', 'at'].includes(wordAfter(site, 2)) &&
+    [...SUFFIXES, 'at'].includes(wordAfter(site, 2)) &&
     site.to - site.from === 2
   );
 
 /** In "8 May 9-11" the month already has its day. In "at 8 May 9" it has not. After "with" it is a name. */
 export function monthLacksDay(site: Site): boolean {
   if (wordBefore(site) === 'with' && wordBefore(site, 2) !== 'starting') return false;
+  if (SUFFIXES.includes(wordBefore(site)))
+    return hasSense(wordBefore(site, 3), 'month') || !Number(wordBefore(site, 2));
   if (!isBetween(Number(wordBefore(site)), 1, 31) || isLabelled({ ...site, from: site.from - 1 }))
     return true;
   const beforeTime = site.to - site.from === 2 && wordAfter(site) === 'at';

@@ -209,7 +209,9 @@ const CLAUSES = [
   clause('time', `${ENDING}! at|by|around? <clock>`, (endClock) => ({ endClock })),
   clause('time', 'sometime|anytime? after|past|later_than! <clock>', (clock) => ({ after: clock })),
   clause('time', 'sometime|anytime? before! <clock>', (clock) => ({ before: clock })),
-  clause('time', 'at? the? same time|day_and_time|time_and_day|slot', () => ({ sameTime: true })),
+  clause('time', 'at? the? same time|times|timing|timings|hour|hours|day_and_time|time_and_day|slot', () => ({
+    sameTime: true,
+  })),
   clause('time', 'at|around? this time <date>', (date) => ({ days: [date], fromNowMin: 0 })),
   clause('time', 'to|until! the? end_of_the_day|end_of_day|eod', () => ({
     doubt: {

@@ -1,13 +1,17 @@
 // What a series leaves out.
 import { isPlainWeekday } from '../days.ts';
 import { AND, clause, listOf, phrase } from '../rule.ts';
-import { standsAlone, wordsIn, type Site } from '../site.ts';
+import { after, not, standsAlone, wordsIn, type Site } from '../site.ts';
 import type { Days } from '../values.ts';
 
 const EXCEPT =
   "except|except_for|excepting|excluding|exclude|apart_from|aside_from|other_than|not|but_not|just_not|though_not|and_not|not_including|never|but_never|save_for|barring|with_the_exception_of|instead_of|rather_than|unless_it's|unless_its|unless_it_is";
 const SKIPPING =
   "but|bar|besides|minus|without|no|skip|skipping|but_skip|and_skip|leave_out|leaving_out|omit|off|nothing|none|closed|away|i'm_away|we're_away|with_a_break|break|pause|paused";
+
+const CANNOT = "can't|won't|will_not|don't|do_not|doesn't|does_not|isn't|is_not";
+const TAKING_PLACE =
+  'do|make|make_it|meet|meeting|run|running|go|come|attend|play|work|need_it|on|held|there';
 
 /** "August" and "Monday to Wednesday" are left out every time they come round. */
 function isSet(days: Days): boolean {
@@ -66,6 +70,13 @@ export const EXCLUSION_RULES = [
     "but|with? there's? no! <word> <word>? <exclusions>",
     (_, __, except) => !except[0]?.times && { except },
   ).inSeries(),
+  clause(
+    'exclusion',
+    `but|though? i|we|it|they|there? ${CANNOT}! be|be_able_to? ${TAKING_PLACE} <exclusions>`,
+    (except) => !except[0]?.times && { except },
+  )
+    .inSeries()
+    .where(not(after('to', 'that'))),
   // One list of dates outranks a list of lists, because its days share a month: "the 3rd and 10th of May".
   clause('exclusion', `${EXCEPT}! every? <excluded>`, (excluded) => ({ except: [excluded] })),
   clause('exclusion', `${EXCEPT}! <exclusions>`, (except) => ({ except })),
