@@ -157,13 +157,13 @@ export interface MemoryRequest {
   factIds?: string[];
 }
 
-export interface TalkRequest {
+interface TalkRequest {
   type: 'talk';
   about: SmallTalk;
 }
 
 /** Something to say, with nothing to do. */
-export interface RemarkRequest {
+interface RemarkRequest {
   type: 'remark';
   text: string;
 }

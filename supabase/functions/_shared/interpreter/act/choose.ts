@@ -14,10 +14,10 @@ import { askAbout, askForDates, type Choice, type Outcome } from './outcome.ts';
 const MOST_CHOICES = 6;
 const LONGEST_LABEL = 60;
 
-export type Chosen = { search: Search; target: Target; outcome?: undefined } | { outcome: Outcome };
+type Chosen = { search: Search; target: Target; outcome?: undefined } | { outcome: Outcome };
 
 /** Puts a more exact reference into the request that is waiting for it. */
-export type Refer = (ref: Reference) => Request;
+type Refer = (ref: Reference) => Request;
 export const referIn =
   (request: ItemRequest): Refer =>
   (ref) => ({ ...request, ref });

@@ -12,7 +12,7 @@ import type { Selection } from '../when/index.ts';
 /** Enough to meet every weekday of an hourly series. */
 const SAMPLE = 200;
 
-export type Division = { picked: Schedule; kept: Schedule } | 'whole' | 'inseparable';
+type Division = { picked: Schedule; kept: Schedule } | 'whole' | 'inseparable';
 
 const distinct = (values: number[]): number[] => [...new Set(values)].sort((first, second) => first - second);
 const weekdaysOf = (starts: string[]) => distinct(starts.map(weekdayOf));

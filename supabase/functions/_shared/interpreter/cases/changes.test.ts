@@ -27,6 +27,12 @@ remind me 30 minutes before the dentist » move the dentist to friday at 11
   Event “Dentist”: Fri 15 Jan at 11:00 AM. Reminder “Dentist in 30 minutes”: Fri 15 Jan at 10:30 AM
 `,
   'one occurrence, or all': `
+gym is on thursdays as well
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM + Every Thursday at 7:00 AM
+starting 8 february, move guitar to mondays
+  Event “Guitar lesson”: Every Tuesday at 5:00 PM, until 2 February + Every Monday at 5:00 PM, starting 8 February
+Tennis: skip next.
+  Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan
 cancel guitar
   Asks [Just this one (Tue 12 Jan)] [From now on] [All of them]
 no guitar on the 19th
@@ -99,6 +105,12 @@ cancel everything on friday except lunch
   Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
 `,
   'a doubtful reference removes nothing': `
+no gym buddy this week
+  Asks [Yes, remove them] [No, keep them]
+the team meeting is off site tomorrow
+  Nothing changes
+no change to the dentist
+  Nothing changes
 cancel lunch with Tom
   Asks [Lunch with Omar, Fri 15 Jan at 12:30 PM]
 delete the dentist reminder

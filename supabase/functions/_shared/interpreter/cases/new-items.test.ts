@@ -64,6 +64,18 @@ sorry to bother you but could you add coffee with Kim friday at 3
   Event “Coffee with Kim”: Fri 15 Jan at 3:00 PM
 `,
   'one request over several clauses': `
+stretch every day at 9am, I don't work Sundays
+  Event “Stretch”: Every Monday, Tuesday, Wednesday, Thursday, Friday and Saturday at 9:00 AM
+rowing saturdays 8am, the season runs 6 feb to 27 march
+  Event “Rowing”: Every Saturday at 8:00 AM, starting 6 February, until 27 March
+recycling is every other monday, remind me at 7am to put it out starting 25 jan
+  Reminder “Put it out (Recycling)”: Every other Monday at 7:00 AM, starting 25 January
+I've joined a band, we rehearse on Thursdays at 8pm
+  Event “Band”: Every Thursday at 8:00 PM
+walk 5 days a week at 1pm, weekends off
+  Event “Walk”: Every weekday at 1:00 PM
+Rocky 2 may 3 at 8pm
+  Event “Rocky 2”: Mon 3 May at 8:00 PM
 I have to return the drill by 4pm tomorrow; can you remind me?
   Reminder “Return the drill”: Wed 13 Jan at 4:00 PM
 Add a quiz on sunday at 7pm. It will be at The Crown and last 2 hours.
@@ -114,6 +126,16 @@ remind me the night before my flight to pack » 8
   Reminder “Pack”: Wed 27 Jan at 8:00 PM
 `,
   'words that are not understood block the write': `
+lab R 2-5pm until May 6
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+call 4pm Berlin
+  Asks [Berlin time] [My time]
+netball mondays 7pm, term 3 only
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+from now on remind me at 9pm to lock up
+  Asks [Every day] [Every weekday] [Every week] [Every month]
+sailing saturday 9am, warn me if it's choppy
+  Asks [Go ahead without that] [Never mind]
 ballet every monday 4pm except school holidays
   Asks [Go ahead without that] [It's part of the title] [Never mind]
 ballet every monday 4pm. Not during the holidays though.

@@ -13,15 +13,15 @@ import { isSpeech } from '../read/stories.ts';
 import { tidyTitle, titleText } from '../read/title.ts';
 import { findSignals, temperatureAt } from '../read/weather/signals.ts';
 import { meansIt, referenceOf, withReference } from '../requests.ts';
-import type { CreateRequest, Reference, Request } from '../requests.ts';
+import type { Reference, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { mergeWhen, says, type Slot } from '../when/index.ts';
+import { mergeWhen, says } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { NO_TIME, Timing } from '../words/timing.ts';
-import { isPunctuation } from '../words/words.ts';
 import { isUnsure } from './chips.ts';
 import { isNewTopic } from './topic.ts';
+import { answerWithin, carriesOn, isWordyAnswer } from './wordy.ts';
 
 interface Reply {
   words: Words;
@@ -33,27 +33,10 @@ type Reader = (reply: Reply) => Request[] | null;
 
 const SAME_VERB = phrase("just|only|cancel|delete|remove|skip|move|change|do|for|invite|it's|i mean");
 const SUGGESTING = phrase('(how|what) about');
+const WHEN_I = phrase('when (i|we)');
 const ONCE = phrase('{just|only|the|this|that|it} (one|once|occurrence|time) [only|off]');
 const FOR_GOOD = phrase("stop [it]|end it|(i'm|i am) quitting|i quit|[the] rest");
 const LONGEST_SHORT_ANSWER = 8;
-
-/** "Remind me at 5" and "the dentist is at 3" carry on about the dentist. "Gym at 6" does not. */
-function carriesOn(plan: CreateRequest, { title, form, location = '' }: CreateRequest): boolean {
-  const known = termsOf(`${plan.title} ${plan.lead?.anchorTitle ?? ''} ${location}`).all;
-  const suppliesSubject = !plan.title && !plan.lead && form !== 'command' && plan.kind === 'reminder';
-  return suppliesSubject || termsOf(title).telling.every((term) => known.includes(term));
-}
-
-/**
- * "AM, worse luck" and "5 suits me fine" open with what was asked for, and are too little for a plan of
- * their own.
- */
-function isWordyAnswer({ form, when }: CreateRequest, words: Words, expect?: Slot): boolean {
-  const { time, day, repeat } = says(when);
-  const timing = new Timing(trimCourtesy(words), { expect });
-  const opensWithIt = form !== 'command' && timing.spans[0]?.from === 0 && !(time && (day || repeat));
-  return opensWithIt && (!time || isSpeech(timing.rest) || timing.rest.slice(0, 1).some(isPunctuation));
-}
 
 const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene }) => {
   const [first, ...others] = readMessage(
@@ -78,6 +61,9 @@ const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene })
       details ??
       (first.type === 'create' && (carriesOn(request, first) || isWordyAnswer(first, words, slot))
         ? first
+        : null) ??
+      (awaits === 'when' && !isNewTopic(WHEN_I.after(words) ?? words, scene)
+        ? answerWithin(words, slot)
         : null);
     return more && [amend({ ...request, ...settled }, more, slot), ...others];
   }

@@ -14,7 +14,8 @@ const POSITIONS: [number, Phrase][] = [
   [
     0,
     choosing(
-      'first|1 st one|earlier|earliest|sooner|soonest|former|top|nearer|nearest|closer|closest|[this] (coming|upcoming)|option 1',
+      `first|1 st one|earlier|earliest|sooner|soonest|former|top|nearer|nearest|closer|closest
+      |[this] (coming|upcoming)|option 1`,
     ),
   ],
   [1, choosing('second|2 nd one|middle|option 2')],

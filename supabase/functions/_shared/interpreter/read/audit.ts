@@ -1,9 +1,11 @@
 // The last check on a new item: words left in its title that look like part of the request.
+import { NOTIFY } from './weather/forms.ts';
 import { holdsSignal } from './weather/signals.ts';
 import { phrase, within, type Words } from '../words/phrase.ts';
 import type { Timing } from '../words/timing.ts';
 
 const CONDITION = phrase('if|when|whenever|unless|in case|provided|as long as|depending|permitting');
+const ALERTING_IF = phrase(`${NOTIFY} (if|unless)|if (it|it's|there's) {_|,} ${NOTIFY}`);
 const ASKING = phrase('(ask|see|check|tell|know|find out) [_] (if|when)');
 /** "…, client call 11" may be a second plan. "…, room 11" is not. */
 const STRAY_HOUR = phrase('(,|and|then) _ {_} (1|2|3|4|5|6|7|8|9|10|11|12)');
@@ -12,6 +14,8 @@ export const NUMBERED =
   |number|screen|studio|pitch|field|platform|terminal|for|of|x) #`);
 
 function conditionIn(title: Words): Words {
+  const alerting = ALERTING_IF.find(title);
+  if (alerting) return title.slice(alerting.from);
   const found = CONDITION.find(title);
   if (!found || ASKING.occursIn(title)) return [];
   const clause = title.slice(title[found.from]?.normal === 'permitting' ? found.from - 1 : found.from);

@@ -18,7 +18,7 @@ const VERBS = formsOf({
   move: `move moving moved shift shifting shifted reschedule rescheduling rescheduled change changing changed
     switch switched prepone`,
   push: 'push pushing pushed postpone postponing postponed bump bumping bumped delay delayed',
-  cancel: 'cancel cancelling canceling delete deleting remove removing scrap scrapping nuke',
+  cancel: 'cancel cancelling canceling delete deleting remove removing scrap scrapping nuke drop',
   skip: 'skip skipping',
 });
 const NEEDING = phrase('[needs|need|has|have|wants|is|are|should|must|will] [to] [be]');

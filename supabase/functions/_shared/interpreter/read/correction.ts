@@ -37,7 +37,9 @@ export function readCorrection({ typed, words, expect, corrects }: Clause): Chan
   if (!expect && !corrects && isOwnPlan(details)) return null;
 
   const namesAnother =
-    timing.ofKind('date', 'repeat', 'time').length > 0 &&
+    timing.spans.some(
+      ({ said }) => said.days ?? said.times ?? said.repeat?.weekdays ?? said.repeat?.nthDays,
+    ) &&
     timing.rest.length <= 1 &&
     !IT_IS.opens(timing.rest);
   return {

@@ -17,7 +17,7 @@ import { PLAN_STATEMENT, tidyTitle, titleText } from './title.ts';
 
 const ITEM_NOUN = phrase(`[_] (${REMINDER}|${ALARM}|${ENTRY})`);
 const SENTENCE = phrase(
-  `${PLAN_STATEMENT}|${I_AM}|i|we|he|she|they|it's|is|are|has|have|will|starts|can't|needs`,
+  `${PLAN_STATEMENT}|${I_AM}|i|we|he|she|they|he's|she's|they're|it's|is|are|has|have|will|starts|can't|needs`,
 );
 const GETTING_UP = phrase('(get|wake|be) up');
 const PLANNING = phrase('plan');

@@ -17,10 +17,11 @@ export const PADDING =
   |try|say|use|take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about
   |duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably|like
   |about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works
-  |(would|will|should|could) work|suits|sounds|fine|good|great|best|better|perfect|ideal|okay|yes|no
+  |(would|will|should|could) work|suits|sounds|suit|lovely|nice|nicely|wonderful|brilliant|grand|splendid|super|excellent
+  |convenient|preferable|easier|easiest|happens|held|takes place|(he's|she's|he is|she is) (due|coming)|fine|good|great|best|better|perfect|ideal|okay|yes|no
   |please|obviously|of course|definitely|then|instead|and|but|so|for|at [least]|on|in|to|the|a|an|only
   |just|still|also|too|as well|there|time|day|date|starts|start|begins|last|lasts|takes|goes|runs|long|repeat
-  |repeats|repeating|recurring|again|back|forward|up|after that|thereafter
+  |repeats|repeating|recurring|again|back|forward|up|after [that]|thereafter
   |(it's|it is|that) a (course|class|session|thing)|thing|a bit|a little|slightly`);
 
 /** "On Thursdays too" keeps the present days. */

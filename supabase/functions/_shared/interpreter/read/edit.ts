@@ -1,6 +1,6 @@
 // Reads a change to a named field of an item: its title, place, length or kind.
 import { withinTitle } from '../find/names.ts';
-import { isSaved } from '../find/targets.ts';
+import { isExactlySaved, isSaved } from '../find/targets.ts';
 import type { ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
@@ -22,6 +22,11 @@ const PLACE_NOUN = '(location|place|venue|address|room)';
 const RELOCATING = phrase(`relocate|[${SETTING}] [the|it's|a] [new] (location|venue|address) [of|for|on]
   |(change|update|set|switch) [the|it's] ${PLACE_NOUN} [of|for|on]`);
 const UNPLACING = phrase(`(remove|delete|clear|drop) [the|it's] ${PLACE_NOUN} [of|for|on|from]`);
+const FIELD = phrase(
+  `(${PLACE_NOUN}|title|name|duration|length) (:|=|-|is [now]|now|should be|[[has] changed] to)`,
+);
+const PLACE_FIELD = phrase(PLACE_NOUN);
+const TITLE_FIELD = phrase('title|name');
 const SETS = phrase(SETTING);
 const TO = phrase('to [be]|as|into|is [now]|:');
 const NAME_TO = phrase('(name|title) (to|as)|to (be called|say|read)');
@@ -81,8 +86,25 @@ function readKind(words: Words): [Words, Edit] | null {
   return [naming, { kind: noun?.normal === 'event' ? 'event' : 'reminder' }];
 }
 
+/** "Workshop location: Room 4". */
+function readField(words: Words, scene: Scene): [Words, Edit] | null {
+  const found = FIELD.find(words, 1);
+  if (!found || found.to === words.length) return null;
+  const [naming, field, value] = [words.slice(0, found.from), words.slice(found.from), words.slice(found.to)];
+  if (!isExactlySaved(readReference(naming, scene).ref, scene)) return null;
+  if (PLACE_FIELD.opens(field)) return [naming, { location: placeText(value) }];
+  if (TITLE_FIELD.opens(field)) return [naming, { title: titleText(QUOTES.trim(value)) || undefined }];
+  const { when, rest } = new Timing(value, { expect: 'length' });
+  return rest.length === 0 ? [naming, { when }] : null;
+}
+
 export function readEdit({ words }: Clause, scene: Scene): ChangeRequest | null {
-  const found = readTitle(words, scene) ?? readLocation(words, scene) ?? readLonger(words) ?? readKind(words);
+  const found =
+    readTitle(words, scene) ??
+    readLocation(words, scene) ??
+    readLonger(words) ??
+    readKind(words) ??
+    readField(words, scene);
   if (!found) return null;
   const [naming, edit] = found;
   return { type: 'change', ...readReference(naming, scene), when: NO_TIME, ...edit };

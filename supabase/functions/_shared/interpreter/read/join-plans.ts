@@ -10,6 +10,7 @@ import { shortened } from '../words/words.ts';
 import { amend, withCompany } from './amend.ts';
 import type { Clause } from './clause.ts';
 import { isSpeech } from './stories.ts';
+import { titleText } from './title.ts';
 
 export interface Said<Kind extends Request = Request> {
   request: Kind;
@@ -25,6 +26,13 @@ const STATUS = phrase('((show|mark|put) (me|it)|be (marked|shown)) [down] as');
 export const ANOTHER = phrase('[set] (another [one]|one [more]|again|a second one) [for]');
 const SEASON = phrase(`[the|this|my|our] [_] (season|term|semester|course|block|league|comp|programme|program
   |contract|placement|series|classes|lessons|sessions) [only] [runs|run|goes|go|is|are|lasts|last]`);
+const BEFORE_TOPIC = phrase(
+  '(started|starting|joined|joining|(signed|taken|took) up [for]|place (in|on|at)) [a|an|the]',
+);
+const VAGUE_PLAN =
+  phrase(`(i|we|it|they|he|she) [usually|always] (meet|meets|go|goes|rehearse|rehearses|train|trains
+  |practise|practice|play|plays|run|runs|have it|has it|take (him|her|them))`);
+const NEXT_DUE = phrase("(he's|she's|they're|(he|she|they) (is|are)) [next] (due|coming) [next|again]");
 const FOR = phrase('for');
 const PRONOUN = phrase('it|him|her|them');
 const SOON = phrase("tomorrow|tomorrow's");
@@ -111,6 +119,14 @@ function lendsDay({ clause }: Plan, { request, clause: own }: Plan): boolean {
     : !SOON.occursIn(clause.words) && clause.timing.ofKind('date').length > 0;
 }
 
+/** "I've joined a choir, we rehearse on Wednesdays at 7": the story says what the plan is. */
+export function withTopic({ clause: { words } }: Said, plan: Plan): Plan | null {
+  const { request, clause } = plan;
+  const topic = words.slice(BEFORE_TOPIC.findAll(words).at(-1)?.to ?? words.length);
+  if (topic.length === 0 || !VAGUE_PLAN.covers(clause.plain) || !says(request.when).anything) return null;
+  return { ...plan, request: { ...request, title: titleText(topic) } };
+}
+
 const merged = (first: Plan, second: Plan): Said[] => [
   { ...first, request: amend(first.request, second.request) },
 ];
@@ -145,7 +161,7 @@ function withSeason(first: Plan, second: Plan): Said[] | null {
   if (!known.repeat || timing.says.repeat || second.request.form === 'command') return null;
   // "Nights on Mondays, my shift is 10pm to 6am": the series still lacks its time.
   if (!known.time && timing.says.time && second.request.form === 'sentence' && second.clause.link !== 'and') {
-    const unread = timing.says.day ? { text: textOf(plain) } : undefined;
+    const unread = timing.says.day && !NEXT_DUE.covers(plain) ? { text: textOf(plain) } : undefined;
     return merged(first, { ...second, request: { ...second.request, unread } });
   }
   if (timing.says.time || timing.ofKind('period', 'bound').length === 0) return null;

@@ -1,55 +1,37 @@
 // People spread one request over several clauses: "I need to pay the invoice tonight, remind me at 7."
 import { isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
-import {
-  meansIt,
-  withReference,
-  type ChangeRequest,
-  type CreateRequest,
-  type ItemRequest,
-  type Reference,
-  type Request,
-} from '../requests.ts';
+import { meansIt, withReference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
-import { mergeWhen, says } from '../when/index.ts';
+import { says } from '../when/index.ts';
 import { phrase } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
-import { amend } from './amend.ts';
 import { clauseOf } from './clause.ts';
 import { readCreate } from './create.ts';
-import { isIdea, joinPlans, type Said } from './join-plans.ts';
+import { BUT, moreAboutIt, timeBeforePlan } from './join-details.ts';
+import { isIdea, joinPlans, withTopic, type Said } from './join-plans.ts';
+import { isAside, referring, type Rule } from './join-rule.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
 import { isPast } from './stories.ts';
-import { PLAN_STATEMENT } from './title.ts';
+import { NOTIFY } from './weather/forms.ts';
 import { holdsSignal } from './weather/signals.ts';
-
-/** Gives what two neighbouring clauses come to, or null when it has nothing to say about them. */
-type Rule = (first: Said, second: Said, scene: Scene) => Said[] | null;
 
 const VERB = phrase('cancel|delete|remove|skip|move|reschedule|change|push|shift');
 const LIMITING = phrase(
   "not|no|never|don't|doesn't|won't|isn't|can't|closed|off|away|break|breaks|pause|pauses|skip|skips",
 );
 const REPORTING = phrase('called|rang|phoned|texted|emailed|messaged|moved|changed|rescheduled|postponed');
-const HAS_PLAN = phrase(PLAN_STATEMENT);
+const REMEMBER_IT = phrase('(remember|note) (it|that|this)|(keep|bear) (it|that|this) in mind');
+const COUNTING = phrase('# [more] (sessions|classes|lessons|visits|weeks)');
+const LAST_ONE = phrase('last (week|one|~day)|yesterday');
+const UNKNOWN_CHECK = phrase(`${NOTIFY} (if|unless) (it|it's|there's)`);
 const NOW = phrase('now|instead');
 const DIGITS = phrase('#');
-const BUT = phrase('but');
 const IF = phrase('if|unless|in case');
 const HAVING_DONE = phrase(
   "[i|we|i've|we've] [have] [already|just] (went to|been to|did|done|got|bought|paid|think|have)|already",
 );
-
-const isAside = (request: Request): boolean =>
-  request.type === 'talk' ||
-  request.type === 'doubt' ||
-  (request.type === 'create' && request.form !== 'command');
-
-const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
-  ...said,
-  request: { ...request, ref: { ...ref, scope: request.ref.scope ?? ref.scope } },
-});
 
 /**
  * "Yoga every Tuesday at 6pm. Not in the holidays, though." The limit is quoted back, and never lost as
@@ -58,15 +40,23 @@ const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
 const limitInAside: Rule = (first, second, scene) => {
   const [{ request }, { clause }] = [first, second];
   const findsNothing = second.request.type === 'remove' && !isKnown(second.request.ref, scene);
-  if (request.type !== 'create' || isIdea(request) || !(isAside(second.request) || findsNothing)) return null;
+  const isUnknownCheck = UNKNOWN_CHECK.opens(clause.words);
+  const isExtra = isAside(second.request) || findsNothing || isUnknownCheck;
+  if (request.type !== 'create' || isIdea(request) || !isExtra) return null;
   if (clause.timing.says.time || clause.words.length === 0) return null;
   const { unread } = new Timing([...first.clause.words, ...clause.words]);
   const limits =
     unread.some((word) => clause.words.includes(word)) ||
+    COUNTING.occursIn(clause.words) ||
+    (LAST_ONE.occursIn(clause.words) &&
+      request.when.timings.some(({ repeat }) => (repeat?.every?.count ?? 1) > 1) &&
+      !says(request.when).day) ||
     ((clause.timing.says.anything || DIGITS.occursIn(clause.words)) &&
       (LIMITING.occursIn(clause.words) || BUT.opens(clause.typed)));
   const isCheck =
-    clause.timing.ofKind('lead').length > 0 || (IF.occursIn(clause.words) && holdsSignal(clause.words));
+    isUnknownCheck ||
+    clause.timing.ofKind('lead').length > 0 ||
+    (IF.occursIn(clause.words) && holdsSignal(clause.words));
   return (limits && says(request.when).repeat) || isCheck
     ? [{ ...first, request: { ...request, unread: { text: textOf(clause.words) } } }]
     : null;
@@ -81,6 +71,16 @@ const nameInReason: Rule = (first, second, scene) => {
   return ref.name && isSaved(ref, scene) ? [referring(first, request, ref)] : null;
 };
 
+/** "Tennis: cancel Saturday" cancels nothing but the tennis. */
+const topicBefore: Rule = (first, second, scene) => {
+  const { request } = second;
+  if ((request.type !== 'remove' && request.type !== 'change') || !isAside(first.request)) return null;
+  const { ref } = request;
+  if (ref.name || ref.many || meansIt(ref) || first.clause.timing.says.anything) return null;
+  const named = { ...ref, name: readReference(first.clause.words, scene).ref.name };
+  return named.name && isKnown(named, scene) ? [referring(second, request, named)] : null;
+};
+
 /** "I have the dentist on Thursday, remind me an hour before" makes no second dentist. */
 const leadOnSaved: Rule = (first, second, scene) => {
   const { request } = second;
@@ -89,6 +89,15 @@ const leadOnSaved: Rule = (first, second, scene) => {
   }
   const { ref } = readReference(first.clause.words, scene);
   return isExactlySaved(ref, scene) ? [{ ...second, request: withReference(request, ref) }] : null;
+};
+
+/** "I prefer afternoons, please remember it." */
+const factBefore: Rule = (first, { clause }) => {
+  if (!REMEMBER_IT.covers(clause.words) || first.clause.timing.says.time || first.clause.timing.says.day)
+    return null;
+  return first.request.type === 'memory' || isAside(first.request)
+    ? [{ ...first, request: { type: 'memory', action: 'save', text: textOf(first.clause.words) } }]
+    : null;
 };
 
 const twoPlans: Rule = (first, second, scene) => {
@@ -107,6 +116,11 @@ const twoPlans: Rule = (first, second, scene) => {
     !later.title &&
     !later.alarm &&
     !isPast(first.clause);
+  const topic =
+    isAside(first.request) &&
+    !first.clause.timing.says.anything &&
+    withTopic(first, { ...second, request: later });
+  if (topic) return [topic];
   const earlier = isSubject || isStory ? readCreate(first.clause, scene) : first.request;
   return earlier.type === 'create'
     ? joinPlans({ ...first, request: earlier }, { ...second, request: later })
@@ -136,82 +150,6 @@ const antecedent: Rule = (first, second, scene) => {
   return isSaved(ref, scene) || (removes && !isReason) ? [referring(second, request, ref)] : null;
 };
 
-function bothChanges(earlier: ChangeRequest, later: ChangeRequest): ChangeRequest {
-  const {
-    title = earlier.title,
-    location = earlier.location,
-    longerMin = earlier.longerMin,
-    unread = earlier.unread,
-  } = later;
-  const ref = { ...earlier.ref, scope: later.ref.scope ?? earlier.ref.scope };
-  return { ...earlier, ref, title, location, longerMin, unread, when: mergeWhen(earlier.when, later.when) };
-}
-
-function moreAboutNew(first: Said<CreateRequest>, second: Said<ChangeRequest>): Said[] | null {
-  const [plan, details] = [first.request, second.request];
-  const [known, added] = [says(plan.when), says(details.when)];
-  const { link, typed, words } = second.clause;
-  // In a pasted list, a day on a line of its own heads what follows.
-  if (link === 'line' && known.day && !added.time) return null;
-  // "…at 5, and again at 6", "…on Monday. Also Wednesday."
-  const isFurther =
-    (known.time && added.time) || (known.day && added.day) || (known.repeat && (added.repeat || added.day));
-  if (details.adds && isFurther) return [first, { ...second, request: amend(plan, details) }];
-  // "Mondays at 4, but it's 5 in February" holds for only a part of the series.
-  const isPartial = known.repeat && added.day && BUT.opens(typed);
-  return [
-    { ...first, request: isPartial ? { ...plan, unread: { text: textOf(words) } } : amend(plan, details) },
-  ];
-}
-
-/** "… It will be at the pool", "I can't make the dentist, move it to Friday". */
-const moreAboutIt: Rule = (first, second, scene) => {
-  const [earlier, later] = [first.request, second.request];
-  if (!('ref' in later) || !meansIt(later.ref)) return null;
-  const isBare = later.type === 'change' && later.bare === true;
-  // "Scratch that, 7pm" removes nothing.
-  if (earlier.type === 'remove' && isBare && meansIt(earlier.ref)) {
-    return [{ ...second, request: { ...later, corrects: true } }];
-  }
-  if (earlier.type === 'remove' && !isBare && (later.type === 'remove' || later.type === 'change')) {
-    return [referring(second, later, earlier.ref)];
-  }
-  if (later.type !== 'change') return null;
-  if (earlier.type === 'doubt' && earlier.change) {
-    return [{ ...first, request: bothChanges(earlier.change, later) }];
-  }
-  if (isIdea(earlier) && (later.leadMin || second.clause.timing.ofKind('shift').length > 0)) return [second];
-  if (earlier.type === 'create') {
-    return moreAboutNew({ ...first, request: earlier }, { ...second, request: later });
-  }
-  if (earlier.type === 'change') return [{ ...first, request: bothChanges(earlier, later) }];
-  if (earlier.type !== 'talk') return isBare ? [first] : null;
-  // "Bought tickets for the panto! It's on Friday at 7": the story names it.
-  const isNamed =
-    isBare &&
-    earlier.about === 'off_topic' &&
-    !later.corrects &&
-    !first.clause.expect &&
-    !first.clause.timing.says.anything;
-  return isNamed && says(later.when).time && (says(later.when).day || says(later.when).repeat)
-    ? [{ ...first, request: amend(readCreate(first.clause, scene), later) }]
-    : null;
-};
-
-/** "Tomorrow at 5. Dentist." */
-const timeBeforePlan: Rule = ({ request: earlier, clause }, second, { focus }) => {
-  const later = second.request;
-  if (earlier.type !== 'change' || !earlier.bare || clause.expect || later.type !== 'create' || later.lead) {
-    return null;
-  }
-  const isExcuse =
-    focus && later.form === 'sentence' && !says(earlier.when).day && !HAS_PLAN.opens(second.clause.typed);
-  if (isExcuse || (says(later.when).time && says(earlier.when).time)) return null;
-  return [
-    { ...second, request: amend(later, earlier), day: says(earlier.when).time ? undefined : earlier.when },
-  ];
-};
-
 /** "Move the dentist to Friday and the gym to 7". */
 const sharedVerb: Rule = (first, second, scene) => {
   const verb = first.clause.plain.slice(0, VERB.lengthAt(first.clause.plain, 0));
@@ -232,7 +170,10 @@ const reasonBeside: Rule = (first, second, scene) => {
     earlier.type === 'talk' ||
     (earlier.type === 'create' && earlier.form !== 'command' && second.clause.link !== 'and') ||
     (earlier.type === 'create' && earlier.form === 'sentence');
-  if (!isReason || said.time || !('ref' in later) || meansIt(later.ref)) return null;
+  if (!isReason || said.time || !('ref' in later)) return null;
+  if (meansIt(later.ref)) {
+    return later.type === 'question' && said.day ? [referring(second, later, { ...later.ref, when })] : null;
+  }
   const ref = { ...later.ref, when };
   const lends = later.type === 'remove' && !later.ref.when && said.day && (!ref.name || isSaved(ref, scene));
   return [lends && later.ref.scope !== 'following' ? referring(second, later, ref) : second];
@@ -241,7 +182,9 @@ const reasonBeside: Rule = (first, second, scene) => {
 const RULES = [
   limitInAside,
   nameInReason,
+  topicBefore,
   leadOnSaved,
+  factBefore,
   twoPlans,
   guestBefore,
   antecedent,

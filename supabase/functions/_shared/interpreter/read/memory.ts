@@ -41,7 +41,8 @@ const RULE = phrase(`(no|never|${DO_NOT}|avoid) [schedule|book|put|plan|suggest|
   |any] (meetings|calls|appointments|anything|things|events|plans|early _|late _) [for ${ME}] (before
   |after|in the|on (weekends|~days))`);
 const LIKES_IT = phrase(
-  `(i|we) [really] (like|love|hate) (it|that|this|{_} (you|your)|~days|weekends|my life)`,
+  `(i|we) [really] (like|love|hate) (it|that|this|{_} (you|your)|~days|weekends|my life)
+  |(i|we) (never remember|always forget)`,
 );
 const SIGHING = phrase('ugh|argh|lol|omg|haha');
 const LIKING = phrase("(i|we) [really|much] [don't] (prefer|like|love|hate)");

@@ -88,6 +88,9 @@ function readLimit(clause: Clause, scene: Scene): ChangeRequest | null {
 const SETTING = phrase('make|set|put|have|do|start');
 const MAKING = phrase('make');
 const DEFINITE = phrase("it|that|this|them|my|the|all|[next] ~'s");
+const COOKING = phrase(
+  '(breakfast|brunch|lunch|dinner|supper|tea|coffee) (at|on|for|every|today|tonight|tomorrow)\n  |_ (appointment|booking|reservation|call)',
+);
 const TOGETHER = phrase("we|let's|later|earlier");
 const SETTING_NEW = phrase('_ (a|an|up|me|new|another)|set [my|the] (alarm|reminder)');
 
@@ -105,7 +108,7 @@ function readSetting(clause: Clause, scene: Scene): ChangeRequest | null {
   // "Put the dentist on Friday at 3" may be another visit. "Make the dentist Friday at 3" is not.
   const { day, time } = details.timing.says;
   const meansSaved = MAKING.opens(plain)
-    ? definite || TOGETHER.occursIn(typed)
+    ? definite || TOGETHER.occursIn(typed) || !COOKING.opens(words)
     : definite && (!day || ref.when);
   const changes = meansSaved || corrects || ref.scope || (!day && !time && !ref.when);
   return changes && isExactlySaved({ ...ref, when: undefined }, scene) ? change : null;

@@ -27,6 +27,7 @@ const BEING =
     |will (take [place]|last|run|go [on]|begin|meet|happen))|(will [now] be|is [now] [being]) held|now`);
 const CAN_IT = phrase('can|could');
 const BE = phrase(`be [${MOVED}] [to]|start|happen|(move|go) to`);
+const RECALLING = phrase("didn't|last time|used to");
 const END_OF = phrase('end of');
 const CONTRACTED = phrase("~'s (at|on|in|now)");
 const THE_LAST = phrase('[my|the|our] (last|final)');
@@ -35,7 +36,7 @@ const SIGN_OF_CHANGE = phrase(
   `now|instead|should|not|rather|same time|earlier|later|${FROM_NOW_ON}|this (week|time)`,
 );
 
-export interface News {
+interface News {
   change: ChangeRequest;
   /** False when the words may as well be about another plan of the same name. */
   sure: boolean;
@@ -85,7 +86,7 @@ function isSamePlan({ change: { ref }, details: { timing } }: ReadChange, scene:
 
 export function readNews(clause: Clause, scene: Scene): News | null {
   const sides = sidesOf(wordsBesides(clause, []));
-  if (!sides || isHearsay(clause.words)) return null;
+  if (!sides || isHearsay(clause.words) || RECALLING.occursIn(clause.words)) return null;
   const read = readSides(sides, scene, sides.verb);
   const { details, gives } = read;
   const change = { ...read.change, adds: !sides.said && AS_WELL.occursIn(clause.typed) };

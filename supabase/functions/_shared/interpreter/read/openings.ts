@@ -47,7 +47,7 @@ const REMINDER_OPENING = phrase(
 const BURIED_REMINDER = phrase(
   `${NUDGE} ${ME}|be reminded|(a|some) (reminder|reminders) (to|about|for|that)`,
 );
-const NEGATED = phrase("not|never|don't|didn't|no|forgot|had|was|got");
+const NEGATED = phrase("not|never|don't|didn't|needn't|no|forgot|had|was|got");
 const BARE_TELLING = phrase(`${TELLING}|remind|${REMINDER}`);
 /** "Remind Dad to…" can only remind the user, so the title keeps who it was for. */
 const REMINDING_OTHERS = phrase('remind _');

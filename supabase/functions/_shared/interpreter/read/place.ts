@@ -7,7 +7,8 @@ import { phrase, type Words } from '../words/phrase.ts';
 import { shortened, trimFully } from '../words/words.ts';
 
 const PREPOSITION = phrase('[over|down|held|located] at|in|on|via|over|(location|venue|place|where) (:|is)');
-const PLACE_ENDS = phrase(`with|for|to|about|regarding|that|which|because|so|if|when|before|after|called|named
+const PLACE_ENDS =
+  phrase(`with|for|to|about|regarding|that|which|because|so|if|when|before|after|called|named|is|are
   |and (then|i|we|the|get|go|buy|bring|pick|take|call)|,|;|!|?`);
 
 /** "At" that belongs to a verb or an idiom. */

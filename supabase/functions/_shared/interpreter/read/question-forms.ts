@@ -12,7 +12,7 @@ const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME} [out|
   |list [out|off]|display|view|read [out]|(pull|bring|open|look) up|pull|open|search|find [out]
   |look (for|at)|[double] check|see|know|retrieve|confirm|verify|review|summarise|summarize
   |go (over|through)|(run|walk|take) ${ME} through|get ${ME} (my|the)|do you (know|remember)|any idea
-  |i (forgot|forget|wonder|can't remember))`;
+  |i (forgot|forget|wonder|(can't|don't) [for the life of me] (remember|recall)))`;
 
 const DIRECT = phrase(`${WH}|${INVERSION}|[got] (any|anything)`);
 export const EMBEDDED =
@@ -111,7 +111,7 @@ export const OPEN_ENDED = phrase(
 /** The wording of a question, as against the name of what it asks about. */
 export const QUESTION_WORDS =
   phrase(`${TELLING}|${WH}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was|were
-  |will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|day|days|date|dates|long
+  |will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|hour|day|days|date|dates|long
   |soon|far|many|much|more|until|before|left|else|going [on|to]|happening|happen|happens|taking place
   |coming|lined up|in store|due|doing|look|looks|looking|like|shaping|free|busy|available|clear|around
   |again|still|already|yet|currently|exactly|supposed to|meant to|want|need [to]|have to|starting|fall

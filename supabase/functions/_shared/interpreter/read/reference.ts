@@ -21,9 +21,8 @@ const WHOLE_SERIES =
   phrase(`all [of]|everything|both|[the] (whole|entire) (series|thing|lot)|series|the lot|altogether
   |completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
 const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
-const NOT_A_SCOPE = phrase(
-  'all (day|week|weekend|month|hands|morning|afternoon|evening|night)|the following _',
-);
+const ALL_OF_IT = 'all (day|week|weekend|month|hands|morning|afternoon|evening|night)';
+const NOT_A_SCOPE = phrase(`${ALL_OF_IT}|the following _`);
 const SCOPES: [Reference['scope'], Phrase][] = [
   ['one', ONE],
   ['following', FOLLOWING],
@@ -40,6 +39,7 @@ const SORTS: [Reference['sort'], Phrase][] = [
 const PLURAL =
   phrase(`all|everything|every|both|any|anything|them|those|these|events|reminders|alerts|alarms|items
   |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
+const NOT_PLURAL = phrase(`${ALL_OF_IT}|any more`);
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
 const EVERY = phrase('every|each');
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
@@ -148,8 +148,7 @@ export function readReference(words: Words, scene: Scene, verb?: Words): { ref: 
     next,
     nth: ordinal && ORDINALS.indexOf(ordinal.normal),
     many:
-      PLURAL.occursIn(NOT_A_SCOPE.cut(without(words, [...vague, ...within(rest, timing.spans)]))) ||
-      undefined,
+      PLURAL.occursIn(NOT_PLURAL.cut(without(words, [...vague, ...within(rest, timing.spans)]))) || undefined,
     points:
       (ordinal && !timing.says.day) ||
       POINTER.opens(EDGE.trimStart(naming)) ||

@@ -27,7 +27,7 @@ interface Wording {
 
 const GONE = '(cancelled|deleted|removed|erased|stopped|cleared|scrapped|called off|taken off)';
 const GOING = `(go|going|come|coming|attend|attending|do|doing|have|having|make [it]|making [it]|join
-  |joining|need|needing|take|taking|play|playing|see|seeing|meeting)`;
+  |joining|need|needing|take|taking|play|playing|see|seeing|meeting|manage)`;
 
 const WORDINGS: Wording[] = [
   {
@@ -37,7 +37,7 @@ const WORDINGS: Wording[] = [
   },
   {
     opens:
-      phrase(`(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to|${DO_NOT} bother) (${NUDGE}
+      phrase(`(${DO_NOT}|no need to|[you] (${DO_NOT}|no longer) (need|have) to|${DO_NOT} bother|[you] (needn't|need not)) (${NUDGE}
   |reminding|wake|waking) ${ME} [up]`),
     sure: true,
     implies: { sort: 'reminder' },
@@ -87,7 +87,9 @@ const WORDINGS: Wording[] = [
     opens: phrase('drop|scrap|scratch|ditch|kill|bin|trash|axe|nix|destroy|dismiss|disregard|forget [about]'),
   },
   {
-    opens: phrase("[_ [_] (said|says)] [there's|there (is|are|will be)] no|there (won't be|isn't) [a|any]"),
+    opens: phrase(
+      "[_ [_] (said|says)] [there's|there'll be|there (is|are|will be)] no|there (won't be|isn't) [a|any]",
+    ),
     needsName: true,
   },
   {

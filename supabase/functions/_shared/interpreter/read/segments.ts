@@ -21,18 +21,19 @@ const LINKS: [Link, Phrase][] = [
   [
     'reason',
     phrase(`because|(cause|since|as|so [that]) (i|i'm|i'll|i've|we|we're|it|it's|he|he's|she|she's|they|they're)
-      |(cause|since) (the|my) ~'s|otherwise|even (if|though|when)|or (else|i'll|we'll|they'll|it'll)`),
+      |(cause|since) (the|my) ~'s|(cause|since|as) (the|my|our) _ (is|are|has|was)
+      |otherwise|even (if|though|when)|or (else|i'll|we'll|they'll|it'll)`),
   ],
   ['and', phrase('and|then|also|plus|but|+')],
   // People often run two sentences together: "the rent is due remind me at 9".
   [
     'pause',
-    phrase(`[please] (${NUDGE} ${ME}|(can|could|would) you|invite)|actually|no wait|it will be
+    phrase(`[please] (${NUDGE} ${ME}|(can|could|would) you|invite _)|actually|no wait|it will be
   |with (a|an) (reminder|alert|alarm)|so|before (they|it)`),
   ],
 ];
 const NO_BREAK_AFTER = phrase(
-  "to|that|will|you|please|don't|not|just|also|and|then|but|so|an|the|said|can|i",
+  "to|that|will|you|please|don't|needn't|not|just|also|and|then|but|so|an|the|said|can|i",
 );
 
 const SENTENCE_START = phrase("please|would|could|can|it|it's|the|we|also|thanks|thank|let|tell|check");

@@ -103,7 +103,11 @@ export function readSides(sides: Sides, scene: Scene, verb?: Words): ReadChange 
   const { scope, rest } = readScope(news);
   const details = readDetails(rest, { expect: 'time', verb });
   const { when, leadMin, location, company, leftover, old, timing } = details;
-  const { ref, unread } = readReference(PARTICLE.trimEnd(naming), scene, verb);
+  const { ref, unread } = readReference(
+    readScope(naming.slice(-2)).scope ? naming : PARTICLE.trimEnd(naming),
+    scene,
+    verb,
+  );
   const oldWhen =
     ref.name && old.length > 0 ? readReference([...naming, ...asClock(old)], scene).ref.when : ref.when;
   const oneWeek = ONE_WEEK.occursIn(rest) && !FROM_WEEK.occursIn(news) && !timing.says.repeat;

@@ -34,7 +34,7 @@ const CLEARING = phrase('everything|all|clear');
 const SENTENCE =
   phrase(`{and|but|so|also|then|now|,} (${NEEDING}|i|i'm|i've|i'll|i'd|we|we're|we've|we'll|it|it's
     |it'll|he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our
-    |the) _ [_] [_] (is|are|was|has|will)|can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
+    |the) _ [_] [_] (is|are|was|has|will)|last (time|year) (i|we|it)|can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
   |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay
   |woohoo|ugh|as usual`);
 const ASKS_OUTRIGHT = phrase(`{and|also|then|plus} (${ASKING}|also)`);

@@ -27,6 +27,8 @@ const UNCHANGED = phrase(
   'still (on|happening|going ahead|stands|the same)|(stays|remains) (as|the same|put)',
 );
 
+const MOST_OTHER_WORDS = 4;
+
 /** The change that it would be, to the saved item whose title it shares words with. */
 function possibleChange(clause: Clause, scene: Scene): { change: ChangeRequest; sure: boolean } | null {
   const { plain, typed, words } = clause;
@@ -39,7 +41,8 @@ function possibleChange(clause: Clause, scene: Scene): { change: ChangeRequest; 
   const { when, says, rest } = new Timing(without(words, name), { expect: 'time' });
   if (!says.anything || !isSaved || titles.size === 0) return null;
   const verb = plain.slice(plain.findLastIndex((word) => name.includes(word)) + 1);
-  const sure = SURELY_CHANGED.occursIn(typed) && VERB_FOLLOWS.opens(verb) && rest.length <= 4;
+  const isNews = SURELY_CHANGED.occursIn(typed) && VERB_FOLLOWS.opens(verb);
+  const sure = (isNews || (when.shift !== undefined && verb.length === 0)) && rest.length <= MOST_OTHER_WORDS;
   return { change: { type: 'change', ref, when }, sure };
 }
 

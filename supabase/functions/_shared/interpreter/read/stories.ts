@@ -6,7 +6,7 @@ import { PLAN_STATEMENT } from './title.ts';
 
 const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed
   |took|ran|felt|fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to
-  |(could|should|would) have been|been up|got (up|home|back|in))`;
+  |(could|should|would) have been|been up|got (up|home|back|in|[~ly|so] (soaked|drenched|caught|stuck|lost|wet)))`;
 const PAST = phrase(`${PAST_VERB}|# [more] (days|sleeps|weeks) (until|to go)
   |(i|we|he|she|they) [just|already|finally|only|almost|nearly] (~ed|left|made|won|lost|drove)`);
 const LAST_DAY = phrase(`yesterday|ago|last (${WEEKDAY}|~day's|week's|night's|weekend|week|night|time|year)`);
@@ -18,7 +18,7 @@ const NOT_PAST =
   |[i] [almost|nearly] forgot|(get|getting|have|having) _ [_] (started|finished)|get started
   |(i've|we've|(i|we) (have|just)) [just] (started|joined)|(was|were) (told|asked|booked|invited)`);
 
-const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|hope
+const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|fingers crossed|hope
   |i (wish|thought|hate|love|miss|wonder|feel|bet)|feels|seems|imagine|what if|whoever
   |(anyone|anybody|everyone|people) who|should be (illegal|banned)
   |happy (_ day|${WEEKDAY}|birthday|new year|holidays|weekend)|merry|good luck|already|sucks|ridiculous

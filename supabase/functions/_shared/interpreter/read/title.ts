@@ -25,7 +25,7 @@ export const PLAN_STATEMENT = `(${HAVING}|${BOOKED}|${FUTURE}|${I_WANT}|${NEEDIN
   |${I_AM} (~ing|off to|at|due|out))`;
 
 const LEAD_IN = phrase(`${NEEDING}|${I_WANT} [to]|${HAVING}|${BOOKED}|${I_WILL} [be]
-  |${I_AM} (gonna|planning to|supposed to)|${I_AM} going to be|${I_AM}|it's|it is|(i|we) [usually|always]
+  |${I_AM} (gonna|planning to|supposed to)|${I_AM} going to be|${I_AM}|it's|it is|he's|she's|they're|(i|we) [usually|always]
   |is|are|will be|a|an|the|my|our|and|then|to|about|that|only|but|also|please|for|${FROM_NOW_ON}
   |(keep|always) (forgetting|forget)|_ (said|says)|think|apparently|looks like|turns out
   |(can't|mustn't|don't want to) miss|you know|note that|fyi|just (found out|heard)|expecting
@@ -42,9 +42,9 @@ const HANGING =
   phrase(`and|or|but|only|just|then|the|a|an|my|that|which|sometime|sharp|sharply|exactly|around|about
   |please|again|so|to|repeating|recurring|[and] repeat [it|this|that]|is|are|it's|+|/|${FROM_NOW_ON}`);
 const AFTERTHOUGHT =
-  phrase(`${I_AM}|${I_WILL} be|there's|they're|it|works|(would|should|will) (work|do)|after that
+  phrase(`${I_AM}|${I_WILL} be|there's|there [are]|they're|it|works|(would|should|will) (work|do)|after that
   |thereafter|ideally|(is|would be|sounds) (fine|good|great|best|perfect|okay)
-  |i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish`);
+  |i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish|yay|[no] make (it|that)`);
 const JOINING = phrase('with|for|to|about|at|in|on|from|and');
 const TASK_END = phrase('for|at|from|by|of');
 /** "Do that" and "get it done" lose their sense without the last word. */

@@ -62,6 +62,7 @@ const SPELLINGS: Record<string, string> = {
   appointment: 'appt apt',
   appointments: 'appts',
   meeting: 'mtg',
+  weather: 'wx',
   birthday: 'bday',
   christmas: 'xmas',
   "don't": 'dont',

@@ -9,7 +9,7 @@ describe('words that were not understood', () => {
     ['Tuesdays at 4 from mid March', 'unread: mid March'],
     ['Tuesdays at 4, 3 weeks out of 4', 'unread: 3 weeks out of 4'],
     ['daily at 9 except Sundays and bank holidays', 'unread: and bank holidays'],
-    ["every day at 9, I don't work Sundays", "unread: don't work"],
+    ["every day at 9, I don't drive Sundays", "unread: don't drive"],
     ['every full moon at 9pm', 'unread: every full moon'],
     ['ever Monday at 4', 'unread: ever'],
     ['on Easter Sunday at 1', 'unread: on Easter Sunday'],

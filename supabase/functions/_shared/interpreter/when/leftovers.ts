@@ -120,7 +120,7 @@ function continuesList(leftover: Leftover): boolean {
   return isValue && (!isNounAt(leftover, 2) || at(2) === 'to' || ORDINAL_ENDINGS.has(at(2)));
 }
 
-/** "Every day at 9, I don't work Sundays" must not be read as "on Sundays". */
+/** "Every day at 9, I don't drive Sundays" must not be read as "on Sundays". */
 const deniesNearbyDay = ({ word, at, repeats, narrowsNearby }: Leftover) =>
   repeats &&
   ((DENIES_NEXT.has(word) && narrowsNearby(1)) ||

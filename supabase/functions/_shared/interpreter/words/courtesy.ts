@@ -5,9 +5,10 @@ import { trimFully } from './words.ts';
 
 export const GREETING = `((hi|hey|heyy|hello|hiya|heya|howdy|yo|hola|greetings) [there|again]
   |good (morning|afternoon|evening|day)|(morning|afternoon|evening) (!|,))`;
-export const THANKS = `([many] thanks [a lot|so much|a million|again|in advance]|thank you [so much|very much]
+export const THANKS = `([many] (thanks|thank you) [a lot|[ever] so much|very much|a million|a bunch|heaps|loads|again
+    |in advance|kindly] [indeed]
   |thankyou|tysm|tia|cheers|ta|much appreciated)`;
-export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (bad|mistake)
+export const CORRECTION = `(actually|wait|[${I_AM}] [so|very|really|terribly|awfully] sorry [to bother you]|oops|whoops|my (bad|mistake)
   |on second (thought|thoughts)|correction|on reflection|come to think of it|thinking about it
   |[i beg your] pardon [me]|apologies|silly me|typo
   |[that's|it's] [the] wrong [day|time|date|one] (,|!|.|-)|that (clashes|doesn't work|won't work|is wrong)
@@ -17,7 +18,7 @@ export const CORRECTION = `(actually|wait|sorry [to bother you]|oops|whoops|my (
 const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assistant|buddy|mate|dude|bro)';
 
 const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
-  |so you know|honestly|tbh|fwiw|ngl|unfortunately|sadly|oh man
+  |[the] thing is|be a (dear|love|pal|star)|so you know|honestly|tbh|fwiw|ngl|unfortunately|sadly|oh man
   |heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}|yes|sure|alright|anyway|lol|haha
   |omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing
   |(title|what|when|time|date) :|before i forget|quick (one|question)
@@ -29,7 +30,7 @@ export const ASKING = `((can|could|would|will|may|cud) you [be able to|mind]|do 
   |([do you] (think|reckon)|[is there] any (chance|way)) (you|we|i) (can|could)
   |[i was] wondering if (you|we|i) (can|could)|if you (can|could)|you (can|could|may|should)|any chance of|go ahead and
   |(make|be) sure (to|you)|let's|let us|how about we|why don't (you|we)|do me a (favour|favor) [and]
-  |please|kindly)`;
+  |please [to]|kindly)`;
 
 export const NEEDING = `([i|we] [really|also|just|still] (need to|have to|gotta|must)|${I_HAVE} to|i've gotta
   |(${I_AM} (going to|gonna)|i'll|i will) (need|have) to)`;
@@ -44,7 +45,10 @@ export const UPDATING = `(update|amend|adjust|correct)
   [it|that|this|the (time|date|same)|[my|the] (calendar|diary)] [accordingly]`;
 const CLOSING =
   phrase(`${THANKS}|please|for (me|us)|x|xx|xxx|too|as well|also|tho|though|then|sorry|okay|lol|haha
-  |btw|actually|instead|mate|buddy|if (you can|you could|possible|that's okay|you don't mind)
+  |btw|actually|instead|mate|buddy|
+  |if (you (can|could|would|will|please)|possible|you (don't|wouldn't) mind|you'd be so kind
+    |(that's|it's|that is|it is) (okay|alright|all right|possible|(no|not (too much|any)) (trouble|bother)))
+  |when you (get|have) a (chance|moment|minute|sec|second)
   |, (will|would|can|could) you|, ${ADDRESSEE}|(,|.|!|-|so|please|kindly) [${ASKING}] ${UPDATING}|oh|and|but`);
 /** In "say thanks" and "thank you cards" the courtesy is the subject. */
 const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);

@@ -6,11 +6,17 @@ import { trimCourtesy } from '../../words/courtesy.ts';
 import { phrase, type Words } from '../../words/phrase.ts';
 import { Timing } from '../../words/timing.ts';
 import { readReference } from '../reference.ts';
-import { liftWeather, type LiftedWeather } from './lift.ts';
+import { REMOVE } from './forms.ts';
+import { liftWeather, SAME_LEAD, type LiftedWeather } from './lift.ts';
 import { temperatureAt } from './signals.ts';
 
 const LAST_HOUR = 12;
 const THE_SAME = phrase('[do|add] ([the] same [thing|check]|that|ditto|likewise) (for|to|with|before)');
+const DROPPING = phrase(
+  `${REMOVE} (the|that) (warning|alert)|(take|turn|switch) (the|that) (warning|alert) off`,
+);
+const COMPLAINT = phrase('too|earlier|later|sooner|enough');
+const COMMA = phrase(',');
 const CHANGING =
   phrase(`{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try
   |check [it]|tell me]`);
@@ -36,6 +42,9 @@ export function readWeatherFollowUp(typed: Words, scene: Scene): WeatherRequest 
   const last = scene.focus && liftWeather(lastMessage(scene), scene);
   if (!last) return null;
   const words = trimCourtesy(typed);
+  if (DROPPING.closes(words)) {
+    return { type: 'weather', ref: IT, wishes: [{ action: 'remove', rule: 'weather' }] };
+  }
   const other = THE_SAME.after(words);
   if (other) {
     return {
@@ -44,6 +53,14 @@ export function readWeatherFollowUp(typed: Words, scene: Scene): WeatherRequest 
       wishes: last.wishes.map(({ wish }) => wish),
     };
   }
-  const wish = changedValue(CHANGING.after(words) ?? words, last, scene);
+  const further = SAME_LEAD.occursIn(words) && liftWeather(words, scene);
+  if (further && trimCourtesy(further.rest).length === 0) {
+    const offsetMin = last.wishes[0]?.wish.offsetMin;
+    return { type: 'weather', ref: IT, wishes: further.wishes.map(({ wish }) => ({ ...wish, offsetMin })) };
+  }
+  // "That's too late, make it 2 hours"
+  const [remark = [], value = words] = COMMA.split(words);
+  const said = COMPLAINT.occursIn(remark) ? value : words;
+  const wish = changedValue(CHANGING.after(said) ?? said, last, scene);
   return wish && { type: 'weather', ref: IT, wishes: [wish] };
 }

@@ -24,11 +24,11 @@ const ARTICLES =
 
 export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|nudge|update|buzz|remind) ${ME}
   |let ${ME} know|lemme know|lmk|[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)
-  |(send|give) ${ME} (a|an) (alert|warning|notification)|shout|holler|flag [it]|warn
+  |(send|give) ${ME} (a|an) (alert|warning|notification)|shout|holler|flag [it]|warn|notify
   |${I_WANT} (to (know|be (told|warned|alerted))|(a|an) (warning|alert))
   |(add|set [up]|with) (a|an) (warning|alert))`;
 const CHECK = '((check|checking|look [out]|watch [out]|keep an eye [out]|monitor) [for|on|at|up])';
-const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|forget [about]|clear
+export const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|forget [about]|clear
   |(turn|switch|take) off|get rid of|no more|no need (to|for)
   |[i] (${DO_NOT}|no longer) [need|want|bother [with]|care about]|never mind)`;
 const CHANGE = '(change|make|move|switch|update|swap|replace|set|do|run|push|bump)';
@@ -51,26 +51,25 @@ export const IF_FORM: Form = {
 
 /** Any words may stand between "if" and a signal that can only be about weather. */
 export const LOOSE_IF = phrase(`${IF} [_] [_] [_] [_] [_] [_] ${SIGNALS} ${TAIL}`);
-/**
- * With a lead in the message, a signal needs no wording at all: "will I need a raincoat? check 20 minutes
- * before".
- */
-export const WITH_LEAD =
-  phrase(`[${CHECK}|see|find out|${NOTIFY}] {${GLUE}|do|am|how|how's|what's} ${SIGNALS} ${TAIL} {there
-  |is|will be|like|?}`);
+/** Beside a lead, a signal needs no wording at all: "will I need a raincoat? check 20 minutes before". */
+export const WITH_LEAD = phrase(`[${CHECK}|see|find out|${NOTIFY}] {${GLUE}|do|am i|how|how's|what's}
+  ${SIGNALS} ${TAIL} {there|is|will be|like|?}`);
+
+const TELLING = `(${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about|if {${GLUE}}])`;
+const WANTING = `(${I_WANT}|with|plus|(can|could) i (get|have)|let ${ME} (have|see|get))`;
 
 /** Where several fit, the longest wins. */
 export const FORMS: Form[] = [
   {
-    wording: phrase(`${REMOVE} ((${CHECK}|(telling|warning|sending|tell|warn|send) ${ME} [about
-    |if {${GLUE}}]) ${ARTICLES} ${SIGNALS} [${NOUN}]|${ARTICLES} (${SIGNALS}|temperature) ${NOUN}) [from
-    |on|for]
-  |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
+    wording: phrase(`${REMOVE} ${TELLING} ${ARTICLES} ${SIGNALS} [${NOUN}] [from|on|for]
+      |${REMOVE} ${ARTICLES} (${SIGNALS}|temperature) ${NOUN} [from|on|for]
+      |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off
+      |no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
     action: 'remove',
   },
   {
-    wording: phrase(`${CHANGE} (the|that
-  |my) ((${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]]|check|threshold)`),
+    wording: phrase(`${CHANGE} (the|that|my) (check|threshold
+      |(${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]])`),
     action: 'change',
   },
   IF_FORM,
@@ -81,16 +80,16 @@ export const FORMS: Form[] = [
   },
   {
     wording:
-      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${I_WANT}|with|plus|let ${ME} (have|see|get)
-  |(can|could) i (get|have)) ${ARTICLES} ${SIGNALS} ${TAIL}`),
+      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${WANTING})
+      ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: true,
     reports: true,
   },
   { wording: phrase(`${CHECK} ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: true },
   {
-    wording: phrase(`[add|attach|include|set [up]|put|do|run|with|plus|(send|give|get) [${ME}]|${I_WANT}
-  |(can|could) i (get|have)] ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`),
+    wording: phrase(`[add|attach|include|set [up]|put|do|run|(send|give|get) [${ME}]|${WANTING}]
+      ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`),
     action: 'add',
   },
 ];

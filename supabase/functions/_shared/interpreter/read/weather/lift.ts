@@ -27,6 +27,8 @@ export interface LiftedWeather extends Pick<WeatherRequest, 'city' | 'at'> {
 }
 
 const NOTIFYING = phrase(`[and] [then] [please] ${NOTIFY}`);
+const TERSELY_NOTIFYING = phrase('(alert|ping|warning) [only] (if|when)');
+export const SAME_LEAD = phrase('[with] [the] same (lead [time]|notice|offset|timing)');
 const REMINDING = phrase(`remind ${ME}`);
 const OWN_SUBJECT = phrase("to|that|about|of|what|what's|when's|where|how");
 const GEAR = `(umbrella|brolly|coat|jacket|raincoat|waterproofs|boots|gloves|hat|scarf|layers|sunscreen
@@ -43,7 +45,7 @@ const BEFORE =
   |beforehand|ahead of time|in advance|first|(each|every) time
   |[before|for] (both|either|(both|each|all) of them)`);
 const THE_MORNING = phrase('[on|in] (the|that) morning (of|before)|that morning');
-const NOTICE = phrase("['] [of] (notice|warning|lead [time]|heads [-] up)");
+const NOTICE = phrase("['] [of] (notice|warning|lead [time]|heads [-] up)|out");
 const FOR = phrase('for');
 const MOVING = phrase('move|make|shift|bring|push|pull|start|starts');
 const LONGEST_TOWN = 3;
@@ -163,7 +165,12 @@ export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
   const mentions = findMentions(outline, scene);
   if (mentions.length === 0) return null;
 
-  const telling = [...notifyingWords(outline, mentions, timing), ...adviceWords(outline, mentions, scene)];
+  const telling = [
+    ...TERSELY_NOTIFYING.wordsIn(outline.tokens),
+    ...SAME_LEAD.wordsIn(words),
+    ...notifyingWords(outline, mentions, timing),
+    ...adviceWords(outline, mentions, scene),
+  ];
   const spelledOut = (token: Token) => {
     const signal = outline.signals.get(token);
     return signal ? within(words, [signal]) : [token];

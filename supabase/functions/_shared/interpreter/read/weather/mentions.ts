@@ -123,6 +123,17 @@ function standsApart(said: Words, outline: Outline, scene: Scene): boolean {
   return !followsNoun && !describesNoun(said, outline, scene) && !new Timing(said).says.anything;
 }
 
+/** "…, he can't cope over 25, so warn me". */
+function warnedOf(outline: Outline, scene: Scene): Mention[] {
+  if (!NOTIFYING.closes(trimCourtesy(outline.tokens)) || REMINDING.occursIn(outline.words)) return [];
+  const isWeather = (token: Token) =>
+    outline.signals.get(token)?.threshold !== undefined || ONLY_WEATHER.opens(fromSignal([token], outline));
+  const tokens = outline.tokens.filter(
+    (token) => isWeather(token) && !describesNoun([token], outline, scene),
+  );
+  return tokens.length > 0 ? [{ form: IF_FORM, tokens }] : [];
+}
+
 /** Wordings that no form lists. */
 function looseMentions(outline: Outline, found: Mention[], scene: Scene): Mention[] {
   const free = runsOf(without(outline.tokens, tokensOf(found)), outline.tokens);
@@ -143,8 +154,8 @@ function looseMentions(outline: Outline, found: Mention[], scene: Scene): Mentio
   // A further check needs no verb of its own: "…and for snow before the gym".
   const isFurther = (said: Words) =>
     found.length > 0 && PAUSE.closes(before(said, outline)) && said.length <= 3;
-  const asked = outline.leads.length + found.length === 0 ? [] : matches(WITH_LEAD);
-  return asked
+  if (outline.leads.length + found.length === 0) return warnedOf(outline, scene);
+  return matches(WITH_LEAD)
     .filter((said) => outline.leads.length > found.length || isFurther(said))
     .map((tokens) => ({ form: { action: 'add' }, tokens }));
 }

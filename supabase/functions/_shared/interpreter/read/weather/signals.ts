@@ -24,7 +24,7 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
   [
     { rule: 'rain' },
     phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling
-  |showers|pour|pouring|pours|downpour|precipitation|storm|storms|stormy|thunderstorm|thunderstorms
+  |showers|pour|pouring|pours|downpour|washout|precipitation|storm|storms|stormy|thunderstorm|thunderstorms
   |(chuck|chucks|chucking|tip|tips|tipping|bucket|bucketing|lash|lashing|piss|pissing|pelting) [it] down
   |(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella
   |brolly (check|alert|warning)`),

@@ -9,6 +9,7 @@ import { isBetween } from './number.ts';
 
 const STARTING =
   'starting|starts|start|started|beginning|begins|begin|commencing|commences|effective|kicking_off|kicks_off|resumes|resuming|starts_back|starting_back';
+const SEASON = 'term|semester|season|course|league|block|contract';
 const FIRST_ONE = 'first|next|1_st';
 const ENDING =
   'ending|ends|end|finishing|finishes|finish|stopping|stops|stop|wraps_up|wrapping_up|concludes|concluding';
@@ -58,6 +59,8 @@ const BOUNDS = [
     'from|since|as_of|as_from|wef|with_effect_from! <days> onwards|onward|forward|on?',
     startsOn,
   ).where(not(isPossessive)),
+  clause('bound', `the? ${SEASON} ${STARTING}! on? <days>`, startsOn).inSeries().where(opensClause),
+  clause('bound', `the? ${SEASON} ${ENDING}! on|in? <days>`, through).where(opensClause),
   clause('bound', '<days> onwards|onward!', startsOn),
   clause('bound', 'but? not starting? until|before! <days>', startsOn),
   clause('bound', 'but? not after|beyond|past! <days>', through),

@@ -93,6 +93,9 @@ function endsInDay(site: Site): boolean {
   return !couldBeHour || wordAfter(site) === 'at';
 }
 
+const isMonthly = ({ sentence }: Site) =>
+  sentence.words.some((word) => word === 'month' || word === 'monthly');
+
 const rising = (...days: number[]) => days.every((day, index) => day > (days[index - 1] ?? 0)) && days;
 const datesOn = (days: number[], month: number, year?: number) => days.map((day) => dateOn(day, month, year));
 
@@ -127,6 +130,9 @@ const DATES = [
     .as(PLAIN)
     .where(standsAlone),
   phrase('date', 'the? <ordinal>', (day) => day <= 31 && dateOn(day)),
+  phrase('date', 'on|in|at! the? day <number>', (day) => isBetween(day, 1, 31) && dateOn(day)).where(
+    isMonthly,
+  ),
   phrase('date', 'on! the <number>', (day) => isBetween(day, 1, 31) && dateOn(day)).where(standsAlone),
   phrase('date', '<weekday> <dayNumber>', (weekday, day) => both(weekdayOn(weekday), dateOn(day)))
     .as(PLAIN)

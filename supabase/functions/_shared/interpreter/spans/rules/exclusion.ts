@@ -5,7 +5,7 @@ import { after, not, standsAlone, wordsIn, type Site } from '../site.ts';
 import type { Days } from '../values.ts';
 
 const EXCEPT =
-  "except|except_for|excepting|excluding|exclude|apart_from|aside_from|other_than|not|but_not|just_not|though_not|and_not|not_including|never|but_never|save_for|barring|with_the_exception_of|instead_of|rather_than|unless_it's|unless_its|unless_it_is";
+  "except|except_for|excepting|excluding|excluding_.|except_:|excluding_:|exclude|apart_from|aside_from|other_than|not|but_not|just_not|though_not|and_not|not_including|never|but_never|save_for|barring|with_the_exception_of|instead_of|rather_than|unless_it's|unless_its|unless_it_is";
 const SKIPPING =
   "but|bar|besides|minus|without|no|skip|skipping|but_skip|and_skip|leave_out|leaving_out|omit|off|nothing|none|closed|away|i'm_away|we're_away|with_a_break|break|pause|paused";
 
