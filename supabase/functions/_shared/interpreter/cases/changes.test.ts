@@ -107,8 +107,8 @@ cancel everything on friday except lunch
   'a doubtful reference removes nothing': `
 no gym buddy this week
   Asks [Yes, remove them] [No, keep them]
-the team meeting is off site tomorrow
-  Nothing changes
+tennis is off site on saturday
+  Asks [Yes, remove them] [No, keep them]
 no change to the dentist
   Nothing changes
 cancel lunch with Tom

@@ -14,10 +14,10 @@ remind me tomorrow
   Asks [8:00 AM] [9:00 AM] [10:00 AM] [11:00 AM]
 `,
   answers: `
-brunch sunday ⏎ she can only do 11
-  Asks [9:00 AM] [10:00 AM] [11:00 AM] [12:00 PM]
-concert friday ⏎ it says 19:30 on the ticket
-  Event “Concert ⏎ it says on the ticket”: Fri 15 Jan at 7:30 PM
+brunch sunday » she can only do 11
+  Event “Brunch”: Sun 17 Jan at 11:00 AM
+concert friday » it says 19:30 on the ticket
+  Event “Concert”: Fri 15 Jan at 7:30 PM
 physio tomorrow » I think it's at 2pm
   Event “Physio”: Wed 13 Jan at 2:00 PM
 physio tomorrow » 2pm for an hour at the eastern clinic
@@ -52,10 +52,10 @@ clear friday » no
   Nothing changes
 `,
   corrections: `
-haircut friday 3pm ⏎ they've just texted, it's 3:30
-  Event “Haircut ⏎ they've just texted”: Fri 15 Jan at 3:30 PM
-wake me at 5 on monday ⏎ pm, I'm on nights
-  Reminder “⏎ pm”: Mon 18 Jan at 5:00 AM
+haircut friday 3pm » they've just texted, it's 3:30
+  Event “Haircut”: Fri 15 Jan at 3:30 PM
+wake me at 5 on monday » pm, I'm on nights
+  Reminder “Alarm”: Mon 18 Jan at 5:00 PM
 swim friday 6pm » no, saturday
   Event “Swim”: Sat 16 Jan at 6:00 PM
 swim friday 6pm » 7 not 6

@@ -42,8 +42,8 @@ send me the forecast every morning at 7
   Reminder “Weather”: Every day at 7:00 AM; Send the forecast 1 hour before
 `,
   'changing and removing': `
-warn me of rain before tennis ⏎ the rain alert is no use, remove it
-  Asks [11:00 AM] [2:00 PM] [3:00 PM] [6:00 PM]
+warn me of rain before tennis » the rain alert is no use, remove it
+  Event “Tennis”: Every Saturday at 10:00 AM; Warn of rain 1 hour before
 check the weather before tennis » make it 30 mins
   Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 30 minutes before
 check the weather 20 min before tennis » snow instead
