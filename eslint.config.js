@@ -30,7 +30,12 @@ const forbiddenImports = [
 export default defineConfig([
   globalIgnores(['.local', '**/dist', '**/.expo', 'mobile/ios', 'mobile/android']),
   { files: ['mobile/**'], extends: [expo] },
-  { files: ['**/*.{ts,js,mjs}'], ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,js,mjs}'],
+    ignores: ['mobile/**'],
+    extends: [typescript.configs.recommended],
+    plugins: { import: imports },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -42,7 +47,6 @@ export default defineConfig([
   {
     files: ['{mobile,supabase}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
-    plugins: { import: imports },
     rules: { 'import/no-restricted-paths': ['error', { zones: forbiddenImports }] },
   },
 ]);
