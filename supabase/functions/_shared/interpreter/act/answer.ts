@@ -39,8 +39,12 @@ function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Quer
     if (sort === 'alarm') return items.length > 0 ? { itemIds: idsOf(items) } : { kind: 'reminder' };
     return items.every(({ category }) => category === sort) ? { category: sort } : { itemIds: idsOf(items) };
   }
+  if (focus === 'length' && !ref.points) return { kind: 'event' };
   const aboutIt =
-    !ref.next && ref.nth === undefined && !general && (ref.points || (!ref.when && focus !== undefined));
+    !ref.next &&
+    ref.nth === undefined &&
+    !general &&
+    (ref.when ? ref.points && focus !== 'weather' : ref.points || focus !== undefined);
   const focused = aboutIt ? focusedItems(scene) : [];
   return focused.length > 0 ? { itemIds: idsOf(focused) } : {};
 }

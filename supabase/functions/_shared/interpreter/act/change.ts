@@ -1,8 +1,9 @@
 // Turns a change into update calls, for one occurrence or for a series.
 import { earliestAcross } from '../../recurrence/merge.ts';
 import type { ToolCall } from '../../schemas/tools.ts';
+import { zoneName } from '../../time/format.ts';
 import { addDays, weekdayOf } from '../../time/local.ts';
-import { toInstant } from '../../time/zone.ts';
+import { toInstant, toLocal } from '../../time/zone.ts';
 import type { Found, Search, Target } from '../find/targets.ts';
 import { meansIt, type ChangeRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -46,10 +47,26 @@ function impliedOccurrences(
   return inThatWeek ?? earliestAcross(items, now, Infinity, 1);
 }
 
+/** On an item that keeps another zone, "9:30" may be on either clock, unless it corrects the last message. */
+function askClock({ item, start }: Found, request: ChangeRequest, { user, focus }: Scene): Outcome | null {
+  const { when, ref } = request;
+  const givesClock = when.timings.some(({ times }) => times) && !when.zones;
+  const differs = toLocal(start, item.timeZone) !== toLocal(start, user.timeZone);
+  if (!givesClock || !differs || (meansIt(ref) && focus?.cause === 'created')) return null;
+  const choices = [user.timeZone, item.timeZone].map((zone) => ({
+    label: `${zoneName(zone)} time`,
+    request: { ...request, when: { ...when, zones: [zone] } },
+  }));
+  const text = `Is that your time or ${zoneName(item.timeZone)} time?`;
+  return { question: { text, awaits: 'when', slot: 'zone', choices } };
+}
+
 function changePlan(target: Target, request: ChangeRequest, selection: Selection, scene: Scene): Outcome {
   const { ref } = request;
   const items = liveItems(target, scene.now);
   const next = nextOf(target, scene.now) ?? items.map(firstOf)[0];
+  const unclear = next && askClock(next, request, scene);
+  if (unclear) return unclear;
   if (next && request.adds) return addToPlan(next, request, scene);
   if (!next || !repeats(target)) return changeOccurrences(items.map(firstOf), request, scene);
 

@@ -107,7 +107,15 @@ function listAndAsk(request: RemoveRequest, targets: Target[], scene: Scene): Ou
   );
 }
 
-export function remove(request: RemoveRequest, scene: Scene): Outcome {
+/** Just after an alert, "skip today" is about what rang. */
+function aboutAlert(request: RemoveRequest, { focus }: Scene): RemoveRequest {
+  const { ref } = request;
+  const isBareDay = ref.when && !ref.name && !ref.sort && !ref.many;
+  return isBareDay && focus?.cause === 'alerted' ? { ...request, ref: { ...ref, points: true } } : request;
+}
+
+export function remove(asked: RemoveRequest, scene: Scene): Outcome {
+  const request = aboutAlert(asked, scene);
   const { ref } = request;
   // "Cancel tomorrow" and "the next three" mean all that they cover.
   const coversMany = (!ref.name && !ref.sort && !ref.points && ref.when !== undefined) || (ref.next ?? 0) > 1;

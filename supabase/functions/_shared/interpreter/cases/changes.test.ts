@@ -3,6 +3,10 @@ import { gistOf, rowsOf } from '../../../../../test/support/gist.ts';
 
 const TABLES = {
   moving: `
+call thursday 3pm new york time » thanks » move the call to 9:30am
+  Event “Call”: Thu 14 Jan at 3:00 PM New York time. Asks [London time] [New York time]
+party dec 5 at 3 » make it go til 5:30
+  Event “Party”: Sun 5 Dec at 3:00 PM; 2 hours 30 minutes
 push lunch back an hour
   Event “Lunch with Omar”: Fri 15 Jan at 1:30 PM
 bring the dentist forward 30 mins

@@ -108,6 +108,8 @@ optician tomorrow, and remind me at 5pm to call mum
   Reminder “Call mum”: Tue 12 Jan at 5:00 PM. Asks [8:00 AM] [9:00 AM] [10:00 AM] [11:00 AM]
 `,
   'reminders before something': `
+flight 20 jan 3pm » remind me to check in 24 hours before
+  Event “Flight”: Wed 20 Jan at 3:00 PM. Reminder “Check in”: Tue 19 Jan at 3:00 PM
 remind me 30 minutes before the dentist
   Reminder “Dentist in 30 minutes”: Thu 14 Jan at 9:00 AM
 physio friday at 3 with a reminder the day before and an hour before

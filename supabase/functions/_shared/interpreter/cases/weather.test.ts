@@ -14,6 +14,8 @@ remind me to take an umbrella 10 min before guitar if it's raining
   Event “Guitar lesson”: Every Tuesday at 5:00 PM; Warn of rain 10 minutes before
 `,
   'rules, leads and units': `
+send me the forecast the night before tennis » 8pm
+  Event “Tennis”: Every Saturday at 10:00 AM; Send the forecast 14 hours before
 if it drops below zero let me know an hour before gym
   Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM; Warn if below 0 °C, 1 hour before
 heads up 2 hours before tennis if it's 86F or above
@@ -43,7 +45,7 @@ send me the forecast every morning at 7
 `,
   'changing and removing': `
 warn me of rain before tennis » the rain alert is no use, remove it
-  Event “Tennis”: Every Saturday at 10:00 AM; Warn of rain 1 hour before
+  Nothing changes
 check the weather before tennis » make it 30 mins
   Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 30 minutes before
 check the weather 20 min before tennis » snow instead

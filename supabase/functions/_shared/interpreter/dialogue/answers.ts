@@ -7,6 +7,7 @@ import { findTargets } from '../find/targets.ts';
 import { termsOf } from '../find/terms.ts';
 import { amend } from '../read/amend.ts';
 import { namesIn } from '../read/invite.ts';
+import { THE_EVE } from '../read/lead.ts';
 import { readMessage } from '../read/message.ts';
 import { readReference } from '../read/reference.ts';
 import { isSpeech } from '../read/stories.ts';
@@ -15,7 +16,7 @@ import { findSignals, temperatureAt } from '../read/weather/signals.ts';
 import { meansIt, referenceOf, withReference } from '../requests.ts';
 import type { Reference, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { mergeWhen, says } from '../when/index.ts';
+import { collectWhen, mergeWhen, says } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
 import { NO_TIME, Timing } from '../words/timing.ts';
@@ -146,7 +147,13 @@ const readThreshold: Reader = ({ words, request, scene }) => {
 };
 
 const readLead: Reader = ({ words, request }) => {
-  const minutes = new Timing(trimCourtesy(words), { expect: 'length' }).amountOf('lead', 'length');
+  const timing = new Timing(THE_EVE.cut(trimCourtesy(words)), { expect: 'length' });
+  const clock = timing.ofKind('time');
+  if (clock.length > 0 && request.type === 'weather') {
+    const wishes = request.wishes.map((wish) => ({ ...wish, offsetMin: undefined }));
+    return [{ ...request, wishes, at: collectWhen(clock) }];
+  }
+  const minutes = timing.amountOf('lead', 'length');
   if (minutes === undefined) return null;
   if (request.type === 'create') {
     return [{ ...request, lead: { ...request.lead, minutes, more: [], eve: false } }];

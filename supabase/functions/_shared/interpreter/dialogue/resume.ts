@@ -112,6 +112,8 @@ function resumePlain(text: string, { text: asked, chips }: OpenQuestion, scene: 
 
 /** Null when the message is no answer, which drops the question. */
 export function resume(text: string, question: OpenQuestion, scene: Scene): ModelAnswer | null {
+  const afterAlert = scene.focus?.cause === 'alerted' ? readMessage(toWords(text), scene) : [];
+  if (afterAlert.some(({ type }) => type === 'snooze')) return null;
   if (isDraft(question.draft)) return resumeDraft(text, question.draft, scene);
   return question.waiting
     ? resumeCalls(text, question.chips, question.waiting, scene)

@@ -11,7 +11,7 @@ const SUGGESTING = phrase('(how|what) about');
 const PICKING = phrase('one');
 
 function standsAlone(request: Request, words: Words, asked?: Request): boolean {
-  if (request.type === 'memory') return true;
+  if (request.type === 'memory' || request.type === 'snooze') return true;
   if (request.type === 'question') return ASKING.occursIn(words) && !SUGGESTING.occursIn(words);
   if (request.type !== 'create') {
     return 'ref' in request && request.ref.name !== '' && request.type !== asked?.type;

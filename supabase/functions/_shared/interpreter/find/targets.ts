@@ -60,7 +60,7 @@ function preferLive(items: Item[], now: number): Item[] {
 /** "Gym and yoga" names two plans, unless one title holds both. */
 function matchList(ref: Reference, items: Item[]): NameMatch & { together?: boolean } {
   const whole = matchName(ref, items);
-  const parts = ref.name.split(/,| and | & /i).filter((name) => name.trim());
+  const parts = ref.name.split(/,| and | & | n?or /i).filter((name) => name.trim());
   if (parts.length < 2) return whole;
   const matches = parts.map((name) => matchName({ ...ref, name }, items));
   const found = [...new Set(matches.flatMap((match) => match.items))];
@@ -115,7 +115,7 @@ function onDays(items: Item[], selection: Selection, { user: { timeZone }, now }
 
 /** The occurrences that were last reported, or the one that was last moved or alerted. */
 function focusedOccurrences(items: Item[], { focus }: Scene): Found[] {
-  if (!focus || (focus.cause !== 'listed' && focus.items.length > 1)) return [];
+  if (!focus || (!['listed', 'alerted'].includes(focus.cause) && focus.items.length > 1)) return [];
   return focus.items.flatMap((focused) => {
     const item = items.find(({ id }) => id === focused.itemId);
     if (!item || !focused.originalStart) return [];
@@ -166,7 +166,8 @@ function narrow(candidates: Item[], ref: Reference, selection: Selection, scene:
   const isMeant =
     pointed.length === 1
       ? (ref.scope ?? 'one') === 'one'
-      : pointed.length > 1 && ref.many && ref.scope !== 'following';
+      : pointed.length > 1 &&
+        (ref.many ? ref.scope !== 'following' : scene.focus?.cause === 'alerted' && !ref.scope);
   return isMeant ? plansOf(pointed) : groupPlans(items);
 }
 

@@ -16,7 +16,7 @@ import { isHearsay } from './stories.ts';
 
 const VERBS = formsOf({
   move: `move moving moved shift shifting shifted reschedule rescheduling rescheduled change changing changed
-    switch switched prepone`,
+    switch switched swapped prepone`,
   push: 'push pushing pushed postpone postponing postponed bump bumping bumped delay delayed',
   cancel: 'cancel cancelling canceling delete deleting remove removing scrap scrapping nuke drop',
   skip: 'skip skipping',

@@ -20,7 +20,7 @@ const SEEKING = phrase(`(when|what time|what day) (should|can|could|shall) (i|we
 /** These seek a slot only when a length follows. */
 const FINDING = phrase(`find [${ME}]|when do (i|we) have`);
 const FREE = phrase('free|spare');
-const NO_SLOT = phrase("expect|room (for|at)|next time (i|we|i'm)");
+const NO_SLOT = phrase("day off|expect|room (for|at)|next time (i|we|i'm)");
 const PADDING = phrase('fit [in]|squeeze [in]|schedule|book|plan|do|have|go (for|to)|free|spare|for|to|in|?');
 
 export function readFreeTime(words: Words): QuestionRequest | null {

@@ -29,7 +29,7 @@ const FACT = phrase(`(i|we) _ (best|better) (in|at|before|after|when|on)
     |${HABIT}|most _)
   |(my|our) [_] [_] (name|birthday|anniversary|address|postcode|email|number|size|job|age|favourite _
     |favorite _|fave _) [_] (is|are)
-  |(my|our) [_] _ is (called|named|allergic|vegetarian|vegan)|my name's
+  |(my|our) [_] _ is (called|named)|[my|our] [_] _ is (allergic|vegetarian|vegan)|my name's
   |(i|we) have [a|an|#|two|three] (dog|dogs|cat|cats|kids|children|son|daughter|_ allergy)
   |(mornings|afternoons|evenings|weekends|weekdays) (work|suit|are [usually] (best|better|good|bad|easier
     |ideal))`);

@@ -25,7 +25,8 @@ const MOVING =
 const SURELY_MOVING = phrase('reschedule|postpone|rebook');
 const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 const NOUN_TOO = phrase('shift|update');
-const EXTENDING = phrase('extend');
+const EXTENDING = phrase('extend|shorten');
+const RUNS_UNTIL = phrase('(go|goes|run|runs|last|lasts) [on] until');
 const RENAMING = phrase('change|update|edit|swap|correct');
 const ABOUT_TIME =
   phrase(`time|(another|other|different|better|same) (day|date|slot)|week|after|before|later|earlier
@@ -53,8 +54,9 @@ function readMoving(clause: Clause, scene: Scene): ChangeRequest | null {
   const words = afterCommand(clause, MOVING);
   if (!words || opensEvent(clause.plain)) return null;
   const verb = without(clause.words, words);
-  const sides = EXTENDING.opens(verb) && UNTIL.occursIn(words) ? null : splitAtTo(words);
-  const renamed = sides ? null : readNewName(clause, words, scene);
+  const sides =
+    (EXTENDING.opens(verb) && UNTIL.occursIn(words)) || RUNS_UNTIL.occursIn(words) ? null : splitAtTo(words);
+  const renamed = sides || RUNS_UNTIL.occursIn(words) ? null : readNewName(clause, words, scene);
   if (renamed) return renamed;
 
   // Most of these verbs also begin titles: "change the oil on Saturday at 10".
@@ -98,7 +100,8 @@ function readSetting(clause: Clause, scene: Scene): ChangeRequest | null {
   const { plain, typed, corrects } = clause;
   const words = afterCommand(clause, SETTING);
   if (!words || (SETTING_NEW.opens(plain) && !(corrects && DEFINITE.opens(words)))) return null;
-  const sides = splitAtTo(words) ?? splitAfterName(words);
+  // "Make it go until 5:30" gives an end, where "postpone it until 5:30" gives a start.
+  const sides = (UNTIL.occursIn(words) ? null : splitAtTo(words)) ?? splitAfterName(words);
   const { change, details, gives } = readSides(sides, scene);
   const { ref } = change;
   if (!gives || sides.naming.length === 0) return null;

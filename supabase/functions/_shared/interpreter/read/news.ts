@@ -23,7 +23,7 @@ const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED} [me|us
 const FINISHING = phrase('[will|should] (ends|end|finishes|finish|stops|stop)');
 const BEING =
   phrase(`(is|are|will be|should be|needs to be|has to be|(is|are) (going to|gonna) be) [now|actually]
-  |[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes [place]
+  |(is|are|will be) [now] (starting|beginning|happening)|[now|only] (starts|begins|will start|meets|happens|runs|goes|lasts|takes [place]
     |will (take [place]|last|run|go [on]|begin|meet|happen))|(will [now] be|is [now] [being]) held|now`);
 const CAN_IT = phrase('can|could');
 const BE = phrase(`be [${MOVED}] [to]|start|happen|(move|go) to`);

@@ -66,14 +66,14 @@ export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any");
 export const ABOUT_THE_WORLD =
   phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i
   |should (i|we) (cancel|move|skip|go|do|get|try)|(do|did|would|are|were|have) you|your|yourself
-  |the process`);
+  |the process|time is it in`);
 export const HOW_IT_LOOKS = phrase("(how|how's) [does|is] [my|the] [_] (look|looking|looks)");
 
 export const FOCUSES: [QuestionRequest['focus'], Phrase][] = [
   [
     'weather',
     phrase(
-      'weather|forecast|(it|to) (rain|snow)|raining|snowing|umbrella|it be (cold|hot|dry|wet|warm|sunny)',
+      'weather|forecast|(it|to) (rain|snow)|raining|snowing|umbrella|a (jacket|coat)|it be (cold|hot|dry|wet|warm|sunny)',
     ),
   ],
   [
@@ -99,7 +99,8 @@ export const FIRST = phrase('(my|the) (first|earliest)|first (thing|up)');
 export const AFTER_THAT = phrase(
   "[what's|what is|what comes|what about] [the one|next] after (that|this|it) [one]|then what",
 );
-export const FOLLOW_UP = phrase('(what|how) about|and');
+export const RIGHT_NOW = phrase(`((what's|what is) (on|happening)|what (am i|should i be) doing|anything on)
+  ([right] now|at the moment)`);
 
 /** Words of a question that the time grammar would take for the start or end of a period. */
 export const NO_BOUND = phrase('up to|start|starts|begin|begins|end|ends|finish|finishes');
@@ -117,6 +118,6 @@ export const QUESTION_WORDS =
   |again|still|already|yet|currently|exactly|supposed to|meant to|want|need [to]|have to|starting|fall
   |falls|take place|details|detail|info|information|list|summary|overview|rundown|lowdown|lineup|line - up|hit ${ME}|future|ahead|true|exists
   |include|includes|marked|save|saved|listed|put|add|schedule|schedules|say|says|first|earliest|earlier
-  |rest|name|location|address|attending|invited|accepted|weather|forecast|rain|raining|snowing|an umbrella
+  |rest|name|location|address|attending|invited|accepted|weather|forecast|rain|raining|snowing|an umbrella|a (jacket|coat)
   |meet|program|programme|activities|commitments|engagements|bookings|cancel|cancelled|move|moved|should
   |expect|any|?`);

@@ -99,6 +99,9 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
   if (forms.AFTER_THAT.covers(withoutMarks(words))) {
     return { type: 'question', ref: { name: '' }, wants: 'following' };
   }
+  if (forms.RIGHT_NOW.covers(withoutMarks(words))) {
+    return { type: 'question', ref: { name: '' }, focus: 'availability', general: true };
+  }
   const manner = mannerOf(clause);
   const freeTime = manner === 'heading' || (!manner && clause.timing.says.time) ? null : readFreeTime(words);
   if (freeTime || !manner) return freeTime;
@@ -115,9 +118,7 @@ export function readQuestion(clause: Clause, scene: Scene): QuestionRequest | nu
     focus: forms.FOCUSES.find(([, wording]) => wording.occursIn(typed))?.[0],
     wants: wantsOf(ref, plain),
     general:
-      (forms.ABOUT_EVERYTHING.occursIn(words) ||
-        asksAboutDay(ref, plain) ||
-        (manner === 'show' && ref.when !== undefined && !ref.many)) &&
+      (forms.ABOUT_EVERYTHING.occursIn(words) || asksAboutDay(ref, plain)) &&
       !NARROWING.occursIn(plain.slice(2)),
   };
   return isAboutSchedule(manner, question, clause, scene) ? question : null;

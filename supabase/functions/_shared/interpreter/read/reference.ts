@@ -41,6 +41,10 @@ const PLURAL =
   |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
 const NOT_PLURAL = phrase(`${ALL_OF_IT}|any more`);
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
+/** A reason with no comma before it: "…about the bonsai it died". */
+const RUNS_ON = phrase(
+  "(it|he|she|they) (~ed|died|broke|left)|(it's|he's|she's|they're) (~ed|done|over|dead|sick|ill|away|gone)",
+);
 const EVERY = phrase('every|each');
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 const ORDINAL = phrase(
@@ -61,7 +65,7 @@ const PADDING =
   |plans|task|tasks|anything|something|every|each|next|soonest|upcoming|coming up|last|previous|latest
   |same|current|scheduled|planned|booked|set [up]|made|created|added|called|named|titled|entitled
   |regarding|referencing|that's|i'm|i've|we're|i'd|not (needed|required)|only|just|again|too|as well|now|whole|entire|occurrence|occurrences
-  |pending|existing|usual|regular|after all|a (bit|little)|slightly|"|'`);
+  |pending|existing|usual|regular|after all|a (bit|little)|more (late|early)|later|earlier|slightly|"|'`);
 const EDGE =
   phrase(`a|an|the|my|our|of|to|for|about|on|in|at|from|and|or|i|we|have|had|has|is|are|was|am|be|which
   |do|me|up|with|there|any|so|but`);
@@ -105,7 +109,8 @@ function readNext({ words, rest, spans, latent }: Timing): { next?: number; coun
 }
 
 function nameOf(words: Words): string {
-  const naming = SORTS.reduce((rest, [, wording]) => wording.cut(rest), PADDING.cut(words));
+  const own = words.slice(0, RUNS_ON.find(words, 1)?.from);
+  const naming = SORTS.reduce((rest, [, wording]) => wording.cut(rest), PADDING.cut(own));
   const name = shortened(textOf(trimFully(naming, (rest) => EDGE.trim(rest))), LIMITS.titleLength);
   return termsOf(name).all.length > 0 ? name : '';
 }

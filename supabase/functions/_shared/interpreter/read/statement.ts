@@ -27,7 +27,7 @@ const UNCHANGED = phrase(
   'still (on|happening|going ahead|stands|the same)|(stays|remains) (as|the same|put)',
 );
 
-const MOST_OTHER_WORDS = 4;
+const LONGEST_VERB = 5;
 
 /** The change that it would be, to the saved item whose title it shares words with. */
 function possibleChange(clause: Clause, scene: Scene): { change: ChangeRequest; sure: boolean } | null {
@@ -38,11 +38,11 @@ function possibleChange(clause: Clause, scene: Scene): { change: ChangeRequest; 
   const { items, sure: isSaved } = matchName({ name: textOf(name) }, name.length > 0 ? scene.items : []);
   const titles = new Set(items.map(({ title }) => title));
   const ref = { name: titles.size === 1 ? [...titles].join() : textOf(name) };
-  const { when, says, rest } = new Timing(without(words, name), { expect: 'time' });
+  const { when, says } = new Timing(without(words, name), { expect: 'time' });
   if (!says.anything || !isSaved || titles.size === 0) return null;
   const verb = plain.slice(plain.findLastIndex((word) => name.includes(word)) + 1);
   const isNews = SURELY_CHANGED.occursIn(typed) && VERB_FOLLOWS.opens(verb);
-  const sure = (isNews || (when.shift !== undefined && verb.length === 0)) && rest.length <= MOST_OTHER_WORDS;
+  const sure = (isNews || (when.shift !== undefined && verb.length === 0)) && verb.length <= LONGEST_VERB;
   return { change: { type: 'change', ref, when }, sure };
 }
 

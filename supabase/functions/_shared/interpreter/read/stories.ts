@@ -30,7 +30,7 @@ const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|
 const TELLING_THE_TIME = phrase(`(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
 const NEGATION =
   phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
-  |haven't|nothing|nobody`);
+  |haven't|(i|we) can't (afford|face|be bothered)|nothing|nobody`);
 const OPENS_NEGATED = phrase('no|not|never|if');
 const HEDGE = phrase(
   `maybe|might|perhaps|possibly|thinking (of|about)|considering|not sure|(i|we) (could|may)`,

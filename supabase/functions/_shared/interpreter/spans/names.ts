@@ -33,6 +33,8 @@ export function endsInBareNumber(candidate: Candidate): boolean {
 
 /** "At 10 Downing Street", but not "at 10 on Park Lane". */
 function isAddress(candidate: Candidate): boolean {
+  // "At 350 5th Ave"
+  if (Number(wordAfter(candidate)) > 0 && STREETS.has(wordAfter(candidate, 3))) return true;
   if (!beforeContentWord(candidate)) return false;
   const second = wordAfter(candidate, 2);
   // "At 3 May 1st"

@@ -16,8 +16,8 @@ import type { Request } from './starts.ts';
 import type { Plan, Resolved, Setting, Subject, When } from './types.ts';
 
 /** The user's own zone where the name can mean it: IST is Irish time in Dublin. */
-export const zoneNamed = ({ zones = [] }: When, own: string): string | undefined =>
-  zones.includes(own) ? own : zones[0];
+export const zoneNamed = ({ zones }: When, own: string): string | undefined =>
+  zones && (zones.includes(own) ? own : (zones[0] ?? own));
 
 export function checkDoubt({ doubt }: When): void {
   if (doubt) ask(doubt.slot, doubt.question, doubt.chips);

@@ -28,7 +28,7 @@ const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|bu
 export const ASKING = `((can|could|would|will|may|cud) you [be able to|mind]|do you mind
   |(can|could|may|shall) (i|we)|${I_WANT} you to|(is it|would it be) possible [for you] to
   |([do you] (think|reckon)|[is there] any (chance|way)) (you|we|i) (can|could)
-  |[i was] wondering if (you|we|i) (can|could)|if you (can|could)|you (can|could|may|should)|any chance of|go ahead and
+  |[i was] (wondering if|thinking|hoping) (you|we|i) (can|could|should)|if you (can|could)|you (can|could|may|should)|any chance of|go ahead and
   |(make|be) sure (to|you)|let's|let us|how about we|why don't (you|we)|do me a (favour|favor) [and]
   |please [to]|kindly)`;
 

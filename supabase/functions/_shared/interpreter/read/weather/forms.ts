@@ -61,7 +61,7 @@ const WANTING = `(${I_WANT}|with|plus|(can|could) i (get|have)|let ${ME} (have|s
 /** Where several fit, the longest wins. */
 export const FORMS: Form[] = [
   {
-    wording: phrase(`${REMOVE} ${TELLING} ${ARTICLES} ${SIGNALS} [${NOUN}] [from|on|for]
+    wording: phrase(`${REMOVE} ${TELLING} ${ARTICLES} (${SIGNALS}|temperature) [${NOUN}] [from|on|for]
       |${REMOVE} ${ARTICLES} (${SIGNALS}|temperature) ${NOUN} [from|on|for]
       |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off
       |no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),

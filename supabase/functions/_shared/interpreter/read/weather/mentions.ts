@@ -36,7 +36,9 @@ const NO_NOUN =
   |early|during|anymore|please|thanks|cheers|each|every|whenever|whether|near|around|like|say|pre`);
 const CHECKING = phrase('check');
 const NO_REQUEST_AFTER = phrase('even|take|taking');
-const ASKING_WHETHER = phrase('does|do i have a|did (i|you)|have (i|you)|is there a|which');
+const ASKING_WHETHER = phrase(
+  'does|do i have a|did (i|you)|have (i|you)|is there a|which|(what|list|show) {_} (checks|alerts)',
+);
 const NUDGING = phrase(`${NUDGE} ${ME} {_} (to|about|that)|reminder`);
 const ONLY_WEATHER =
   phrase(`rain|rains|raining|rainy|rainfall|snow|snows|snowing|snowy|snowed|frost|frosty|icy|drizzle|drizzling
@@ -167,11 +169,13 @@ function bareRemoval(said: Words, outline: Outline): Mention[] {
   return tokens.length > 0 && isWeather ? [{ form: { action: 'remove' }, tokens }] : [];
 }
 
-function laterRemoval(said: Words): Mention[] {
-  const [check, unwanted] = [THE_CHECK.wordsIn(said), UNWANTED.wordsIn(said)];
-  return check.length > 0 && unwanted.length > 0
-    ? [{ form: { action: 'remove' }, tokens: [...check, ...unwanted] }]
-    : [];
+function laterRemoval(said: Words, scene: Scene): Mention[] {
+  const check = THE_CHECK.find(said);
+  const unwanted = check && UNWANTED.findAll(said).findLast(({ from }) => from >= check.to);
+  if (!unwanted) return [];
+  const between = said.slice(check.from, unwanted.to);
+  const tokens = between.filter((token) => !isContentWord(token) || !isInTitle(token, scene));
+  return [{ form: { action: 'remove' }, tokens }];
 }
 
 export function findMentions(outline: Outline, scene: Scene): Mention[] {
@@ -180,7 +184,7 @@ export function findMentions(outline: Outline, scene: Scene): Mention[] {
   const worded = inForms(outline, scene);
   const removal = worded.some(({ form }) => form.action === 'remove')
     ? []
-    : [...bareRemoval(said, outline), ...laterRemoval(said)];
+    : [...bareRemoval(said, outline), ...laterRemoval(said, scene)];
   if (removal.length > 0) return removal;
 
   const mentions = [...worded, ...looseMentions(outline, worded, scene)]

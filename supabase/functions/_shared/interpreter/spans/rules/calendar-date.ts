@@ -62,6 +62,11 @@ const isOrderShown = (place: number) => (site: Site) =>
 /** The number is not the start of "5pm" or "5 days". */
 const measuresNothing = (site: Site) => !MEASURES.has(wordAfter(site));
 
+/** "Flight 20 Jan 3pm" is a date, where "room 20 Jan 3" is a room. */
+const beforeLoneMonth = (site: Site) =>
+  hasSense(wordAfter(site), 'month') &&
+  (!isBetween(Number(wordAfter(site, 2)), 1, 31) || MEASURES.has(wordAfter(site, 3)));
+
 /** In "half 4 May 3rd" and "Rocky 2 May 3 at 8pm" the day comes after the month. */
 const hasNoDayAfter = (site: Site) =>
   !(
@@ -116,7 +121,7 @@ const PARTS = [
   ),
   phrase('dayNumber', 'the? <ordinal>', (day) => day <= LARGEST_DAY && day),
   phrase('dayNumber', 'the? <number>', (day) => isBetween(day, 1, LARGEST_DAY) && day).where(
-    (site) => measuresNothing(site) && !isLabelled(site),
+    (site) => measuresNothing(site) && (!isLabelled(site) || beforeLoneMonth(site)),
   ),
 ];
 

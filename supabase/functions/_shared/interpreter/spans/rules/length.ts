@@ -15,7 +15,12 @@ import type { Length, Said } from '../values.ts';
 
 const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
 const LASTING =
-  'for|lasting|lasts|lasting_for|lasts_for|takes|taking|runs_for|duration|duration_:|duration_of';
+  'for|during|lasting|lasts|lasting_for|lasts_for|takes|taking|runs_for|duration|duration_:|duration_of';
+
+/** "Check in 24 hours before" counts back from something, and not on from now. */
+const opensLead = (site: Site) =>
+  after('check', 'sign', 'log', 'clock', 'dial', '-')(site) &&
+  ['before', 'prior', 'ahead', 'beforehand'].includes(wordAfter(site));
 
 export const MOVING = wordSet(
   'move moved shift bump push pushed bring pull make reschedule postpone delay change',
@@ -95,7 +100,9 @@ const LENGTHS = [
 
 const CLAUSES = [
   clause('fromNow', `for! ${ROUGHLY}? <length>`, fromNow).where(afterTimer),
-  clause('fromNow', `in|after|within! ${ROUGHLY}? <length> time|'_time|or_so|from_now?`, fromNow),
+  clause('fromNow', `in|after|within! ${ROUGHLY}? <length> time|'_time|or_so|from_now?`, fromNow).where(
+    not(opensLead),
+  ),
   clause('fromNow', `for? ${ROUGHLY}? <length> from_now!`, fromNow),
   clause('fromNow', 'right_now|straight_away|right_away|starting_now|starting_from_now|beginning_now', () =>
     fromNow(minutes(0)),

@@ -82,8 +82,18 @@ const MONTHLY = [
   ),
   phrase(
     'repeat',
-    '<interval> on day <number>',
+    '<interval> on|in day <number>',
     (every, nth) => isBetween(nth, 1, 31) && monthly(onDay(nth), every),
+  ),
+  phrase(
+    'repeat',
+    '<interval> on <number>',
+    (every, nth) => isBetween(nth, 1, 31) && monthly(onDay(nth), every),
+  ).where((site) => ['', 'at', ',', 'to', 'remind'].includes(wordAfter(site))),
+  phrase(
+    'repeat',
+    `${EVERY}|on? day <number> of! the month`,
+    (nth) => isBetween(nth, 1, 31) && monthly(onDay(nth)),
   ),
   phrase('repeat', `${EVERY}! month_end|month_-_end|end_of_month|end_of_the_month`, () => monthly(onDay(-1))),
   phrase('repeat', 'the? start|beginning of <interval>', (every) => monthly(onDay(1), every)).where(
