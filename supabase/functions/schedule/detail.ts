@@ -60,7 +60,7 @@ export async function showDetail(
     item,
     ownerName: (owners.find(({ id }) => id === item.ownerId) ?? user).displayName,
     readOnly: item.ownerId !== user.id,
-    scheduleText: scheduleWords(item, { user, now }),
+    scheduleText: scheduleWords([item], { user, now }),
     notes: seriesNotes(item),
     span: {
       first: localOf(firstWallOf(item)),
@@ -75,7 +75,7 @@ export async function showDetail(
       .map((other) => ({
         itemId: other.id,
         version: other.version,
-        scheduleText: scheduleWords(other, { user, now }),
+        scheduleText: scheduleWords([other], { user, now }),
         ended: hasEnded(other, now),
       })),
   };

@@ -1,8 +1,9 @@
 // The Invites inbox. It is worded here because only the server expands recurrence.
 import type { Caller } from '../_shared/http/backend.ts';
 import { toEntry } from '../_shared/planning/entry.ts';
-import { describeSeries } from '../_shared/recurrence/describe.ts';
+import { describeSchedule } from '../_shared/recurrence/describe.ts';
 import { earliestAcross } from '../_shared/recurrence/merge.ts';
+import { schedulesIn } from '../_shared/recurrence/rota.ts';
 import { loadInvitedItems } from '../_shared/repositories/items.ts';
 import type { Invitation, ScheduleReplies } from '../_shared/schemas/schedule.ts';
 import { dateStyleOf } from '../_shared/time/zone.ts';
@@ -23,7 +24,9 @@ export async function listInvites(caller: Caller, now: number): Promise<Schedule
           itemId: id,
           title,
           host,
-          schedule: plan.map((item) => describeSeries(item, style, { timeZone: user.timeZone, now })),
+          schedule: schedulesIn(plan).map((parts) =>
+            describeSchedule(parts, style, { timeZone: user.timeZone, now }),
+          ),
           next: next ? toEntry(next.item, next, user) : null,
           locationText,
         };

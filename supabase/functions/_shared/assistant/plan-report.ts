@@ -42,7 +42,7 @@ const distinct = (lines: string[]): string[] => [...new Set(lines)];
 function scheduleLine(item: Item, context: ModelContext): string {
   const { user, now } = context;
   const style = dateStyleOf(context.user, context.now);
-  let line = scheduleWords(item, context);
+  let line = scheduleWords([item], context);
 
   const [next] = nextOccurrences(item, now, 1);
   const entry = next && toEntry(item, next, user);

@@ -1,5 +1,5 @@
 import type { Person } from '../schemas/account.ts';
-import type { Item, WeatherRule } from '../schemas/item.ts';
+import type { Item, Series, WeatherRule } from '../schemas/item.ts';
 import type { OpenQuestion } from '../schemas/model.ts';
 import type { Instant } from '../schemas/time.ts';
 
@@ -9,6 +9,9 @@ export interface ItemChange {
   after: Item;
 }
 
+/** What a call did to an item's times: the starts that it skipped, or the series that it replaced. */
+export type Retiming = { skipped: number[] } | { old: Series; parts: Series[] };
+
 export interface Done {
   /** "deleted" is for a whole item. Skipping occurrences or ending a series is "changed". */
   kind: 'created' | 'changed' | 'deleted' | 'invited';
@@ -16,6 +19,8 @@ export interface Done {
   itemIds: string[];
   /** For "changed": exactly what did, as phrases to follow the title: "skipped Tue 19 Jan". */
   changes: string[];
+  /** The data behind those phrases that are about times, so that several calls can be told as one. */
+  retiming?: Retiming;
   /** Whole sentences about what else matters: a short February, the city that was chosen. */
   notes: string[];
   /** Set when one occurrence of a series was skipped, moved or restored. */

@@ -6,16 +6,14 @@ import { BrollyError } from '../schemas/errors.ts';
 import type { Invite, Item, Series } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
 import type { ToolArguments } from '../schemas/tools.ts';
-import { joinWords } from '../time/format.ts';
 import { isoOf, toInstant, toLastInstant } from '../time/zone.ts';
 import type { Done } from './outcome.ts';
 import { cutAt, occurrencesAt, whyNoOccurrence } from './selection.ts';
 import { done, spreadOver, unchanged, withTimes, type Situation, type Step } from './step.ts';
+import { timeChanges } from './time-changes.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
 type Removal = ToolArguments<'delete_item'>;
-
-const MOST_LISTED = 3;
 
 export function cancelled(item: Item): Item {
   const close = (invite: Invite): Invite =>
@@ -33,14 +31,11 @@ function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {
 function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step {
   if (!item.rrule) return cancel(item);
   const originals = occurrences.map(({ originalStart }) => originalStart);
-  const times = occurrences.map(({ start }) => timeWords(start, situation));
-  const which =
-    times.length > MOST_LISTED
-      ? `${times.length} times, from ${times[0]} to ${times.at(-1)}`
-      : joinWords(times);
+  const retiming = { skipped: occurrences.map(({ start }) => start) };
   const [only] = originals.length === 1 ? originals : [];
   return done('changed', [withTimes(item, skipping(item, originals))], {
-    changes: [`skipped ${which}`],
+    changes: timeChanges([retiming], situation),
+    retiming,
     ...(only !== undefined && { originalStart: isoOf(only) }),
   });
 }

@@ -6,12 +6,10 @@ import { shiftRule } from '../recurrence/shift.ts';
 import { endingAt, splitSeries } from '../recurrence/split.ts';
 import { firstWallOf } from '../recurrence/starts.ts';
 import type { Series } from '../schemas/item.ts';
-import { joinWords, zoneName } from '../time/format.ts';
 import { localOf } from '../time/local.ts';
 import { movedStart, type Update } from './new-times.ts';
 import { replacePattern } from './new-pattern.ts';
 import { NeedsAnswer, type Part, type Situation } from './step.ts';
-import { midSentence, scheduleWords, timeWords } from './words.ts';
 
 function askForPattern(cause: string): never {
   throw new NeedsAnswer(`${cause} On which days and at which times should it be?`);
@@ -50,30 +48,4 @@ export function reschedule(series: Series, update: Update, situation: Situation)
   if (repeats(series)) return keptAhead(retime(series, update));
   const start = movedStart(Date.parse(series.startAt), series.timeZone, update, situation);
   return [onceAt(start, update.timeZone ?? series.timeZone)];
-}
-
-/** Two spellings of one rule, or one rule with and without its past, are the same schedule. */
-function isSameSchedule(old: Series, parts: Series[], situation: Situation): boolean {
-  const from = Math.min(situation.now, ...parts.map((part) => Date.parse(part.startAt)));
-  const summary = (all: Series[]) =>
-    all
-      .flatMap((series) => splitSeries(series, from).after)
-      .map((rest) => [Date.parse(rest.startAt), scheduleWords(rest, situation), rest.exceptions.length])
-      .join();
-  return summary([old]) === summary(parts);
-}
-
-/** A phrase for the new times, or none when they are the old ones. */
-export function timeChanges(old: Series, parts: Series[], situation: Situation): string[] {
-  if (isSameSchedule(old, parts, situation)) return [];
-  const [only] = parts.length === 1 ? parts : [];
-  if (only && !only.rrule && !old.rrule) {
-    const [from, to] = [old, only].map(({ startAt }) => timeWords(Date.parse(startAt), situation));
-    const zone = only.timeZone === old.timeZone ? [] : [`now on ${zoneName(only.timeZone)} time`];
-    const stays = Date.parse(old.startAt) === Date.parse(only.startAt);
-    return stays ? zone : [`moved from ${from} to ${to}`, ...zone];
-  }
-  const words = (part: Series) =>
-    part.rrule ? midSentence(scheduleWords(part, situation)) : `once, on ${scheduleWords(part, situation)}`;
-  return [`now ${joinWords(parts.map(words))}`];
 }

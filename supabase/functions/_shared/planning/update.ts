@@ -8,10 +8,11 @@ import type { Item, Series } from '../schemas/item.ts';
 import { toLastInstant } from '../time/zone.ts';
 import { detailChanges, withDetails } from './details.ts';
 import { notesOn, type Update } from './new-times.ts';
-import { reschedule, timeChanges } from './reschedule.ts';
+import { reschedule } from './reschedule.ts';
 import { cutAt } from './selection.ts';
 import { done, NeedsAnswer, siblingOf, spreadOver, unchanged, withTimes } from './step.ts';
 import type { Situation, Step } from './step.ts';
+import { timeChanges } from './time-changes.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
 const lastStartOf = (series: Series): number =>
@@ -66,7 +67,8 @@ export function updateItem(item: Item, update: Update, situation: Situation): St
 
   const edited = withDetails(item, update, situation);
   const rescheduled = reschedule(series, update, situation);
-  const newTimes = timeChanges(series, rescheduled, situation);
+  const retiming = { old: series, parts: rescheduled };
+  const newTimes = timeChanges([retiming], situation);
   const newDetails = rescheduled.flatMap((part) => detailChanges(item, withTimes(edited, part)));
   const changes = [...new Set([...newDetails, ...newTimes, ...ended.changes])];
   if (changes.length === 0) return unchanged(`${named(item)} is already set that way.`);
@@ -77,11 +79,14 @@ export function updateItem(item: Item, update: Update, situation: Situation): St
   const asBefore = { ...series, ownLengthMin: rescheduled[0]?.ownLengthMin };
   const parts = [...(isRetimed ? rescheduled : [asBefore]), ...moved];
   const notes = isRetimed ? [...notesOn(parts), ...lostToday(series, parts, situation)] : [];
-  if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes });
+  if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes, retiming });
 
   const later = parts.map((part) => siblingOf(edited, part));
   const lastKept = Math.max(...earlier.map(lastStartOf));
   if (lastKept >= situation.now)
     notes.push(`Dates up to ${dayWords(lastKept, situation)} stay as they were.`);
-  return { ...done('changed', later, { changes, notes }), items: [...spreadOver(item, earlier), ...later] };
+  return {
+    ...done('changed', later, { changes, notes, retiming }),
+    items: [...spreadOver(item, earlier), ...later],
+  };
 }

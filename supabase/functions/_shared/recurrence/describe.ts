@@ -12,9 +12,10 @@ import {
   type DateStyle,
 } from '../time/format.ts';
 import { DAY, localOf, midnightOf, timeOf, wallOf } from '../time/local.ts';
-import { instantToWall, toInstant, toLastInstant, toLocal } from '../time/zone.ts';
+import { instantToWall, isoOf, toInstant, toLastInstant, toLocal } from '../time/zone.ts';
 import { skippedStarts } from './expand.ts';
 import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
+import { lastEndOf, rotasIn, type Rota } from './rota.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { ruleWords } from './rule-words.ts';
 import type { Finder } from './search.ts';
@@ -31,6 +32,14 @@ interface Subject {
   start: number;
   wallFrom: Finder;
 }
+
+interface Reader {
+  timeZone: string;
+  now: number;
+}
+
+const zoneWords = ({ timeZone }: Series, reader?: Reader): string =>
+  reader && reader.timeZone !== timeZone ? ` ${zoneName(timeZone)} time` : '';
 
 /** "30 June", or "30 June 2028 at 5:00 PM". */
 function dateWords(wall: number, style: DateStyle, withTime: boolean): string {
@@ -88,13 +97,9 @@ function skipClause({ series, style, wallFrom }: Subject): string | null {
  * "Second Monday of each month at 7:00 PM, until 30 June", on the clock of the series' own zone.
  * With a reader, it names a zone that is not theirs, and knows whether today's occurrence is still to come.
  */
-export function describeSeries(
-  series: Series,
-  style: DateStyle,
-  reader?: { timeZone: string; now: number },
-): string {
+export function describeSeries(series: Series, style: DateStyle, reader?: Reader): string {
   const { timeZone } = series;
-  const zone = reader && reader.timeZone !== timeZone ? ` ${zoneName(timeZone)} time` : '';
+  const zone = zoneWords(series, reader);
   if (!series.rrule) return formatDayTime(toLocal(Date.parse(series.startAt), timeZone), style) + zone;
 
   const rule = parseRule(series.rrule);
@@ -107,6 +112,43 @@ export function describeSeries(
     skipClause(subject),
   ];
   return clauses.filter(Boolean).join(', ');
+}
+
+/** A rota is checked against the first day of a run, so one is always named while there is one ahead. */
+function runClause({ series, style, start, wallFrom }: Subject): string | null {
+  let opens = wallFrom(Math.max(start, wallOf(style.today)));
+  while (wallFrom(opens - DAY) < opens) opens = wallFrom(opens + 1);
+  if (opens === start) return `starting ${dateWords(start, style, false)}`;
+  const isPastEnd = series.until && opens > instantToWall(Date.parse(series.until), series.timeZone);
+  return isPastEnd ? null : `next run from ${dateWords(opens, style, false)}`;
+}
+
+function describeRota({ parts, daysOn, daysOff, wallFrom }: Rota, style: DateStyle, reader?: Reader): string {
+  const end = lastEndOf(parts);
+  const exceptions = parts.flatMap((part) => part.exceptions);
+  const series = { ...parts[0], until: end < Infinity ? isoOf(end) : null, exceptions };
+  const start = firstWallOf(series);
+  const subject: Subject = {
+    series,
+    rule: { freq: 'DAILY', interval: daysOn + daysOff },
+    style,
+    start,
+    wallFrom,
+  };
+  const clauses = [
+    `${countOf(daysOn, 'day')} on, ${countOf(daysOff, 'day')} off`,
+    `at ${formatTime(timeOf(localOf(start)), style.clock24)}${zoneWords(series, reader)}`,
+    runClause(subject),
+    endClause(subject),
+    skipClause(subject),
+  ];
+  return clauses.filter(Boolean).join(', ');
+}
+
+/** One group of `schedulesIn`. A rota reads "4 days on, 4 days off, at 7:00 PM, starting 19 October". */
+export function describeSchedule(parts: [Series, ...Series[]], style: DateStyle, reader?: Reader): string {
+  const [rota] = rotasIn(parts);
+  return rota ? describeRota(rota, style, reader) : describeSeries(parts[0], style, reader);
 }
 
 /** What a series does in months that lack its day. */
