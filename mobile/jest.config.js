@@ -1,7 +1,6 @@
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  rootDir: __dirname,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
 });
 

@@ -1,4 +1,5 @@
-// Jest has no phone, so each native module is replaced by the mock that it ships with.
+/* global jest */
+// Jest has no phone, so native modules are mocked, by their own mocks where they ship one.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -10,6 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 
 // The Supabase client wants a WebSocket class, which Node 20 lacks. Brolly never opens one.
 globalThis.WebSocket ??= class {};

@@ -5,7 +5,6 @@ import { befriend, newAccount, type Account } from '../support/accounts.ts';
 import { answerInvite, commitAs, edited, reloadItem } from '../support/records.ts';
 import {
   agenda,
-  at,
   choice,
   confirm,
   dayCell,
@@ -24,6 +23,8 @@ let lesson: Item;
 
 const summary = (page: Page) => page.getByTestId('summary');
 const upcoming = (page: Page) => page.getByTestId('upcoming').getByTestId('occurrence');
+const dateButton = (page: Page, action: string, date: string) =>
+  page.getByRole('button', { name: `${action} ${dayName(date)}` });
 const dots = (page: Page, date: string) => dayCell(page, date).getByTestId(/^dot-/);
 
 test.beforeEach(async ({ page }) => {
@@ -45,10 +46,10 @@ test('one occurrence is edited, moved, skipped and restored, and the others stay
   await expect(summary(page)).toContainText(`${dayName(tuesday(2))} at 6:30 PM`);
 
   const friday = addDays(tuesday(3), 3);
-  await button(page, `Move ${dayName(tuesday(3))}`).click();
+  await dateButton(page, 'Move', tuesday(3)).click();
   await field(page, 'Date').fill(friday);
   await confirm(page, 'Move');
-  await button(page, `Skip ${dayName(tuesday(4))}`).click();
+  await dateButton(page, 'Skip', tuesday(4)).click();
   await expect(page.getByTestId('skipped')).toContainText(dayName(tuesday(4)));
   await expect(upcoming(page)).toContainText([
     '5:00 PM',
@@ -58,7 +59,7 @@ test('one occurrence is edited, moved, skipped and restored, and the others stay
     dayName(tuesday(6)),
   ]);
 
-  for (const day of [tuesday(4), friday, tuesday(2)]) await button(page, `Restore ${dayName(day)}`).click();
+  for (const day of [tuesday(4), friday, tuesday(2)]) await dateButton(page, 'Restore', day).click();
   await expect(upcoming(page)).toContainText(usual);
   expect(await reloadItem(owner, lesson)).toMatchObject({ exceptions: [] });
 });
@@ -160,6 +161,7 @@ test('a weather check is added with a city, shows the cloud, changes and is remo
   await sheetButton(page, 'Save').click();
   await expect(page.getByText('Choose a city for the forecast.')).toBeVisible();
   await choice(page, '10 min').click();
+  await sheetButton(page, 'Choose a city').click();
   await field(page, 'City').fill('leeds');
   await page.getByTestId('city').first().click();
   await confirm(page);

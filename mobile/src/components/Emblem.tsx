@@ -5,7 +5,7 @@ export function Emblem({ size }: { size: number }) {
   return (
     <Image
       aria-hidden
-      source={require('../../assets/icon.png')}
+      source={require('../../assets/favicon.png')}
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />
   );

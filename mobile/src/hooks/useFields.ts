@@ -18,6 +18,7 @@ export function useFields<Values extends FieldValues>(saved: Values, schema: z.Z
   return {
     values,
     unsaved: Object.keys(dirtyFields).length > 0,
+    invalid: Object.keys(errors).length > 0,
     submit: form.handleSubmit,
     errorOf: (name: Path<Values>) => errors[name]?.message as string | undefined,
     setter:

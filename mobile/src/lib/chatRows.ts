@@ -34,7 +34,13 @@ export interface ReplyRow extends Row {
 export type ChatRow =
   OwnRow | ReplyRow | (Row & { type: 'system'; message: Message }) | (Row & { type: 'typing' | 'starters' });
 
-const startsNewChat = (message?: Message) => message?.actionJson?.notice?.about === 'new_chat';
+const startsNewChat = (message: Message) => message.actionJson?.notice?.about === 'new_chat';
+
+/** True when the present chat holds system lines and nothing else. */
+function isUnspoken(messages: Message[]): boolean {
+  const present = messages.slice(Math.max(0, messages.findLastIndex(startsNewChat)));
+  return present.length > 0 && present.every(({ role }) => role === 'system');
+}
 
 function unsentRow(entry: Outgoing, stored: boolean, waiting: boolean): OwnRow {
   const { clientId, text, sentAt } = entry;
@@ -97,8 +103,7 @@ export function chatRows(
   });
   rows.push(...unsent.map((entry) => unsentRow(entry, copies.has(entry.clientId), waiting)));
 
-  const isFresh = rows.at(-1)?.type === 'system' && (!lastTurn || startsNewChat(lastTurn));
-  if (isFresh) rows.push({ type: 'starters', key: 'starters' });
+  if (unsent.length === 0 && isUnspoken(messages)) rows.push({ type: 'starters', key: 'starters' });
   if (isQueued && !waiting) rows.push({ type: 'typing', key: 'typing' });
   return withDays(rows, hasOlder);
 }

@@ -9,9 +9,9 @@ import { AnswerButtons } from './AnswerButtons';
 function Detail({ icon, text }: { icon: IconName; text: string }) {
   const styles = useStyles();
   return (
-    <View style={styles.detail}>
+    <View style={styles.line}>
       <Icon name={icon} size={18} color="faint" />
-      <Text color="supporting" style={styles.detailText}>
+      <Text color="supporting" style={styles.words}>
         {text}
       </Text>
     </View>
@@ -32,14 +32,17 @@ export function InviteCard({ invite }: { invite: Invitation }) {
   const answer = useAnswerInvite();
 
   return (
-    <Card style={styles.card} testID="invite">
-      <View>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="supporting">
-          From {host.displayName} (@{host.username})
-        </Text>
+    <Card testID="invite">
+      <View style={styles.line}>
+        <View style={styles.rail} />
+        <View style={styles.words}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text variant="caption" color="supporting">
+            From {host.displayName} (@{host.username})
+          </Text>
+        </View>
       </View>
       <View style={styles.details}>
         <Detail icon={next?.repeats ? 'repeat' : 'calendar-outline'} text={schedule.join('\n')} />
@@ -59,9 +62,10 @@ export function InviteCard({ invite }: { invite: Invitation }) {
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
-  card: { borderLeftWidth: 4, borderLeftColor: colors.shared },
+const useStyles = themedStyles(({ colors, space, radius }) => ({
+  // Centred on the icons beneath it.
+  rail: { width: 4, marginHorizontal: 7, borderRadius: radius.pill, backgroundColor: colors.shared },
   details: { gap: space.xs },
-  detail: { flexDirection: 'row', gap: space.sm },
-  detailText: { flex: 1 },
+  line: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
 }));

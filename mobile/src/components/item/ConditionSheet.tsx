@@ -50,21 +50,8 @@ function ForecastPlace({ form, known }: { form: Form; known: string | null }) {
   const place = form.values.city ?? known;
   return (
     <Labelled label="Forecast for" error={form.errorOf('city')}>
-      {place && (
-        <Row
-          icon="location-outline"
-          title={place}
-          trailing={
-            <Button
-              compact
-              variant="plain"
-              label={changing ? 'Keep' : 'Change'}
-              onPress={() => setChanging(!changing)}
-            />
-          }
-        />
-      )}
-      {(changing || !place) && (
+      <Row icon="location-outline" title={place ?? 'Choose a city'} onPress={() => setChanging(!changing)} />
+      {changing && (
         <CityPicker
           onPick={(city) => {
             form.setter('city')(city.label);
@@ -113,7 +100,7 @@ export function ConditionSheet({ item, condition, profile, editor }: Props) {
   );
 
   return (
-    <EditorSheet editor={editor} title="Weather check" unsaved={form.unsaved} footer={buttons}>
+    <EditorSheet editor={editor} title="Weather check" form={form} footer={buttons}>
       <Choices
         label="Check for"
         options={openRules(item, condition).map((rule) => ({ value: rule, ...RULE_LOOKS[rule] }))}

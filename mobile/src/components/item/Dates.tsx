@@ -2,7 +2,7 @@ import { useDateStyle } from '../../hooks/useDateStyle';
 import type { ItemEditor } from '../../hooks/useItemEditor';
 import { otherClock } from '../../lib/entry';
 import { restoreOccurrence, skipOccurrence } from '../../lib/item/calls';
-import { formatDay, formatTime, timeOf, type Entry, type ItemDetail } from '../../lib/shared';
+import { formatDay, formatDayTime, formatTime, timeOf, type Entry, type ItemDetail } from '../../lib/shared';
 import { Button, Row, Section, Text } from '../ui';
 
 interface DateRowProps {
@@ -12,13 +12,14 @@ interface DateRowProps {
   editor: ItemEditor | null;
 }
 
-function DateActions({ entry, skipped, editor, day }: DateRowProps & { editor: ItemEditor; day: string }) {
+function DateActions({ entry, skipped, editor }: DateRowProps & { editor: ItemEditor }) {
+  const when = formatDayTime(entry.local, useDateStyle());
   const action = (label: string, onPress: () => void) => (
     <Button
       compact
       variant="plain"
       label={label}
-      aria-label={`${label} ${day}`}
+      aria-label={`${label} ${when}`}
       disabled={editor.saving}
       onPress={onPress}
     />
@@ -28,14 +29,13 @@ function DateActions({ entry, skipped, editor, day }: DateRowProps & { editor: I
       {skipped || entry.movedFrom
         ? action('Restore', () => editor.save([restoreOccurrence(entry)], 'Restored to its usual time.'))
         : action('Move', () => editor.open({ name: 'move', entry }))}
-      {!skipped && action('Skip', () => editor.save([skipOccurrence(entry)], `Skipped ${day}.`))}
+      {!skipped && action('Skip', () => editor.save([skipOccurrence(entry)], `Skipped ${when}.`))}
     </>
   );
 }
 
 function DateRow({ entry, skipped, editor }: DateRowProps) {
   const style = useDateStyle();
-  const day = formatDay(entry.local, style.today);
   const details = [
     formatTime(timeOf(entry.local), style.clock24),
     otherClock(entry, style),
@@ -43,9 +43,9 @@ function DateRow({ entry, skipped, editor }: DateRowProps) {
   ];
   return (
     <Row
-      title={day}
+      title={formatDay(entry.local, style.today)}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={editor && <DateActions entry={entry} skipped={skipped} editor={editor} day={day} />}
+      trailing={editor && <DateActions entry={entry} skipped={skipped} editor={editor} />}
       testID="occurrence"
     />
   );

@@ -53,7 +53,7 @@ export function EditSheet({ detail, editor }: { detail: ItemDetail; editor: Item
     <EditorSheet
       editor={editor}
       title={`Edit ${item.kind}`}
-      unsaved={form.unsaved}
+      form={form}
       footer={<Button label="Save" busy={editor.saving} onPress={save} />}
     >
       {item.rrule && entry ? (

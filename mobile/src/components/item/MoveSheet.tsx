@@ -24,7 +24,7 @@ export function MoveSheet({
     <EditorSheet
       editor={editor}
       title={`Move ${formatDay(entry.local, today)}`}
-      unsaved={form.unsaved}
+      form={form}
       footer={<Button label="Move" busy={editor.saving} onPress={save} />}
     >
       <WhenFields form={form} target={target} />

@@ -34,6 +34,13 @@ export function WhenFields({ form, target }: { form: Fields<EditValues>; target:
           />
         )}
       </Columns>
+      {!hasOneTime && (
+        <Notice
+          tone="neutral"
+          icon="time-outline"
+          text="The repetition sets the times. To change them, tell Brolly in Chat."
+        />
+      )}
       {item.timeZone !== accountZone && (
         <Notice
           tone="info"

@@ -67,6 +67,7 @@ export const useFieldStyles = themedStyles(({ colors, space, radius, touch }) =>
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.fieldOutline,
+    outlineColor: colors.accent,
     backgroundColor: colors.inset,
   },
   value: { fontSize: 16, color: colors.text },

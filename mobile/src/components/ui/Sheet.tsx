@@ -72,12 +72,15 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingLeft: space.gutter,
     paddingRight: space.sm,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
   },
   title: { flex: 1 },
-  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.gutter, paddingTop: space.lg },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.gutter,

@@ -1,7 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { themedStyles, TONES } from '../../theme';
+import { themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -30,9 +30,9 @@ export function resumeToast(): void {
 function ToastCard({ text, tone }: Content) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.toast} testID="toast">
-      <Icon name={ICONS[tone]} size={22} color={TONES[tone].ink} />
-      <Text variant="strong" style={styles.text}>
+    <View role="alert" style={[styles.toast, tone === 'danger' && styles.danger]} testID="toast">
+      <Icon name={ICONS[tone]} size={22} color="card" />
+      <Text variant="strong" color="card" style={styles.text}>
         {text}
       </Text>
     </View>
@@ -46,7 +46,7 @@ const config: ToastConfig = {
 /** Mounted once at the root, after the navigator. Toasts drop in beneath the header's buttons. */
 export function Toasts() {
   const insets = useSafeAreaInsets();
-  return <Toast config={config} type="plain" topOffset={insets.top + 64} />;
+  return <Toast config={config} type="plain" topOffset={insets.top + 72} />;
 }
 
 const useStyles = themedStyles(({ colors, space, radius }) => ({
@@ -58,11 +58,10 @@ const useStyles = themedStyles(({ colors, space, radius }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.text,
     boxShadow: `0 6px 20px -4px ${colors.scrim}`,
     pointerEvents: 'none',
   },
+  danger: { backgroundColor: colors.danger },
   text: { flexShrink: 1 },
 }));
