@@ -31,7 +31,7 @@ export const agenda = (page: Page) => page.getByTestId('calendar').getByTestId('
 export const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 export const sheetButton = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
-export const goBack = (page: Page) => page.getByLabel(/back$/i).click();
+export const goBack = (page: Page) => button(page, 'Back').click();
 
 export async function openNextMonth(page: Page, account: Account) {
   await openAs(page, account);

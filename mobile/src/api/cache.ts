@@ -14,6 +14,8 @@ const STORAGE_KEY = 'brolly.cache';
 /** Raise this when the shape of any cached reply changes. An older cache is then dropped. */
 const FORMAT = 1;
 const UNUSED_LIFETIME = 21 * DAY;
+/** Android writes a row over 2 MB without complaint, and then cannot read it back. */
+const MOST_CHARACTERS = 1_000_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -46,8 +48,10 @@ export function persistOptionsFor(accountId: string): PersistQueryClientProvider
   const storage = {
     getItem: AsyncStorage.getItem,
     removeItem: AsyncStorage.removeItem,
-    // Writes are throttled, so one can come due after sign-out.
     setItem: async (key: string, value: string) => {
+      // The persister then drops its oldest query and tries again.
+      if (value.length > MOST_CHARACTERS) throw new Error('The cache is too large to save.');
+      // Writes are throttled, so one can come due after sign-out.
       if (currentAccountId() === accountId) await AsyncStorage.setItem(key, value);
     },
   };

@@ -85,6 +85,14 @@ describe('the rows of Chat', () => {
     expect(isOpen([message(3, { actionJson: { notice: { about: 'new_chat' } } })])).toBe(false);
   });
 
+  test('offer starters until something is said in the present chat', () => {
+    const newChat = message(3, { actionJson: { notice: { about: 'new_chat' } } });
+    expect(outline([message(1)])).toEqual(['system', 'starters']);
+    expect(outline([message(1)], [entry])).not.toContain('starters');
+    expect(outline([question, message(3)])).not.toContain('starters');
+    expect(outline([question, newChat, message(4)]).at(-1)).toBe('starters');
+  });
+
   test('mark the first message of each day', () => {
     const messages = [message(1, { createdAt: '2027-01-11T23:59' }), question, message(3)];
     expect(chatRows(opened(messages), [], false).map(({ day }) => day)).toEqual([

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { refreshOnFocus } from '../api/cache';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
@@ -6,6 +6,7 @@ import { InvitesScreen } from '../screens/InvitesScreen';
 import { MemoryScreen } from '../screens/MemoryScreen';
 import { PersonasScreen } from '../screens/PersonasScreen';
 import { useTheme } from '../theme';
+import { backButton, barFonts } from './bars';
 import { navigator, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -14,7 +15,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function Screens() {
   const { colors, dark } = useTheme();
   const theme = {
-    ...DefaultTheme,
+    fonts: barFonts,
     dark,
     colors: {
       primary: colors.action,
@@ -39,7 +40,7 @@ export function Screens() {
           headerTintColor: colors.onNavy,
           headerTitleStyle: { fontWeight: '700' },
           headerShadowVisible: false,
-          headerBackButtonDisplayMode: 'minimal',
+          ...backButton,
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: 'Back' }} />

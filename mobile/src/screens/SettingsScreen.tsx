@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePersonas } from '../api/personas';
 import { useProfile } from '../api/profile';
+import { NotificationsRow } from '../components/alerts/NotificationsRow';
 import { PersonRow } from '../components/friends/PersonRow';
 import { LocationSettings } from '../components/location/LocationSettings';
 import { AccountSettings } from '../components/settings/AccountSettings';
@@ -32,6 +33,7 @@ function Preferences({ profile }: { profile: Profile }) {
         <UnitsSetting />
       </Section>
       <Section title="Alerts" icon="notifications-outline">
+        <NotificationsRow />
         <LeadSetting lead="eventLeadMin" profile={profile} />
         <LeadSetting lead="weatherLeadMin" profile={profile} />
       </Section>

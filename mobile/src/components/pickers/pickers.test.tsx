@@ -4,11 +4,6 @@ import { Platform } from 'react-native';
 import { DateTimeField } from './DateTimeField';
 import { MinutesField } from './MinutesField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('../../hooks/useDateStyle', () => ({
   // The clocks of London skip from 01:00 to 02:00 on this day.
