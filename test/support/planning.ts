@@ -1,4 +1,5 @@
 // A planner for tests. It is Tuesday 12 January 2027, 10:00 in London.
+import { changesInWords } from '../../supabase/functions/_shared/planning/change-words.ts';
 import { Planner } from '../../supabase/functions/_shared/planning/planner.ts';
 import { earliestAcross } from '../../supabase/functions/_shared/recurrence/merge.ts';
 import { toSeries } from '../../supabase/functions/_shared/recurrence/series.ts';
@@ -48,8 +49,10 @@ export function planWith({ schedule = TUESDAYS, fields = {}, friends = [], home 
     ...fields,
   };
   const planner = new Planner({ ...context, items: [item] });
-  const tool = (name, defaults) => (args) =>
-    planner.apply(toolCall.parse({ name, args: { ...defaults, ...args } }));
+  const tool = (name, defaults) => (args) => {
+    const outcome = planner.apply(toolCall.parse({ name, args: { ...defaults, ...args } }));
+    return 'changes' in outcome ? { ...outcome, changes: changesInWords([outcome], context) } : outcome;
+  };
   const itemId = item.id;
 
   return {

@@ -1,10 +1,12 @@
 // Tells what a turn did to one plan. Every word comes from the rows that are about to be saved.
+import { changesInWords } from '../planning/change-words.ts';
 import { toEntry } from '../planning/entry.ts';
 import { isOpen } from '../planning/guests.ts';
 import type { Done, ItemChange } from '../planning/outcome.ts';
-import { scheduleWords } from '../planning/words.ts';
+import { scheduleWords, type Reader } from '../planning/words.ts';
 import { nextOccurrences } from '../recurrence/expand.ts';
 import { earliestAcross } from '../recurrence/merge.ts';
+import { schedulesIn } from '../recurrence/rota.ts';
 import type { Item } from '../schemas/item.ts';
 import type { PlanSummary } from '../schemas/message.ts';
 import type { ModelContext } from '../schemas/model.ts';
@@ -39,10 +41,11 @@ export interface PlanReport {
 
 const distinct = (lines: string[]): string[] => [...new Set(lines)];
 
-function scheduleLine(item: Item, context: ModelContext): string {
+function scheduleLine(parts: [Item, ...Item[]], context: ModelContext): string {
   const { user, now } = context;
-  const style = dateStyleOf(context.user, context.now);
-  let line = scheduleWords([item], context);
+  const [item] = parts;
+  const style = dateStyleOf(user, now);
+  let line = scheduleWords(parts, context);
 
   const [next] = nextOccurrences(item, now, 1);
   const entry = next && toEntry(item, next, user);
@@ -60,12 +63,12 @@ function actionOf({ lead, outcomes }: PlanEffect): PlanSummary['action'] {
   return outcomes.every(({ kind }) => kind === 'invited') ? 'invited' : 'changed';
 }
 
-function deedsOf({ outcomes }: PlanEffect, { action, kind, title, schedule }: PlanSummary): string[] {
+function deedsOf(outcomes: Done[], { action, kind, title, schedule }: PlanSummary, reader: Reader): string[] {
   const name = quoted(title);
   const inSentence = (line: string) =>
     line.replace(/^(?:Every|The|First|Second|Third|Fourth|Fifth|Last)\b/, (word) => word.toLowerCase());
   const when = firstFew(schedule.map(inSentence));
-  const changes = distinct(outcomes.flatMap((outcome) => outcome.changes));
+  const changes = changesInWords(outcomes, reader);
   const guests = joinWords(distinct(outcomes.flatMap(({ guest }) => guest?.displayName ?? [])));
 
   const deeds = {
@@ -110,7 +113,10 @@ export async function reportPlan(
   const clashes = retimed.length > 0 ? clashNotes(standing, Math.min(...retimed), context) : [];
   const notes = distinct([...outcomes.flatMap((outcome) => outcome.notes), ...clashes]);
   // The card's weather lines already say what a new check does.
-  const edits = outcomes.flatMap((outcome) => (outcome.checkRule ? [] : outcome.changes));
+  const edits = changesInWords(
+    outcomes.filter(({ checkRule }) => !checkRule),
+    context,
+  );
   const guests = standing.flatMap(({ invites }) => invites).filter(isOpen);
 
   const row: PlanSummary = {
@@ -118,15 +124,19 @@ export async function reportPlan(
     itemId: soonest.id,
     kind: lead.kind,
     title: lead.title,
-    schedule: items.map((item) => scheduleLine(item, context)),
+    schedule: schedulesIn(items).map((parts) => scheduleLine(parts, context)),
     firstDates: items.some(({ rrule }) => rrule)
       ? upcoming.map(({ start }) => toLocal(start, user.timeZone))
       : [],
     locationText: lead.locationText,
     weather,
     guests: distinct(guests.map(({ displayName }) => displayName)),
-    notes: [...distinct(edits).map((edit) => `${capitalised(edit)}.`), ...notes],
+    notes: [...edits.map((edit) => `${capitalised(edit)}.`), ...notes],
   };
   const addsBlindCheck = !forecaster && outcomes.some(({ checkRule }) => checkRule);
-  return { row, deeds: deedsOf(effect, row), remarks: addsBlindCheck ? [...notes, NO_FORECAST] : notes };
+  return {
+    row,
+    deeds: deedsOf(outcomes, row, context),
+    remarks: addsBlindCheck ? [...notes, NO_FORECAST] : notes,
+  };
 }

@@ -9,18 +9,24 @@ export interface ItemChange {
   after: Item;
 }
 
-/** What a call did to an item's times: the starts that it skipped, or the series that it replaced. */
-export type Retiming = { skipped: number[] } | { old: Series; parts: Series[] };
+export interface Replacement {
+  old: Series;
+  parts: Series[];
+}
+
+/**
+ * A phrase to follow the title, such as "now at the pool". What happened to times stays data, so that the
+ * calls on the items of one plan can be told as one. `endsAfter` is Infinity for no end.
+ */
+export type Change = string | Replacement | { skipped: number[] } | { endsAfter: number };
 
 export interface Done {
   /** "deleted" is for a whole item. Skipping occurrences or ending a series is "changed". */
   kind: 'created' | 'changed' | 'deleted' | 'invited';
   /** The items that carry the change: after a split, the later part. */
   itemIds: string[];
-  /** For "changed": exactly what did, as phrases to follow the title: "skipped Tue 19 Jan". */
-  changes: string[];
-  /** The data behind those phrases that are about times, so that several calls can be told as one. */
-  retiming?: Retiming;
+  /** For "changed": exactly what did. */
+  changes: Change[];
   /** Whole sentences about what else matters: a short February, the city that was chosen. */
   notes: string[];
   /** Set when one occurrence of a series was skipped, moved or restored. */

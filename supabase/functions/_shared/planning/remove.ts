@@ -10,8 +10,7 @@ import { isoOf, toInstant, toLastInstant } from '../time/zone.ts';
 import type { Done } from './outcome.ts';
 import { cutAt, occurrencesAt, whyNoOccurrence } from './selection.ts';
 import { done, spreadOver, unchanged, withTimes, type Situation, type Step } from './step.ts';
-import { timeChanges } from './time-changes.ts';
-import { dayWords, named, timeWords } from './words.ts';
+import { dayWords, named } from './words.ts';
 
 type Removal = ToolArguments<'delete_item'>;
 
@@ -31,11 +30,9 @@ function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {
 function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step {
   if (!item.rrule) return cancel(item);
   const originals = occurrences.map(({ originalStart }) => originalStart);
-  const retiming = { skipped: occurrences.map(({ start }) => start) };
   const [only] = originals.length === 1 ? originals : [];
   return done('changed', [withTimes(item, skipping(item, originals))], {
-    changes: timeChanges([retiming], situation),
-    retiming,
+    changes: [{ skipped: occurrences.map(({ start }) => start) }],
     ...(only !== undefined && { originalStart: isoOf(only) }),
   });
 }
@@ -76,8 +73,7 @@ function end(item: Item, { occurrence }: Removal, situation: Situation): Step {
     return unchanged(`${named(item)} has no dates from ${dayWords(cut, situation)} on.`);
 
   const last = Math.max(...before.map((part) => lastOccurrenceBefore(part, Infinity)?.start ?? -Infinity));
-  const change =
-    last < situation.now ? 'stopped from now on' : `now ends after ${timeWords(last, situation)}`;
+  const change = last < situation.now ? 'stopped from now on' : { endsAfter: last };
   return keepOnly(item, before, { changes: [change] });
 }
 

@@ -6,13 +6,13 @@ import { BrollyError } from '../schemas/errors.ts';
 import type { Item } from '../schemas/item.ts';
 import { joinWords } from '../time/format.ts';
 import { isoOf } from '../time/zone.ts';
+import { isSameSchedule } from './change-words.ts';
 import { detailChanges, withDetails } from './details.ts';
 import { notesOn, type Update } from './new-times.ts';
 import { reschedule } from './reschedule.ts';
 import { isDetached, movesAt, occurrencesAt, skipsAt, whyNoOccurrence } from './selection.ts';
 import { done, NeedsAnswer, siblingOf, spreadOver, unchanged, withTimes } from './step.ts';
 import type { Situation, Step } from './step.ts';
-import { timeChanges } from './time-changes.ts';
 import { named, timeWords } from './words.ts';
 
 const MOST_CHOICES = 4;
@@ -70,8 +70,8 @@ export function updateOne(item: Item, update: Update, situation: Situation): Ste
   const parts = reschedule(single, update, situation);
   const edited = withDetails(item, update, situation);
   const ownDetails = parts.flatMap((part) => detailChanges(item, withTimes(edited, part)));
-  const retiming = { old: single, parts };
-  const changes = [...new Set([...ownDetails, ...timeChanges([retiming], situation)])];
+  const newTimes = { old: single, parts };
+  const changes = isSameSchedule(newTimes, situation) ? ownDetails : [...ownDetails, newTimes];
   if (changes.length === 0) return unchanged(`${named(item)} is already set that way.`);
 
   const [only] = parts.length === 1 && ownDetails.length === 0 ? parts : [];
@@ -83,13 +83,13 @@ export function updateOne(item: Item, update: Update, situation: Situation): Ste
       );
     }
     const moved = placing(item, [{ start, originalStart }]);
-    return done('changed', [moved], { changes, retiming, originalStart: isoOf(originalStart) });
+    return done('changed', [moved], { changes, originalStart: isoOf(originalStart) });
   }
 
   // An exception holds only a new start. For anything more, the occurrence becomes an item of the plan.
   const rest = withTimes(item, skipping(item, [originalStart]));
-  if (hasEnded(rest, -Infinity)) return done('changed', spreadOver(edited, parts), { changes, retiming });
+  if (hasEnded(rest, -Infinity)) return done('changed', spreadOver(edited, parts), { changes });
   const detached = parts.map((part) => siblingOf(edited, part));
   const notes = [...notesOn(parts), 'The other dates stay as they were.'];
-  return { ...done('changed', detached, { changes, notes, retiming }), items: [rest, ...detached] };
+  return { ...done('changed', detached, { changes, notes }), items: [rest, ...detached] };
 }

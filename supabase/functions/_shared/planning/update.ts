@@ -6,13 +6,13 @@ import { endingAt, splitSeries } from '../recurrence/split.ts';
 import { BrollyError } from '../schemas/errors.ts';
 import type { Item, Series } from '../schemas/item.ts';
 import { toLastInstant } from '../time/zone.ts';
+import { isSameSchedule } from './change-words.ts';
 import { detailChanges, withDetails } from './details.ts';
 import { notesOn, type Update } from './new-times.ts';
 import { reschedule } from './reschedule.ts';
 import { cutAt } from './selection.ts';
 import { done, NeedsAnswer, siblingOf, spreadOver, unchanged, withTimes } from './step.ts';
 import type { Situation, Step } from './step.ts';
-import { timeChanges } from './time-changes.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
 const lastStartOf = (series: Series): number =>
@@ -32,9 +32,7 @@ function withEnd(item: Item, { until, schedules }: Update, situation: Situation)
     if (parts.length === 0) throw new BrollyError('refused', `${named(item)} would end before it starts.`);
   }
   const last = Math.max(...parts.map(lastStartOf));
-  if (last === lastStartOf(item)) return asItIs;
-  const change = last === Infinity ? 'now has no end date' : `now ends after ${timeWords(last, situation)}`;
-  return { parts, changes: [change] };
+  return last === lastStartOf(item) ? asItIs : { parts, changes: [{ endsAfter: last }] };
 }
 
 /** An earlier time can put today's occurrence in the past. That is said, and never allowed to be the last. */
@@ -67,26 +65,25 @@ export function updateItem(item: Item, update: Update, situation: Situation): St
 
   const edited = withDetails(item, update, situation);
   const rescheduled = reschedule(series, update, situation);
-  const retiming = { old: series, parts: rescheduled };
-  const newTimes = timeChanges([retiming], situation);
+  const newTimes = { old: series, parts: rescheduled };
+  const isRetimed = !isSameSchedule(newTimes, situation);
   const newDetails = rescheduled.flatMap((part) => detailChanges(item, withTimes(edited, part)));
-  const changes = [...new Set([...newDetails, ...newTimes, ...ended.changes])];
+  const changes = [...newDetails, ...(isRetimed ? [newTimes] : []), ...ended.changes];
   if (changes.length === 0) return unchanged(`${named(item)} is already set that way.`);
   const onlyTheEndChanges = changes.length === ended.changes.length;
   if (onlyTheEndChanges) return done('changed', spreadOver(item, ended.parts), { changes });
 
-  const isRetimed = newTimes.length > 0;
   const asBefore = { ...series, ownLengthMin: rescheduled[0]?.ownLengthMin };
   const parts = [...(isRetimed ? rescheduled : [asBefore]), ...moved];
   const notes = isRetimed ? [...notesOn(parts), ...lostToday(series, parts, situation)] : [];
-  if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes, retiming });
+  if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes });
 
   const later = parts.map((part) => siblingOf(edited, part));
   const lastKept = Math.max(...earlier.map(lastStartOf));
   if (lastKept >= situation.now)
     notes.push(`Dates up to ${dayWords(lastKept, situation)} stay as they were.`);
   return {
-    ...done('changed', later, { changes, notes, retiming }),
+    ...done('changed', later, { changes, notes }),
     items: [...spreadOver(item, earlier), ...later],
   };
 }

@@ -1,17 +1,15 @@
-// What became of an item's times, in phrases that follow its title.
+// Puts what some calls did to one plan into phrases, as if one call had done it all.
 import { schedulesIn } from '../recurrence/rota.ts';
 import { splitSeries } from '../recurrence/split.ts';
 import type { Series } from '../schemas/item.ts';
 import { joinWords, zoneName } from '../time/format.ts';
-import type { Done, Retiming } from './outcome.ts';
+import type { Done, Replacement } from './outcome.ts';
 import { midSentence, scheduleWords, timeWords, type Reader } from './words.ts';
-
-type Replacement = Extract<Retiming, { old: Series }>;
 
 const MOST_LISTED = 3;
 
 /** Two spellings of one rule, or one rule with and without its past, are the same schedule. */
-function isSameSchedule({ old, parts }: Replacement, reader: Reader): boolean {
+export function isSameSchedule({ old, parts }: Replacement, reader: Reader): boolean {
   const from = Math.min(reader.now, ...parts.map((part) => Date.parse(part.startAt)));
   const summary = (all: Series[]) =>
     all
@@ -55,41 +53,32 @@ function patternPhrase(parts: Series[], reader: Reader): string {
   return `now ${joinWords([...new Set(schedules)])}`;
 }
 
-/** None when the new times are the old ones. */
-export function timeChanges(retimings: Retiming[], reader: Reader): string[] {
+const endPhrase = (last: number, reader: Reader): string =>
+  last === Infinity ? 'now has no end date' : `now ends after ${timeWords(last, reader)}`;
+
+export function changesInWords(outcomes: Done[], reader: Reader): string[] {
   const phrases: string[] = [];
   const skipped: number[] = [];
-  const patterns: Series[] = [];
-  for (const retiming of retimings) {
-    if ('skipped' in retiming) {
-      skipped.push(...retiming.skipped);
-    } else if (!isSameSchedule(retiming, reader)) {
-      const { old, parts } = retiming;
-      const [only] = parts.length === 1 ? parts : [];
-      if (only && !only.rrule && !old.rrule) phrases.push(...movePhrases(old, only, reader));
-      else patterns.push(...parts);
+  const ends: number[] = [];
+  const replacementsByItem = new Map<string | undefined, Replacement[]>();
+  for (const { itemIds, changes } of outcomes) {
+    const [id] = itemIds;
+    for (const change of changes) {
+      if (typeof change === 'string') phrases.push(change);
+      else if ('skipped' in change) skipped.push(...change.skipped);
+      else if ('endsAfter' in change) ends.push(change.endsAfter);
+      else replacementsByItem.set(id, [...(replacementsByItem.get(id) ?? []), change]);
     }
   }
-  if (patterns.length > 0) phrases.unshift(patternPhrase(patterns, reader));
-  if (skipped.length > 0) phrases.push(skipPhrase(skipped, reader));
-  return phrases;
-}
 
-/** What several calls did to one plan, as if one call had done it all. */
-export function combinedChanges(outcomes: Done[], reader: Reader): string[] {
-  const others = outcomes.flatMap(({ changes, retiming }) => {
-    const ofTimes = retiming ? timeChanges([retiming], reader) : [];
-    return changes.filter((change) => !ofTimes.includes(change));
-  });
-  const retimings: Retiming[] = [];
-  const byItem = new Map<string | undefined, Replacement[]>();
-  for (const {
-    itemIds: [id],
-    retiming,
-  } of outcomes) {
-    if (retiming && 'old' in retiming) byItem.set(id, [...(byItem.get(id) ?? []), retiming]);
-    else if (retiming) retimings.push(retiming);
+  const patterns: Series[] = [];
+  for (const { old, parts } of [...replacementsByItem.values()].flatMap((some) => chained(some, reader))) {
+    const [only] = parts.length === 1 ? parts : [];
+    if (only && !only.rrule && !old.rrule) phrases.push(...movePhrases(old, only, reader));
+    else patterns.push(...parts);
   }
-  for (const replacements of byItem.values()) retimings.push(...chained(replacements, reader));
-  return [...new Set([...others, ...timeChanges(retimings, reader)])];
+  if (patterns.length > 0) phrases.push(patternPhrase(patterns, reader));
+  if (skipped.length > 0) phrases.push(skipPhrase(skipped, reader));
+  if (ends.length > 0) phrases.push(endPhrase(Math.max(...ends), reader));
+  return [...new Set(phrases)];
 }
