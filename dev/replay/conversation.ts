@@ -48,6 +48,7 @@ export const givenItems = ({ given, timeZone: zone }: Conversation, ownerId: str
     lon: null,
     status: 'active',
     version: 1,
+    anchor: null,
     conditions: [],
     invites: [],
   }));

@@ -59,6 +59,8 @@ create table public.items (
   lon double precision check (lon between -180 and 180),
   status text not null default 'active' check (status in ('active', 'cancelled')),
   version int not null default 1 check (version >= 1),
+  -- On a reminder that follows another plan: {planId, leadMin, time}.
+  anchor jsonb check (anchor ?& array['planId', 'leadMin']),
   updated_at timestamptz not null default now(),
   check (kind = 'event' or duration_min is null),
   check ((lat is null) = (lon is null))

@@ -6,7 +6,7 @@ create view private.packed_items as
 select i.*, json_build_array(
   i.id, i.plan_id, i.owner_id, i.kind, i.category, i.title,
   private.epoch_ms(i.start_at), i.duration_min, i.time_zone, i.rrule, private.epoch_ms(i.until),
-  i.location_text, i.city, i.lat, i.lon, i.status, i.version,
+  i.location_text, i.city, i.lat, i.lon, i.status, i.version, i.anchor,
   (
     select json_agg(
       json_build_array(private.epoch_ms(e.original_start), private.epoch_ms(e.new_start))
@@ -74,6 +74,13 @@ create function public.load_plans(p_items jsonb) returns json
 language plpgsql stable security definer set search_path = '' set jit = off as $$
 declare
   v_me uuid := private.me();
+  v_plans uuid[] := array(
+    select plan_id from public.items where id = any (array(select jsonb_array_elements_text(p_items)::uuid))
+  );
+  v_followers uuid[] := array(
+    select plan_id from public.items
+    where owner_id = v_me and status = 'active' and (anchor ->> 'planId')::uuid = any (v_plans)
+  );
 begin
   return (
     select json_build_object(
@@ -84,9 +91,7 @@ begin
     )
     from private.packed_items i
     where i.status = 'active'
-      and i.plan_id in (
-        select plan_id from public.items where id = any (array(select jsonb_array_elements_text(p_items)::uuid))
-      )
+      and i.plan_id = any (v_plans || v_followers)
       and (i.owner_id = v_me or exists (
         select from public.invites where item_id = i.id and to_id = v_me and state = 'accepted'
       ))

@@ -51,13 +51,14 @@ begin
 
   insert into public.items (
     id, plan_id, kind, category, title, start_at, duration_min, time_zone, rrule, until,
-    location_text, city, lat, lon, status, version, owner_id, updated_at
+    location_text, city, lat, lon, status, version, anchor, owner_id, updated_at
   )
   select i.*, p_user, p_now
   from jsonb_to_recordset(p_items) as i (
     id uuid, "planId" uuid, kind text, category text, title text, "startAt" timestamptz, "durationMin" int,
     "timeZone" text, rrule text, until timestamptz,
-    "locationText" text, city text, lat double precision, lon double precision, status text, version int
+    "locationText" text, city text, lat double precision, lon double precision, status text, version int,
+    anchor jsonb
   )
   on conflict (id) do update set
     plan_id = excluded.plan_id, kind = excluded.kind, category = excluded.category, title = excluded.title,

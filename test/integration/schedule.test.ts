@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createScheduleHandler } from '../../supabase/functions/schedule/handler.ts';
 import { befriend, newAccount } from '../support/accounts.ts';
+import { say } from '../support/chat.ts';
 import { callFunction, callHandler } from '../support/functions.ts';
 import { answerInvite, newInvite, newRainCheck, reloadItem, saveItem } from '../support/records.ts';
 import { functionEnv } from '../support/stack.ts';
@@ -168,4 +169,16 @@ describe('edits', () => {
     expect((await callHandler(handler, account, { ...rename, versions: {} })).status).toBe(400);
     expect(await reloadItem(account, guitar)).toEqual(guitar);
   });
+});
+
+test('a reminder set before an event follows an edit in Item detail', async () => {
+  const account = await newAccount();
+  const now = Date.parse('2027-01-12T10:00Z');
+  const { actionJson } = await say(account, 'vet thursday 3pm, remind me 30 min before', { now });
+  const { item, related } = await detailOf(account, actionJson.card.rows[0].itemId);
+  expect(related).toEqual([]);
+
+  expect((await update(account, item, { time: '11:00' })).body).toEqual({ itemId: item.id });
+  const { entries } = (await daysOf(account, '2027-01-14'))['2027-01-14'];
+  expect(entries.map(({ local }) => local)).toEqual(['2027-01-14T10:30', '2027-01-14T11:00']);
 });

@@ -64,3 +64,15 @@ test('undo takes back an alert, and brings back one that fell due in between', a
   await tick('2027-01-12T11:01');
   expect(pushed()).toEqual(['Move the car · Today at 11:00 AM']);
 });
+
+test('a reminder that follows its event rings once for each time that the event has', async () => {
+  const user = await newPhoneUser();
+  await tell(user, 'choir every tuesday 5pm');
+  await tell(user, 'remind me an hour before choir to warm up');
+  await tick('2027-01-12T16:00');
+  await tell(user, 'move choir to mondays from next week');
+  for (const time of ['01-12T16:01', '01-18T16:00', '01-19T16:00']) await tick(`2027-${time}`);
+  expect(pushed().filter((line) => line.includes('Warm up'))).toEqual(
+    Array(2).fill('Warm up · Today at 4:00 PM'),
+  );
+});

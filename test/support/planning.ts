@@ -43,6 +43,7 @@ export function planWith({ schedule = TUESDAYS, fields = {}, friends = [], home 
     lon: null,
     status: 'active',
     version: 3,
+    anchor: null,
     conditions: [],
     invites: [],
     ...toSeries(schedule, context.user.timeZone),

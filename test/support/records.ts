@@ -28,6 +28,7 @@ export const newItem = (owner: Account, fields: Partial<Item> = {}): Item => ({
   status: 'active',
   version: 1,
   exceptions: [],
+  anchor: null,
   conditions: [],
   invites: [],
   ...fields,

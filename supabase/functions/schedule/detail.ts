@@ -41,9 +41,10 @@ export async function showDetail(
   { itemId, originalStart }: Extract<ScheduleRequest, { op: 'detail' }>,
   { caller, now, forecaster }: { caller: Caller; now: number; forecaster: Forecaster | null },
 ): Promise<ItemDetail> {
-  const { user, items: plan, owners } = await loadPlans(caller.db, [itemId]);
-  const item = plan.find(({ id }) => id === itemId);
+  const { user, items, owners } = await loadPlans(caller.db, [itemId]);
+  const item = items.find(({ id }) => id === itemId);
   if (!item) throw itemNotFound();
+  const plan = items.filter(({ planId }) => planId === item.planId);
 
   const entryOf = (occurrence: Occurrence) => toEntry(item, occurrence, user);
   const upcoming = nextOccurrences(item, now, UPCOMING);

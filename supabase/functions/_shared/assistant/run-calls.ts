@@ -8,7 +8,7 @@ import {
   type FactChanges,
 } from '../memory/facts.ts';
 import { holdsSecret } from '../memory/secrets.ts';
-import type { Done, ItemChange } from '../planning/outcome.ts';
+import type { Done, ItemChange, Outcome } from '../planning/outcome.ts';
 import { Planner } from '../planning/planner.ts';
 import type { Fact } from '../schemas/account.ts';
 import { BrollyError } from '../schemas/errors.ts';
@@ -83,6 +83,12 @@ export function runCalls(answer: ModelAnswer, context: ModelContext): Effects {
   const remarks: string[] = [];
   let facts = context.facts;
 
+  function note(outcome: Outcome): void {
+    if (outcome.kind === 'unchanged') remarks.push(outcome.reason);
+    else if (outcome.kind !== 'ask') done.push(outcome);
+    else addQuestion(questions, { text: outcome.question, chips: outcome.chips, waiting: outcome.waiting });
+  }
+
   for (const call of answer.calls.map(checked)) {
     if (call.name === 'list_upcoming') {
       queries.push(call.args);
@@ -96,12 +102,10 @@ export function runCalls(answer: ModelAnswer, context: ModelContext): Effects {
       if (add.length + remove.length === 0) remarks.push(memoryRemark(call.args, facts));
       facts = edited;
     } else {
-      const outcome = planner.apply(call);
-      if (outcome.kind === 'unchanged') remarks.push(outcome.reason);
-      else if (outcome.kind !== 'ask') done.push(outcome);
-      else addQuestion(questions, { text: outcome.question, chips: outcome.chips, waiting: outcome.waiting });
+      note(planner.apply(call));
     }
   }
+  planner.bringRemindersAlong().forEach(note);
 
   const changes = planner.changes();
   return {

@@ -22,8 +22,9 @@ function focusAfter({ effects, answers }: Report): Focus | null {
   if (listed.length > 0) {
     return { cause: 'listed', items: listed.map(({ itemId, originalStart }) => ({ itemId, originalStart })) };
   }
-  const standing = effects.plans.filter(({ lead }) => lead.status === 'active');
-  const plans = standing.length > 0 ? standing : effects.plans.slice(0, MOST_CARD_ROWS);
+  const named = effects.plans.filter(({ outcomes }) => !outcomes[0]?.followed);
+  const standing = named.filter(({ lead }) => lead.status === 'active');
+  const plans = standing.length > 0 ? standing : named.slice(0, MOST_CARD_ROWS);
   if (plans.length === 0) return null;
   return {
     cause: plans.some(({ outcomes }) => outcomes[0]?.kind === 'created') ? 'created' : 'changed',

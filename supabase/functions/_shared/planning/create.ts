@@ -1,4 +1,4 @@
-import type { Item } from '../schemas/item.ts';
+import type { Anchor, Item } from '../schemas/item.ts';
 import type { Schedule, ToolArguments } from '../schemas/tools.ts';
 import { formatTime } from '../time/format.ts';
 import { timeOf } from '../time/local.ts';
@@ -14,7 +14,11 @@ function skippedHourNote({ start }: Schedule, timeZone: string, clock24: boolean
   return [`The clocks skip ${asked} that day, so it is at ${actual}.`];
 }
 
-export function createItem(args: ToolArguments<'create_item'>, situation: Situation): Step {
+export function createItem(
+  args: ToolArguments<'create_item'>,
+  anchor: Anchor | null,
+  situation: Situation,
+): Step {
   const { user } = situation;
   const { kind, category, title, timeZone = user.timeZone, location = null } = args;
   const plan = {
@@ -37,6 +41,7 @@ export function createItem(args: ToolArguments<'create_item'>, situation: Situat
     durationMin: kind === 'event' ? ownLengthMin : null,
     status: 'active',
     version: 1,
+    anchor,
     conditions: [],
     invites: [],
   }));

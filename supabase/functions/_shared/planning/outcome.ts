@@ -33,6 +33,8 @@ export interface Done {
   originalStart?: Instant;
   /** Set when a weather check was added or replaced. */
   checkRule?: WeatherRule;
+  /** Set when a reminder changed only because the plan that it follows did. */
+  followed?: true;
   /** Set for "invited". */
   guest?: Person;
 }

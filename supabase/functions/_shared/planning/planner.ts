@@ -5,10 +5,11 @@ import { BrollyError } from '../schemas/errors.ts';
 import type { Item } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
 import type { City } from '../schemas/schedule.ts';
-import { NEW_ITEM, type EditCall, type ToolCall } from '../schemas/tools.ts';
+import { NEW_ITEM, type EditCall, type ToolArguments, type ToolCall } from '../schemas/tools.ts';
 import { addCondition, removeCondition } from './conditions.ts';
 import { createItem } from './create.ts';
 import { runsIntoLaterPart, withoutTwins } from './doubles.ts';
+import { anchorFor, followUps } from './followers.ts';
 import { inviteFriend } from './guests.ts';
 import type { Update } from './new-times.ts';
 import type { ItemChange, Outcome } from './outcome.ts';
@@ -54,7 +55,7 @@ export class Planner {
     // What is meant for an item that cannot be made must not land on an earlier one.
     if (call.name === 'create_item') this.offspring.set(NEW_ITEM, []);
     try {
-      const step = call.name === 'create_item' ? createItem(call.args, this.situation) : this.edit(call);
+      const step = call.name === 'create_item' ? this.create(call.args) : this.edit(call);
       this.keep(step, call);
       return step.outcome;
     } catch (error) {
@@ -63,10 +64,25 @@ export class Planner {
     }
   }
 
+  /** Call once, after the last call: reminders that were set before a changed plan follow it. */
+  bringRemindersAlong(): Outcome[] {
+    const steps = followUps([...this.loaded.values()], this.changes(), this.situation);
+    for (const { items } of steps) this.draft(items);
+    return steps.map(({ outcome }) => outcome);
+  }
+
   changes(): ItemChange[] {
     return [...this.drafts.values()]
       .map((after) => ({ before: this.loaded.get(after.id) ?? null, after }))
       .filter(({ before, after }) => before || after.status === 'active');
+  }
+
+  private create(args: ToolArguments<'create_item'>): Step {
+    const { before } = args;
+    if (!before) return createItem(args, null, this.situation);
+    const made = [...this.drafts.values()].filter(({ id }) => !this.loaded.has(id));
+    const candidates = before.itemId === NEW_ITEM ? made : [this.item(before.itemId)];
+    return createItem(args, anchorFor(args, before, candidates, this.situation), this.situation);
   }
 
   private edit(call: EditCall): Step {
@@ -131,13 +147,17 @@ export class Planner {
       this.offspring.set(itemId, [...(this.offspring.get(itemId) ?? []), ...added]);
     }
 
-    for (const item of items) {
-      this.drafts.set(item.id, { ...item, version: (this.loaded.get(item.id)?.version ?? 0) + 1 });
-    }
+    this.draft(items);
     if (home) {
       const user = { ...this.situation.user, homeCity: home.label, homeLat: home.lat, homeLon: home.lon };
       this.situation = { ...this.situation, user };
       this.home = home;
+    }
+  }
+
+  private draft(items: Item[]): void {
+    for (const item of items) {
+      this.drafts.set(item.id, { ...item, version: (this.loaded.get(item.id)?.version ?? 0) + 1 });
     }
   }
 

@@ -2,14 +2,16 @@ import { expect, test } from 'vitest';
 import { toLocal } from '../time/zone.ts';
 import { earliestAcross } from './merge.ts';
 import { exceptionFor, toSeries } from './series.ts';
-import { shiftSeries } from './shift.ts';
+import { leadingUpTo, toSchedules } from './shift.ts';
 
 const ZONE = 'Europe/London';
 const NOW = Date.parse('2027-01-12T10:00Z');
 const seriesOf = (start, rule) => toSeries({ start: `2027-${start}`, rrule: `FREQ=${rule}` }, ZONE);
 
 function shifted(series, minutes) {
-  const parts = shiftSeries(series, minutes, NOW).map((schedule) => toSeries(schedule, ZONE));
+  const parts = leadingUpTo([series], { leadMin: -minutes }, NOW)
+    .flatMap(toSchedules)
+    .map((schedule) => toSeries(schedule, ZONE));
   return earliestAcross(parts, 0, Infinity, 3)
     .map(({ start }) => toLocal(start, ZONE).slice(5))
     .join(' ');
@@ -39,5 +41,5 @@ test('it leaves out what is skipped and follows what has moved', () => {
 
 test('it gives up where no rule has the right days', () => {
   const payday = seriesOf('01-29T09:00', 'MONTHLY;BYDAY=MO,TU,WE,TH,FR;BYSETPOS=-1');
-  expect(shiftSeries(payday, -5 * 1440, NOW)).toBeNull();
+  expect(leadingUpTo([payday], { leadMin: 5 * 1440 }, NOW)).toBeNull();
 });

@@ -1,14 +1,14 @@
 // A whole series moved earlier or later, across midnight too.
-import type { Series } from '../schemas/item.ts';
+import type { Lead, Series } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
-import type { DateRange, LocalDate } from '../schemas/time.ts';
+import type { DateRange, LocalDate, LocalTime } from '../schemas/time.ts';
 import type { Schedule } from '../schemas/tools.ts';
 import { dateOf, DAY, HOUR, localOf, midnightOf, MINUTE } from '../time/local.ts';
 import { instantToWall, toInstant, toLastInstant, toLocal, wallToInstant } from '../time/zone.ts';
 import { movedOccurrences } from './cursor.ts';
 import { nextOccurrences, skippedStarts } from './expand.ts';
 import { dailyTimes, wallFinder, withDaysOf } from './pattern.ts';
-import { rebuilt, repeats, type Repeating } from './retime.ts';
+import { atTimeOfDay, rebuilt, repeats, type Repeating } from './retime.ts';
 import { isSubDaily, parseRule, type Rule } from './rule.ts';
 import { atTimes, onceAt } from './series.ts';
 import { shiftDays } from './shift-days.ts';
@@ -90,7 +90,7 @@ function asRanges(days: LocalDate[], series: Series): DateRange[] {
 }
 
 /** A schedule can leave out only whole days, so the rest of a partly skipped day becomes one-time schedules. */
-function toSchedules(series: Series): Schedule[] {
+export function toSchedules(series: Series): Schedule[] {
   const { timeZone } = series;
   if (!series.rrule) return [{ start: series.startAt }];
   const loose = unskippedByDay(series).flatMap(([, left]) => left);
@@ -107,19 +107,35 @@ function toSchedules(series: Series): Schedule[] {
   return [schedule, ...singles];
 }
 
-/**
- * Schedules, in the series' zone, for something that happens `minutes` after each occurrence (before, if
- * negative) from now on. Null when rules cannot say that, and empty when all of it would be in the past.
- */
-export function shiftSeries(series: Series, minutes: number, now: number): Schedule[] | null {
+function atTime(part: Series, time: LocalTime): Series[] | null {
+  if (repeats(part)) return atTimeOfDay(part, time);
+  const { startAt, timeZone } = part;
+  return [onceAt(toInstant(`${dateOf(toLocal(Date.parse(startAt), timeZone))}T${time}`, timeZone), timeZone)];
+}
+
+function shiftedParts(series: Series, minutes: number): Series[] | null {
   const { timeZone } = series;
   const singles = series.rrule ? movedOccurrences(series) : nextOccurrences(series, -Infinity, 1);
   const originals = singles.map(({ originalStart }) => originalStart);
   const regular = skipping(series, originals);
-  const parts: Series[] | null = repeats(regular) ? shiftRule(regular, minutes) : [];
-  if (!parts) return null;
+  const rules = repeats(regular) ? shiftRule(regular, minutes) : [];
+  return (
+    rules && [
+      ...rules,
+      ...singles.map(({ start }) => onceAt(shiftInstant(start, minutes, timeZone), timeZone)),
+    ]
+  );
+}
 
-  parts.push(...singles.map(({ start }) => onceAt(shiftInstant(start, minutes, timeZone), timeZone)));
-  const schedules = parts.flatMap((part) => splitSeries(part, now).after).flatMap(toSchedules);
-  return schedules.length > LIMITS.itemsPerMessage ? null : schedules;
+const allOf = (lists: (Series[] | null)[]): Series[] | null =>
+  lists.every((list) => list !== null) ? lists.flat() : null;
+
+/**
+ * What comes a lead before each occurrence of a plan, from some instant on. Null when rules cannot say that,
+ * and empty when all of it would be earlier.
+ */
+export function leadingUpTo(plan: Series[], { leadMin, time }: Lead, from: number): Series[] | null {
+  const shifted = allOf(plan.map((series) => shiftedParts(series, -leadMin)));
+  const timed = shifted && time ? allOf(shifted.map((part) => atTime(part, time))) : shifted;
+  return timed && timed.flatMap((part) => splitSeries(part, from).after);
 }

@@ -36,7 +36,7 @@ async function load<Extras>(db: SupabaseClient, name: string, args?: object) {
 export const loadItems = (db: SupabaseClient, from: number, to = Infinity): Promise<LoadedItems> =>
   load(db, 'load_items', { p_from: isoOf(from), p_to: to === Infinity ? null : isoOf(to) });
 
-/** The active items, owned or joined, of the plans that these items belong to. Ended ones are included. */
+/** The active items, ended or not, of the plans that these items belong to and of the reminders set before them. */
 export const loadPlans = (db: SupabaseClient, itemIds: string[]): Promise<LoadedPlans> =>
   load<Pick<LoadedPlans, 'friends' | 'owners'>>(db, 'load_plans', { p_items: itemIds });
 

@@ -1,6 +1,6 @@
 // Items leave the database as arrays, which more than halves the reply for a full calendar.
 // The view private.packed_items writes what this file reads.
-import type { Condition, Invite, Item } from '../schemas/item.ts';
+import type { Anchor, Condition, Invite, Item } from '../schemas/item.ts';
 import type { Instant } from '../schemas/time.ts';
 import { isoOf } from '../time/zone.ts';
 
@@ -23,6 +23,7 @@ export type PackedItem = [
   lon: number | null,
   status: Item['status'],
   version: number,
+  anchor: Anchor | null,
   exceptions: [originalStart: number, newStart: number | null][] | null,
   conditions: Condition[] | null,
   invites: Invite[] | null,
@@ -33,7 +34,7 @@ const isoOrNull = (at: number | null): Instant | null => (at === null ? null : i
 export function unpackItem(packed: PackedItem): Item {
   const [id, planId, ownerId, kind, category, title, ...afterTitle] = packed;
   const [startAt, durationMin, timeZone, rrule, until, ...afterTimes] = afterTitle;
-  const [locationText, city, lat, lon, status, version, exceptions, conditions, invites] = afterTimes;
+  const [locationText, city, lat, lon, status, version, anchor, exceptions, conditions, invites] = afterTimes;
   return {
     id,
     planId,
@@ -52,6 +53,7 @@ export function unpackItem(packed: PackedItem): Item {
     lon,
     status,
     version,
+    anchor,
     exceptions: (exceptions ?? []).map(([originalStart, newStart]) => ({
       originalStart: isoOf(originalStart),
       action: newStart === null ? 'skip' : 'moved',

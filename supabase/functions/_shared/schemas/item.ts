@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.ts';
-import type { Instant, LocalDateTime } from './time.ts';
+import type { Instant, LocalDateTime, LocalTime } from './time.ts';
 
 export const itemKind = z.enum(['event', 'reminder']);
 export const category = z.enum(['lesson', 'appointment', 'event', 'other']);
@@ -62,6 +62,18 @@ export interface Invite {
   state: InviteState;
 }
 
+/** How long before an occurrence a reminder rings. With a `time`, it rings at that time of the day so found. */
+export interface Lead {
+  /** Negative for after. */
+  leadMin: number;
+  time?: LocalTime;
+}
+
+/** The plan that a reminder was set before. */
+export interface Anchor extends Lead {
+  planId: string;
+}
+
 /** An item with the rows that hang from it: the unit that is loaded, changed, saved and undone. */
 export interface Item extends Series {
   id: string;
@@ -79,6 +91,7 @@ export interface Item extends Series {
   lon: number | null;
   status: 'active' | 'cancelled';
   version: number;
+  anchor: Anchor | null;
   conditions: Condition[];
   invites: Invite[];
 }

@@ -22,6 +22,7 @@ const itemRef = z
   .union([itemId, z.literal(NEW_ITEM)])
   .describe(`An item's id, or "${NEW_ITEM}" for what the latest create_item of this turn made.`);
 const dayOrMoment = z.union([localDate, moment]);
+const shiftMin = z.int().min(-527_040).max(527_040);
 const name = z.string().trim().min(1).max(120);
 
 const schedule = z.object({
@@ -50,6 +51,12 @@ export const toolArguments = {
       schedules,
       timeZone: timeZone.optional().describe("Only when the user names a zone other than the account's."),
       location: locationText.optional(),
+      before: z
+        .object({ itemId: itemRef, leadMin: shiftMin, time: localTime.optional() })
+        .optional()
+        .describe(
+          'Makes a reminder follow the item that it is set before. "The day before at 6pm" is 1440 and 18:00.',
+        ),
     })
     .describe('Create an event or a reminder.'),
 
@@ -70,7 +77,7 @@ export const toolArguments = {
       timeZone: timeZone.optional().describe('Keeps the wall-clock time, in this zone.'),
       date: localDate.optional().describe('The new day of one occurrence or of a one-time item.'),
       time: localTime.optional().describe("The new time of day, in the item's zone."),
-      shiftMin: z.int().min(-527_040).max(527_040).optional().describe('Move later, or earlier if negative.'),
+      shiftMin: shiftMin.optional().describe('Move later, or earlier if negative.'),
       schedules: schedules.optional().describe('Replaces the pattern. Its end and length stay unless given.'),
       until: dayOrMoment.nullable().optional().describe('The new last day of a series; null for no end.'),
       restore: z.boolean().optional().describe('With "one": put a skipped or moved occurrence back.'),

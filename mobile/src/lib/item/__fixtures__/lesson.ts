@@ -24,6 +24,7 @@ export const item: Item = {
   lon: null,
   status: 'active',
   version: 3,
+  anchor: null,
   conditions: [],
   invites: [],
 };

@@ -1,11 +1,12 @@
 // A reminder a set time before something: a saved item, one made by the same message, or a time given with it.
 import { earliestAcross } from '../../recurrence/merge.ts';
 import { onceAt, toSeries } from '../../recurrence/series.ts';
-import { shiftSeries } from '../../recurrence/shift.ts';
-import type { Series } from '../../schemas/item.ts';
+import { leadingUpTo, shiftInstant, toSchedules } from '../../recurrence/shift.ts';
+import type { Lead as Offset, Series } from '../../schemas/item.ts';
 import { LIMITS } from '../../schemas/limits.ts';
+import { NEW_ITEM } from '../../schemas/tools.ts';
 import { formatMinutes } from '../../time/format.ts';
-import { minuteOfDay, timeOf } from '../../time/local.ts';
+import { dateOf, MINUTE, minuteOfDay, timeOf, wallOf } from '../../time/local.ts';
 import { toLocal } from '../../time/zone.ts';
 import { isKnown, isSaved } from '../find/targets.ts';
 import { IT, meansIt, type CreateRequest, type Lead, type Reference } from '../requests.ts';
@@ -20,6 +21,8 @@ import { askAbout, callsOf, type Outcome } from './outcome.ts';
 interface Anchor {
   title: string;
   series: Series[];
+  /** Absent when it is not in the schedule. */
+  itemId?: string;
 }
 
 const seriesOf = ({ schedules, timeZone }: Plan, { user }: Scene): Series[] =>
@@ -40,24 +43,47 @@ const askLead = (problem: string): Outcome => ({
   },
 });
 
+/** It must stay true when the anchor moves, so a reminder with a time of its own counts in days. */
+function endingFor({ leadMin, time }: Offset): string {
+  const day = time && [' today', ' tomorrow'][leadMin / DAY_MIN];
+  return day ?? ` in ${formatMinutes(leadMin)}`;
+}
+
 function remindBefore(
-  { title, series }: Anchor,
+  { title, series, itemId }: Anchor,
   minutes: number,
   request: CreateRequest,
   scene: Scene,
+  offset: Offset = { leadMin: minutes },
 ): Outcome {
-  const shifted = series.map((each) => shiftSeries(each, -minutes, scene.now));
-  const schedules = shifted.flatMap((each) => each ?? []);
+  const parts = leadingUpTo(series, offset, scene.now);
+  const schedules = parts?.flatMap(toSchedules) ?? [];
   const gap = formatMinutes(Math.abs(minutes));
-  if (shifted.includes(null) || schedules.length > LIMITS.itemsPerMessage) {
+  if (!parts || schedules.length > LIMITS.itemsPerMessage) {
     return askLead(`${gap} before each date follows no rule that I can keep.`);
   }
   if (schedules.length === 0) return askLead(`${gap} before that has already passed.`);
 
-  const ending = title && minutes > 0 ? ` in ${gap}` : '';
+  const ending = title && minutes > 0 ? endingFor(offset) : '';
   const ownTitle = shortened(title, LIMITS.titleLength - ending.length) + ending;
   const timeZone = series[0]?.timeZone === scene.user.timeZone ? undefined : series[0]?.timeZone;
-  return creation({ ...request, title: request.title || ownTitle }, { schedules, timeZone });
+  const plan = { schedules, timeZone, ...(itemId && { before: { itemId, ...offset } }) };
+  return creation({ ...request, title: request.title || ownTitle }, plan);
+}
+
+/** Whole days and a time on the anchor's clock, so that the time holds whenever the anchor starts. */
+function offsetWithTime(
+  series: Series[],
+  daysMin: number,
+  earlierMin: number,
+  now: number,
+): Offset | undefined {
+  const [next] = earliestAcross(series, now, Infinity, 1);
+  if (!next) return undefined;
+  const { timeZone } = next.item;
+  const rings = toLocal(shiftInstant(next.start, -daysMin, timeZone) - earlierMin * MINUTE, timeZone);
+  const leadMin = (wallOf(dateOf(toLocal(next.start, timeZone))) - wallOf(dateOf(rings))) / MINUTE;
+  return { leadMin, time: timeOf(rings) };
 }
 
 function beforeOwnTime(request: CreateRequest, { minutes, anchorTitle = '' }: Lead, scene: Scene): Outcome {
@@ -81,10 +107,10 @@ function beforeSaved(request: CreateRequest, lead: Lead, anchor: Reference, scen
   );
   if (chosen.outcome) return chosen.outcome;
 
-  const { title, occurrences } = chosen.target;
+  const { title, items, occurrences } = chosen.target;
   const named = meansIt(anchor) ? [] : occurrences.map(({ item, start }) => onceAt(start, item.timeZone));
   const series = named.length > 0 ? named : liveItems(chosen.target, scene.now);
-  return beforeAnchor({ title, series }, request, { ...lead, eve: hasOwnTime }, scene);
+  return beforeAnchor({ title, series, itemId: items[0]?.id }, request, { ...lead, eve: hasOwnTime }, scene);
 }
 
 function beforeAnchor(anchor: Anchor, request: CreateRequest, { minutes, eve }: Lead, scene: Scene): Outcome {
@@ -92,17 +118,19 @@ function beforeAnchor(anchor: Anchor, request: CreateRequest, { minutes, eve }: 
   const { value, ask } = planOf(request, scene);
   if (ask) return askAbout(ask);
   const earlier = minuteOfNext(anchor.series, scene) - minuteOfNext(seriesOf(value, scene), scene);
-  return remindBefore(anchor, minutes + earlier, request, scene);
+  const offset = offsetWithTime(anchor.series, minutes, earlier, scene.now);
+  return remindBefore(anchor, minutes + earlier, request, scene, offset);
 }
 
 function createWithLead(request: CreateRequest, lead: Lead, scene: Scene, made?: NewItem): Outcome {
   if (lead.minutes === 0) return askLead('');
   const { time, day } = says(request.when);
-  const anchor = lead.anchor ?? ((time || day) && !lead.eve ? null : IT);
+  const isEve = lead.eve || (time && !day && lead.minutes % DAY_MIN === 0);
+  const anchor = lead.anchor ?? ((time || day) && !isEve ? null : IT);
   if (anchor && made && meansIt(anchor)) {
     const eve = lead.eve || (time && lead.minutes % DAY_MIN === 0);
     return beforeAnchor(
-      { title: made.title, series: seriesOf(made, scene) },
+      { title: made.title, series: seriesOf(made, scene), itemId: NEW_ITEM },
       request,
       { ...lead, eve },
       scene,

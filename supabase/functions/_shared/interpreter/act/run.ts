@@ -6,7 +6,6 @@ import { termsOf } from '../find/terms.ts';
 import { IT, meansIt, referenceOf, withReference, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { act } from './act.ts';
-import { companionsOf } from './companions.ts';
 import type { NewItem } from './create.ts';
 import { chipsOf, draftOf } from './draft.ts';
 import { callsOf, type Outcome } from './outcome.ts';
@@ -82,7 +81,6 @@ function actSafely(requests: Request[], scene: Scene): ReturnType<typeof actInTu
 
 export function run(requests: Request[], scene: Scene): ModelAnswer {
   const { outcomes, waiting } = actSafely(withOwnNames(requests), scene);
-  outcomes.push(...companionsOf(callsOf(outcomes), scene));
   const calls = callsOf(outcomes);
   const text = [...new Set(outcomes.flatMap(({ remark }) => remark ?? []))].join(' ') || undefined;
   const question = outcomes.find((outcome) => outcome.question)?.question;
