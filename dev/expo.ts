@@ -13,7 +13,7 @@ export const EXPO_CLI = createRequire(join(MOBILE, 'package.json')).resolve('exp
 /** Keeps Expo's command off the internet. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-const WEB_FOLDER = join(STACK_FOLDER, 'web');
+export const WEB_FOLDER = join(STACK_FOLDER, 'web');
 const WEB_PORT = SCRATCH_PORT + 9;
 export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
 

@@ -5,7 +5,7 @@ import { serveLocally } from './local-server.ts';
 
 const PORT_FOR_WATCHING = 54390;
 
-export interface Push {
+interface Push {
   token: string;
   title: string;
   body: string;

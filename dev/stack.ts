@@ -25,7 +25,7 @@ const status = z.object({
   MAILPIT_URL: z.string().default(''),
 });
 
-export function installedKind(): 'official' | 'emulator' {
+function installedKind(): 'official' | 'emulator' {
   const help = spawnSync('supabase', ['--help'], { encoding: 'utf8' });
   if (help.error) {
     throw new Error('The `supabase` command is missing. Install the Supabase CLI and Docker, and try again.');

@@ -32,7 +32,7 @@ function marksOf(items: Item[], viewer: Viewer): CalendarDay['marks'] {
   return marks;
 }
 
-export function calendarOf(items: Item[], range: DateRange, viewer: Viewer): Calendar {
+function calendarOf(items: Item[], range: DateRange, viewer: Viewer): Calendar {
   const startOfDay = (index: number) => toInstant(addDays(range.from, index), viewer.timeZone);
   const dayEnds = Array.from({ length: lengthOf(range) }, (_, index) => startOfDay(index + 1));
   const [fits, preview] = dayEnds.length === 1 ? [MOST_ENTRIES, MOST_ENTRIES] : [FULL_DAY, PREVIEW];

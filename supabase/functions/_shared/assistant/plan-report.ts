@@ -99,6 +99,8 @@ export async function reportPlan(
   const { user, now } = context;
   const action = actionOf(effect);
   const items = changes.map(({ after }) => after).filter(({ status }) => status === lead.status);
+  const repeats = items.some(({ rrule }) => rrule);
+  if (!repeats) items.sort((one, other) => Date.parse(one.startAt) - Date.parse(other.startAt));
   const standing = action === 'deleted' ? [] : items;
   const upcoming = earliestAcross(standing, now, Infinity, FIRST_DATES);
   const soonest = upcoming[0]?.item ?? lead;
@@ -125,9 +127,7 @@ export async function reportPlan(
     kind: lead.kind,
     title: lead.title,
     schedule: schedulesIn(items).map((parts) => scheduleLine(parts, context)),
-    firstDates: items.some(({ rrule }) => rrule)
-      ? upcoming.map(({ start }) => toLocal(start, user.timeZone))
-      : [],
+    firstDates: repeats ? upcoming.map(({ start }) => toLocal(start, user.timeZone)) : [],
     locationText: lead.locationText,
     weather,
     guests: distinct(guests.map(({ displayName }) => displayName)),

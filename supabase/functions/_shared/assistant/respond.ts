@@ -9,7 +9,7 @@ import { vetFreeText } from './model/free-text.ts';
 import { planRefusal, planTurn, planUndo, type PlannedTurn } from './turn.ts';
 
 /** `lastAction` is needed only for a message that asks to undo. Throws `model_failed`. */
-export type Responder = (
+type Responder = (
   message: string,
   context: ModelContext,
   lastAction: LastAction | null,

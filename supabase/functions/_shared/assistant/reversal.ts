@@ -9,7 +9,7 @@ import type { Invite, Item } from '../schemas/item.ts';
 import { LIMITS } from '../schemas/limits.ts';
 import { firstFew, quoted } from './wording.ts';
 
-export type Reversal = Required<Pick<Changes, 'items' | 'facts' | 'undoes'>>;
+type Reversal = Required<Pick<Changes, 'items' | 'facts' | 'undoes'>>;
 
 const changedSince = (name: string) =>
   new BrollyError('refused', `${quoted(name)} has changed since, so that can't be undone.`);

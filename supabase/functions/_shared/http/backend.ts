@@ -10,7 +10,7 @@ export interface Caller {
   db: SupabaseClient;
 }
 
-export interface Backend {
+interface Backend {
   /** Bypasses row-level security. It only calls the rpcs that are granted to the service role. */
   service: SupabaseClient;
   /** Every secret key of the project. */

@@ -7,7 +7,7 @@ export interface ItemOccurrence<Owner extends Series> extends Occurrence {
   item: Owner;
 }
 
-export interface Period<Owner extends Series> {
+interface Period<Owner extends Series> {
   /** Every item that has an occurrence in the period. */
   items: Owner[];
   earliest: ItemOccurrence<Owner>[];

@@ -8,7 +8,7 @@ import { formatDayTime, formatMinutes, zoneName, type DateStyle } from '../time/
 import { dateOf } from '../time/local.ts';
 import { toLocal } from '../time/zone.ts';
 
-export interface GuestNews {
+interface GuestNews {
   about: 'invite' | 'change';
   /** The news is for the guests of these items. */
   itemIds: string[];

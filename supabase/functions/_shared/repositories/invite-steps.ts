@@ -3,7 +3,7 @@
 import type { ItemChange } from '../planning/outcome.ts';
 import type { Invite, InviteState, Item } from '../schemas/item.ts';
 
-export interface InviteStep {
+interface InviteStep {
   /** "carry" takes a guest over to a new item of the same plan, with whatever they have answered by now. */
   step: 'send' | 'carry' | 'cancel';
   id: string;

@@ -6,12 +6,12 @@ import { isoOf } from '../time/zone.ts';
 import { unpackItem, type PackedItem } from './packed-item.ts';
 import { rpc } from './rpc.ts';
 
-export interface LoadedItems {
+interface LoadedItems {
   user: Viewer;
   items: Item[];
 }
 
-export interface LoadedPlans extends LoadedItems {
+interface LoadedPlans extends LoadedItems {
   friends: Person[];
   /** Whose items these are. */
   owners: Person[];

@@ -10,7 +10,7 @@ import { unpackItem, type PackedItem } from './packed-item.ts';
 import { rpc } from './rpc.ts';
 import { unpackAction, type LastAction, type PackedAction } from './undo.ts';
 
-export interface LoadedTurn extends Omit<ModelContext, 'user' | 'now' | 'typedAt'> {
+interface LoadedTurn extends Omit<ModelContext, 'user' | 'now' | 'typedAt'> {
   profile: Profile;
   /** The message and its reply, when this clientId has been processed before. */
   earlier: Message[] | null;

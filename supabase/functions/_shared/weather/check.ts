@@ -16,7 +16,7 @@ const MORNING = '09:00';
 /** How one person reads temperatures and times. */
 export type Reader = Pick<Viewer, 'units' | 'clock24' | 'timeZone'>;
 
-export interface CheckRequest {
+interface CheckRequest {
   check: Check;
   item: Pick<Item, 'kind' | 'durationMin' | 'timeZone'>;
   start: number;

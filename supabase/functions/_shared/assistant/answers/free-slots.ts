@@ -103,8 +103,10 @@ export function offerFreeSlots(
   }
   // Unquoted, a subject such as "cancel the gym" would read as a command.
   const subject = query.about ? `Add ${quoted(capitalised(query.about))}` : 'Event';
+  const [best, ...others] = times;
+  const also = others.length > 0 ? `, and also on ${joinWords(others)}` : '';
   return {
-    text: `You have ${length} free on ${joinWords(times, 'or')}. Pick one to book it.`,
+    text: `You have ${length} free on ${best}${also}. Pick one to book it.`,
     chips: times.map((time) => `${subject} on ${time} for ${length}`),
   };
 }
