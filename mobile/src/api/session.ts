@@ -1,6 +1,6 @@
 // Keeps the session store in step with Supabase Auth, and ends a session.
 import { hasStoredToken, removeStoredToken, supabase } from '../lib/supabase';
-import { claimOutbox, clearOutbox, useOutbox } from '../stores/outbox';
+import { claimOutbox, clearOutbox, releaseOutbox, useOutbox } from '../stores/outbox';
 import { currentAccountId, SIGNED_OUT, useSession } from '../stores/session';
 import { clearDeviceAlerts, releasePushToken } from './alerts';
 import { clearCache } from './cache';
@@ -14,6 +14,7 @@ useSession.subscribe((now, before) => {
   if (!before.account || before.account.id === now.account?.id) return;
   void clearCache();
   void clearDeviceAlerts();
+  if (!now.account) releaseOutbox();
 });
 
 /** Opens the app from what the phone holds, without waiting for the network. Returns the function that stops it. */

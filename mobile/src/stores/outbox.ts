@@ -41,6 +41,12 @@ export function claimOutbox(ownerId: string): void {
 
 export const clearOutbox = () => useOutbox.setState(EMPTY);
 
+/** Clears `ownerId` at the end of a session, unless `entries` or `draft` still hold unsent text. */
+export function releaseOutbox(): void {
+  const { entries, draft } = useOutbox.getState();
+  if (entries.length === 0 && !draft) void clearOutbox();
+}
+
 /** Resolves once the present state is on the phone's disk. */
 export const saveOutbox = async () => useOutbox.setState({});
 
