@@ -38,7 +38,7 @@ export async function editItems(
   }
 
   const changedIds = applyAll(planner, calls).flatMap((outcome) => outcome.itemIds);
-  planner.bringRemindersAlong();
+  planner.finalizeChanges();
   const profile = { home: planner.home };
   await commitChanges(service, { userId: caller.id, now, items: planner.changes(), profile });
   return { itemId: changedIds.find((id) => planner.item(id).status === 'active') ?? null };

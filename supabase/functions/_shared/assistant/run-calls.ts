@@ -105,7 +105,7 @@ export function runCalls(answer: ModelAnswer, context: ModelContext): Effects {
       note(planner.apply(call));
     }
   }
-  planner.bringRemindersAlong().forEach(note);
+  planner.finalizeChanges().forEach(note);
 
   const changes = planner.changes();
   return {

@@ -15,6 +15,10 @@ test.each([
     ': skipped 8 times, from Wed 3 Feb at 7:00 PM to Sun 14 Feb at 7:00 PM.',
   ],
   [['choir every friday 5pm', 'move it to wednesday and make it 6pm'], ': now every Wednesday at 6:00 PM.'],
+  [
+    ['choir every friday 5pm', 'move choir to 6pm from march and end it on 23 july'],
+    ': now every Friday at 6:00 PM, starting 5 March, until 23 July. Dates up to Fri 26 Feb stay as they were.',
+  ],
 ])('%j is told as one change', async (texts, ending) => {
   const { say } = chatInMemory();
   let reply;

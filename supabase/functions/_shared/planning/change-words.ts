@@ -1,8 +1,10 @@
 // Puts what some calls did to one plan into phrases, as if one call had done it all.
+import { getLastStart } from '../recurrence/expand.ts';
 import { schedulesIn } from '../recurrence/rota.ts';
 import { splitSeries } from '../recurrence/split.ts';
 import type { Series } from '../schemas/item.ts';
 import { joinWords, zoneName } from '../time/format.ts';
+import { DAY } from '../time/local.ts';
 import type { Done, Replacement } from './outcome.ts';
 import { midSentence, scheduleWords, timeWords, type Reader } from './words.ts';
 
@@ -79,6 +81,8 @@ export function changesInWords(outcomes: Done[], reader: Reader): string[] {
   }
   if (patterns.length > 0) phrases.push(patternPhrase(patterns, reader));
   if (skipped.length > 0) phrases.push(skipPhrase(skipped, reader));
-  if (ends.length > 0) phrases.push(endPhrase(Math.max(...ends), reader));
+  const lastStart = Math.max(...ends);
+  const patternStatesEnd = Math.abs(Math.max(...patterns.map(getLastStart)) - lastStart) < DAY;
+  if (ends.length > 0 && !patternStatesEnd) phrases.push(endPhrase(lastStart, reader));
   return [...new Set(phrases)];
 }

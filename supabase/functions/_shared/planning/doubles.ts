@@ -2,8 +2,6 @@
 import type { Item } from '../schemas/item.ts';
 import { toLastInstant } from '../time/zone.ts';
 import type { Update } from './new-times.ts';
-import { cancelled } from './remove.ts';
-import type { Step } from './step.ts';
 
 /** True when an update would lengthen the earlier part of a split series into the later one. */
 export function runsIntoLaterPart(item: Item, { until }: Update, plan: Item[]): boolean {
@@ -14,12 +12,18 @@ export function runsIntoLaterPart(item: Item, { until }: Update, plan: Item[]): 
   return starts.some((start) => start > oldEnd && start <= newEnd);
 }
 
-const TWIN_FIELDS = ['title', 'startAt', 'timeZone', 'rrule', 'until'] as const;
+const buildSeriesKey = ({ planId, title, startAt, timeZone, rrule, until }: Item): string =>
+  JSON.stringify([planId, title, startAt, timeZone, rrule, until]);
 
-/** Cancels a changed series that has become the same as another of its plan. */
-export function withoutTwins(step: Step, plan: Item[]): Step {
-  const others = plan.filter(({ id, rrule }) => rrule && step.items.every((item) => item.id !== id));
-  const hasTwin = (item: Item) =>
-    others.some((other) => TWIN_FIELDS.every((field) => item[field] === other[field]));
-  return { ...step, items: step.items.map((item) => (hasTwin(item) ? cancelled(item) : item)) };
+/** Returns each series in `changed` that equals one in `unchanged` or an earlier one in `changed`. */
+export function findDuplicateSeries(changed: Item[], unchanged: Item[]): Item[] {
+  const planIds = new Set(changed.map(({ planId }) => planId));
+  const seenKeys = new Set(unchanged.filter(({ planId }) => planIds.has(planId)).map(buildSeriesKey));
+  const duplicates: Item[] = [];
+  for (const item of changed.filter(({ rrule }) => rrule)) {
+    const key = buildSeriesKey(item);
+    if (seenKeys.has(key)) duplicates.push(item);
+    seenKeys.add(key);
+  }
+  return duplicates;
 }

@@ -8,12 +8,12 @@ import type { City } from '../schemas/schedule.ts';
 import { NEW_ITEM, type EditCall, type ToolArguments, type ToolCall } from '../schemas/tools.ts';
 import { addCondition, removeCondition } from './conditions.ts';
 import { createItem } from './create.ts';
-import { runsIntoLaterPart, withoutTwins } from './doubles.ts';
+import { findDuplicateSeries, runsIntoLaterPart } from './doubles.ts';
 import { anchorFor, followUps } from './followers.ts';
 import { inviteFriend } from './guests.ts';
 import type { Update } from './new-times.ts';
 import type { ItemChange, Outcome } from './outcome.ts';
-import { deleteItem } from './remove.ts';
+import { cancelled, deleteItem } from './remove.ts';
 import { occurrencesAt } from './selection.ts';
 import { itemNotFound, NeedsAnswer, unchanged, type Situation, type Step, type Targets } from './step.ts';
 import { updateItem } from './update.ts';
@@ -64,8 +64,9 @@ export class Planner {
     }
   }
 
-  /** Call once, after the last call: reminders that were set before a changed plan follow it. */
-  bringRemindersAlong(): Outcome[] {
+  /** Call once, after the last `apply`. Cancels duplicate series and updates anchored reminders. */
+  finalizeChanges(): Outcome[] {
+    this.cancelDuplicates();
     const steps = followUps([...this.loaded.values()], this.changes(), this.situation);
     for (const { items } of steps) this.draft(items);
     return steps.map(({ outcome }) => outcome);
@@ -75,6 +76,13 @@ export class Planner {
     return [...this.drafts.values()]
       .map((after) => ({ before: this.loaded.get(after.id) ?? null, after }))
       .filter(({ before, after }) => before || after.status === 'active');
+  }
+
+  /** Runs on the final state only: between calls, a shifted part can equal a sibling that has yet to shift. */
+  private cancelDuplicates(): void {
+    const changed = [...this.drafts.values()].filter(({ status }) => status === 'active');
+    const others = this.items.filter(({ id }) => !this.drafts.has(id));
+    this.draft(findDuplicateSeries(changed, others).map(cancelled));
   }
 
   private create(args: ToolArguments<'create_item'>): Step {
@@ -113,7 +121,7 @@ export class Planner {
     if (runsIntoLaterPart(item, update, plan)) {
       return unchanged(`The earlier schedule of ${named(item)} keeps its end, since a later one follows it.`);
     }
-    return withoutTwins(updateItem(item, update, this.situation), plan);
+    return updateItem(item, update, this.situation);
   }
 
   /** A caller cannot know the ids that its earlier calls made, so an id also stands for what was split off. */

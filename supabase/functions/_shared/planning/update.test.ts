@@ -138,13 +138,29 @@ describe('the same call for each item of a plan', () => {
   });
 
   test('a new pattern is kept once', () => {
-    const { create, remove, update, starts } = planWith();
+    const { create, remove, update, starts, planner } = planWith();
     remove({});
     const { itemIds } = create({
       schedules: [TUESDAYS, { start: '2027-01-14T18:30', rrule: 'FREQ=WEEKLY' }],
     });
     for (const itemId of itemIds) update({ itemId, scope: 'following', schedules: [MONDAYS] });
+    planner.finalizeChanges();
     expect(starts()).toBe('01-18T17:00 01-25T17:00 02-01T17:00');
+  });
+
+  test("a shift onto a sibling's old start keeps both series", () => {
+    const { create, remove, update, starts, planner } = planWith();
+    remove({});
+    const rrule = 'FREQ=DAILY;INTERVAL=4';
+    const { itemIds } = create({
+      schedules: [
+        { start: '2027-01-18T07:00', rrule },
+        { start: '2027-01-19T07:00', rrule },
+      ],
+    });
+    for (const itemId of itemIds) update({ itemId, shiftMin: 1440 });
+    planner.finalizeChanges();
+    expect(starts()).toBe('01-19T07:00 01-20T07:00 01-23T07:00');
   });
 });
 

@@ -1,5 +1,5 @@
 // update_item for a whole item, or for a series from some point on.
-import { lastOccurrenceBefore, nextOccurrences } from '../recurrence/expand.ts';
+import { getLastStart, nextOccurrences } from '../recurrence/expand.ts';
 import { earliestAcross } from '../recurrence/merge.ts';
 import { checkInCalendar } from '../recurrence/series.ts';
 import { endingAt, splitSeries } from '../recurrence/split.ts';
@@ -15,9 +15,6 @@ import { done, NeedsAnswer, siblingOf, spreadOver, unchanged, withTimes } from '
 import type { Situation, Step } from './step.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
-const lastStartOf = (series: Series): number =>
-  series.rrule && !series.until ? Infinity : (lastOccurrenceBefore(series, Infinity)?.start ?? -Infinity);
-
 /** The series with the end that the update asks for. A new pattern takes its end by itself. */
 function withEnd(item: Item, { until, schedules }: Update, situation: Situation) {
   const asItIs = { parts: [item], changes: [] };
@@ -31,8 +28,8 @@ function withEnd(item: Item, { until, schedules }: Update, situation: Situation)
     parts = parts.flatMap((open) => splitSeries(open, end + 1).before).map((part) => endingAt(part, end));
     if (parts.length === 0) throw new BrollyError('refused', `${named(item)} would end before it starts.`);
   }
-  const last = Math.max(...parts.map(lastStartOf));
-  return last === lastStartOf(item) ? asItIs : { parts, changes: [{ endsAfter: last }] };
+  const last = Math.max(...parts.map(getLastStart));
+  return last === getLastStart(item) ? asItIs : { parts, changes: [{ endsAfter: last }] };
 }
 
 /** An earlier time can put today's occurrence in the past. That is said, and never allowed to be the last. */
@@ -79,7 +76,7 @@ export function updateItem(item: Item, update: Update, situation: Situation): St
   if (earlier.length === 0) return done('changed', spreadOver(edited, parts), { changes, notes });
 
   const later = parts.map((part) => siblingOf(edited, part));
-  const lastKept = Math.max(...earlier.map(lastStartOf));
+  const lastKept = Math.max(...earlier.map(getLastStart));
   if (lastKept >= situation.now)
     notes.push(`Dates up to ${dayWords(lastKept, situation)} stay as they were.`);
   return {

@@ -39,3 +39,7 @@ export const skippedStarts = (series: Series): number[] =>
     .filter((exception) => exception.action === 'skip')
     .map((exception) => Date.parse(exception.originalStart))
     .sort((a, b) => a - b);
+
+/** The start of the last occurrence: Infinity for an unbounded series, -Infinity for one with no occurrence. */
+export const getLastStart = (series: Series): number =>
+  series.rrule && !series.until ? Infinity : (lastOccurrenceBefore(series, Infinity)?.start ?? -Infinity);
