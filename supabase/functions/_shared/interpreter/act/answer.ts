@@ -1,10 +1,9 @@
 // Turns a question into a look-up. The server words the answer from the rows that it finds.
 import { lastOccurrenceBefore } from '../../recurrence/expand.ts';
-import type { Item } from '../../schemas/item.ts';
 import type { ToolArguments } from '../../schemas/tools.ts';
 import { MINUTE } from '../../time/local.ts';
 import { isoOf } from '../../time/zone.ts';
-import { termsOf } from '../find/terms.ts';
+import { resemblesTitle } from '../find/names.ts';
 import { candidatesFor, findTargets, focusedItems } from '../find/targets.ts';
 import type { QuestionRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
@@ -15,22 +14,12 @@ import { askAbout, askForDates, type Outcome } from './outcome.ts';
 
 type Query = ToolArguments<'list_upcoming'>;
 
-/** Sharing one of these does not make "lunch with Tom" the same as "Lunch with Jess". */
-const COMMON = new Set(
-  termsOf('meeting lunch dinner breakfast brunch coffee drinks party birthday call wedding').all,
-);
-
-function resembles(name: string, { title }: Item): boolean {
-  const stored = termsOf(title).telling;
-  return termsOf(name).telling.some((term) => stored.includes(term) && !COMMON.has(term));
-}
-
 function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
   const { name, sort } = ref;
   if (ref.itemIds) return { itemIds: ref.itemIds };
   if (name && !(general && /^(?:after|before) /i.test(name))) {
     const match = candidatesFor(ref, scene);
-    const items = match.sure ? match.items : match.items.filter((item) => resembles(name, item));
+    const items = match.sure ? match.items : match.items.filter((item) => resemblesTitle(name, item));
     if (items.length > 0 || !general) return { itemIds: idsOf(items), about: name };
   }
   if (sort === 'event' || sort === 'reminder') return { kind: sort };
@@ -54,6 +43,16 @@ function latestOf({ itemIds }: Query, { items, now }: Scene): Query {
   const starts = named.map((item) => lastOccurrenceBefore(item, now)?.start ?? -Infinity);
   const latest = starts.reduce((most, start) => Math.max(most, start), -Infinity);
   return latest > -Infinity ? { from: isoOf(latest) } : {};
+}
+
+/** Narrows the query to the occurrence that spans `now`, for "when do I finish?". Empty if there is none. */
+function findRunningEvent({ itemIds }: Query, { items, now }: Scene): Query {
+  const running = items.flatMap((item) => {
+    const last = item.durationMin && (itemIds?.includes(item.id) ?? true) && lastOccurrenceBefore(item, now);
+    return last && last.start + (item.durationMin ?? 0) * MINUTE > now ? { item, start: last.start } : [];
+  });
+  const [first] = running;
+  return first ? { itemIds: [first.item.id], from: isoOf(first.start), limit: 1 } : {};
 }
 
 /** Just after the last occurrence that was reported. */
@@ -93,5 +92,8 @@ export function answer(asked: QuestionRequest, scene: Scene): Outcome {
   }
   const since = wants === 'latest' ? latestOf(filter, scene) : wants === 'following' ? afterFocus(scene) : {};
   const limit = ref.next ?? (wants ? 1 : undefined);
-  return { calls: [{ name: 'list_upcoming', args: { ...filter, ...period, ...since, limit, focus } }] };
+  const present = focus === 'length' && !ref.when && !ref.next ? findRunningEvent(filter, scene) : {};
+  return {
+    calls: [{ name: 'list_upcoming', args: { ...filter, ...period, ...since, limit, ...present, focus } }],
+  };
 }

@@ -25,11 +25,11 @@ export function creation(request: CreateRequest, plan: Plan): Outcome {
 }
 
 export function planOf(
-  { title, cue, alarm = false, when, lead }: CreateRequest,
+  { title, kind, cue, alarm = false, when, lead }: CreateRequest,
   scene: Scene,
 ): Resolved<Plan> {
   const text = [title, lead?.anchorTitle, cue].join(' ').trim();
-  return resolvePlan(when, { text, alarm, facts: scene.facts.map((fact) => fact.text) }, scene.setting);
+  return resolvePlan(when, { text, kind, alarm, facts: scene.facts.map((fact) => fact.text) }, scene.setting);
 }
 
 export function create(request: CreateRequest, scene: Scene): Outcome {

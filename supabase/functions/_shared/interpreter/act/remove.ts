@@ -99,11 +99,12 @@ function listAndAsk(request: RemoveRequest, targets: Target[], scene: Scene): Ou
     ...more,
     'Should I go ahead?',
   ];
+  const pronoun = targets.length === 1 ? 'it' : 'them';
   return askConsent(
     lines.join('\n'),
-    'Yes, remove them',
+    `Yes, remove ${pronoun}`,
     { ...request, ref, confirmed: true },
-    'No, keep them',
+    `No, keep ${pronoun}`,
   );
 }
 

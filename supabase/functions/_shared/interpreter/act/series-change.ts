@@ -1,6 +1,7 @@
 // A change to a whole series, or to the rest of it. A plan may be several items, and a change may be to part
 // of one.
 import { nextOccurrences } from '../../recurrence/expand.ts';
+import { rotasIn } from '../../recurrence/rota.ts';
 import { formatRule, parseRule } from '../../recurrence/rule.ts';
 import { toSeries } from '../../recurrence/series.ts';
 import type { Item, Series } from '../../schemas/item.ts';
@@ -85,22 +86,39 @@ function moveSeries(
   return schedule ? { value: { ...rest, schedules: [schedule], kept: part?.kept } } : { ask: ASK_PATTERN };
 }
 
+/** Rewrites a new start date as a full rota pattern, so that all of `items` shift. Null if they are no rota. */
+function buildRotaRestart(items: Item[], request: ChangeRequest): ChangeRequest | null {
+  const [rota] = rotasIn(items);
+  const {
+    start,
+    timings: [{ days, ...timing } = {}],
+  } = request.when;
+  const first = start ?? days?.[0];
+  // "At 8 from March" keeps the days as they are.
+  if (rota?.parts.length !== items.length || !first || timing.repeat || (start && timing.times)) return null;
+  const repeat = { rota: { on: rota.daysOn, off: rota.daysOff } };
+  return { ...request, when: { ...request.when, start: first, timings: [{ ...timing, repeat }] } };
+}
+
 export function changeSeries(
   { items }: Target,
-  request: ChangeRequest,
+  original: ChangeRequest,
   selection: Selection,
   scene: Scene,
 ): Outcome {
+  const restart = buildRotaRestart(items, original);
+  const request = restart ?? original;
   const { ref, when } = request;
   const calls: ToolCall[] = [];
-  const made: { schedule: Schedule; from: Item }[] = [];
+  const made: { schedule: Schedule; source: Item }[] = [];
   const endOf = ({ rrule, until, startAt }: Item) =>
     rrule && !until ? Number.MAX_VALUE : Date.parse(until ?? startAt);
 
   for (const item of items.toSorted((first, second) => endOf(second) - endOf(first))) {
     const { value, ask } = moveSeries(item, request, selection, scene);
     if (ask) return askAbout(ask);
-    const { onwards = selection.onwards, kept, ...move } = value;
+    const { onwards: from = selection.onwards, kept, ...move } = value;
+    const onwards = restart ? undefined : from;
     // A new end is no reason to lengthen a part that a later part has taken over from.
     const isEarlierPart = items.some(({ startAt }) => Date.parse(startAt) > endOf(item));
     const lastDay = isEarlierPart ? dateOf(toLocal(endOf(item), item.timeZone)) : null;
@@ -113,11 +131,13 @@ export function changeSeries(
     // Items that come to the same new pattern merge into the one that runs longest.
     const isMade = ({ start, rrule }: Schedule) =>
       made.some(
-        ({ schedule, from }) =>
-          schedule.rrule === rrule && (schedule.start === start || from.rrule !== item.rrule),
+        ({ schedule, source }) =>
+          schedule.rrule === rrule && (schedule.start === start || source.rrule !== item.rrule),
       );
-    const fresh = move.schedules?.filter((schedule) => !isMade(schedule));
-    made.push(...(fresh ?? []).map((schedule) => ({ schedule, from: item })));
+    // A restarted rota assigns one schedule to each item, and the remainder to the last.
+    const scheduleLimit = restart && made.length < items.length - 1 ? 1 : undefined;
+    const fresh = move.schedules?.filter((schedule) => !isMade(schedule)).slice(0, scheduleLimit);
+    made.push(...(fresh ?? []).map((schedule) => ({ schedule, source: item })));
     const schedules = fresh && [...fresh, ...(kept ? [kept] : [])];
     if (schedules?.length === 0) calls.push({ name: 'delete_item', args: which });
     else {

@@ -82,7 +82,7 @@ function checksFor(wishes: WeatherWish[], present: Condition[]): Check[] {
   const added = wanted.flatMap((wish) =>
     rulesOf(wish).map((rule) => ({
       rule,
-      threshold: wish.threshold,
+      threshold: rule.endsWith('_temp') ? wish.threshold : undefined,
       offsetMin: wish.offsetMin ? Math.round(wish.offsetMin) : replaced?.offsetMin,
       alwaysAlert: wish.alwaysAlert ?? (replaced?.rule === 'any_summary' ? undefined : replaced?.alwaysAlert),
     })),

@@ -110,9 +110,9 @@ cancel everything on friday except lunch
 `,
   'a doubtful reference removes nothing': `
 no gym buddy this week
-  Asks [Yes, remove them] [No, keep them]
+  Asks [Yes, remove it] [No, keep it]
 tennis is off site on saturday
-  Asks [Yes, remove them] [No, keep them]
+  Asks [Yes, remove it] [No, keep it]
 no change to the dentist
   Nothing changes
 cancel lunch with Tom
@@ -139,6 +139,18 @@ cancel all guitar lessons except the 19th
   Asks [Go ahead without that] [Never mind]
 check the weather before lunch » actually cancel that
   Nothing changes
+`,
+  'start dates and shifts': `
+work 4 on 4 off from monday 7am to 7pm » actually it starts tuesday
+  Event “Work”: Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January + Every 8 days at 7:00 AM, starting 22 January; 12 hours
+work 4 on 4 off from monday 7am to 7pm » I'm off sick on the 21st » Yes, remove it
+  Event “Work”: Every 8 days at 7:00 AM, starting 18 January + Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January, not Thu 21 Jan; 12 hours
+work 4 on 4 off from monday 7am to 7pm » I'm off sick on the 21st » No, keep it
+  Event “Work”: Every 8 days at 7:00 AM, starting 18 January + Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January; 12 hours
+change gym to tuesdays and thursdays at 7am from tuesday
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, until 18 January + Every Tuesday and Thursday at 7:00 AM, starting 19 January
+work 4 on 4 off from monday 7am to 7pm » push all work back a day
+  Event “Work”: Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January + Every 8 days at 7:00 AM, starting 22 January; 12 hours
 `,
 };
 

@@ -165,6 +165,16 @@ thanks, see you at 5
 are there any rooms available from 1 to 3
   Lists nothing
 `,
+  'questions with implied filters': `
+work weekdays 8am to 4pm » when's my next shift
+  Event “Work”: Every weekday at 8:00 AM; 8 hours. Lists Work (Wed 13 Jan)
+work weekdays 8am to 4pm » am I working on friday?
+  Event “Work”: Every weekday at 8:00 AM; 8 hours. Lists Work (Fri 15 Jan)
+am I swimming friday
+  Lists nothing
+What's on friday? Anything in the morning?
+  Lists Gym (Fri 15 Jan)
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

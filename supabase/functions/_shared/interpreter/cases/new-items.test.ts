@@ -145,6 +145,38 @@ ballet every monday 4pm. Not during the holidays though.
 standup tomorrow 9:30 and client call 11
   Asks [Go ahead without that] [It's part of the title] [Never mind]
 `,
+  'a start on the current weekday': `
+run every 3 days from tuesday at 7am
+  Event “Run”: Every 3 days at 7:00 AM, starting 19 January
+run every 3 days from tuesday at 6pm
+  Event “Run”: Every 3 days at 6:00 PM, starting 12 January
+run every 3 days from today at 7am
+  Event “Run”: Every 3 days at 7:00 AM, starting 15 January
+choir every thursday at 7am starting tuesday
+  Event “Choir”: Every Thursday at 7:00 AM
+work 4 on 4 off from tuesday 7am to 7pm
+  Event “Work”: Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January + Every 8 days at 7:00 AM, starting 22 January; 12 hours
+`,
+  'ambiguous schedule tokens': `
+market every third Saturday at 9am starting 30 January
+  Event “Market”: Every 3 weeks on Saturday at 9:00 AM, starting 30 January
+pottery class at 7pm for 10 weeks
+  Asks [Every day] [Every weekday] [Every week] [Every month]
+chem MTW 9am
+  Event “Chem”: Every Monday, Tuesday and Wednesday at 9:00 AM
+lab R 2-5pm
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+call with Jan tomorrow 4pm Berlin
+  Asks [Berlin time] [My time]
+party May 1oth at 7pm
+  Asks [Go ahead without that] [It's part of the title] [Never mind]
+viewing tomorrow 3pm at 10 Rose Court
+  Event “Viewing”: Wed 13 Jan at 3:00 PM; at 10 Rose Court
+hotel check in friday 3pm
+  Event “Hotel check in”: Fri 15 Jan at 3:00 PM
+remind me to have lunch at 1pm
+  Reminder “Have lunch”: Tue 12 Jan at 1:00 PM
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

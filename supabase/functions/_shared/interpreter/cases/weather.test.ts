@@ -87,6 +87,20 @@ remind me at 5pm to ask if the snow boots have come
 I hate it when it rains
   Nothing changes
 `,
+  'follow-ups and detached values': `
+check the weather 30 min before tennis » sorry, I meant the gym
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM; Check for rain 30 minutes before
+check the weather 30 min before tennis » and for the gym too
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM; Check for rain 30 minutes before. Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 30 minutes before
+check the weather 30 min before tennis » make it 45
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 45 minutes before
+barbecue on Sunday at 2, hope it doesn't rain, check the weather an hour before
+  Event “Barbecue”: Sun 17 Jan at 2:00 PM; Check for rain 1 hour before
+add a cold warning for the gym, 2 degrees
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM; Warn if below 2 °C, 1 hour before
+forecast before the dentist
+  Event “Dentist”: Thu 14 Jan at 9:30 AM; Send the forecast 1 hour before
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -16,6 +16,7 @@ import { findSignals, temperatureAt } from '../read/weather/signals.ts';
 import { meansIt, referenceOf, withReference } from '../requests.ts';
 import type { Reference, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { tokenise } from '../text/tokenise.ts';
 import { collectWhen, mergeWhen, says } from '../when/index.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
 import { phrase, type Words } from '../words/phrase.ts';
@@ -34,6 +35,9 @@ type Reader = (reply: Reply) => Request[] | null;
 
 const SAME_VERB = phrase("just|only|cancel|delete|remove|skip|move|change|do|for|invite|it's|i mean");
 const SUGGESTING = phrase('(how|what) about');
+/** A day part in an answer. In any other message the same tokens are a greeting. */
+const DAY_PART_FIRST = phrase('(morning|afternoon|evening) , (and|but|for|only|until|with|obviously)');
+const ENDS_IN_HALF = phrase(', (am|pm)');
 const WHEN_I = phrase('when (i|we)');
 const ONCE = phrase('{just|only|the|this|that|it} (one|once|occurrence|time) [only|off]');
 const FOR_GOOD = phrase("stop [it]|end it|(i'm|i am) quitting|i quit|[the] rest");
@@ -41,7 +45,9 @@ const LONGEST_SHORT_ANSWER = 8;
 
 const readWhen: Reader = ({ words, request, question: { slot, awaits }, scene }) => {
   const [first, ...others] = readMessage(
-    SUGGESTING.after(trimCourtesy(words)) ?? words,
+    DAY_PART_FIRST.opens(words)
+      ? [...tokenise('in the'), ...words]
+      : (SUGGESTING.after(trimCourtesy(words)) ?? words),
     scene,
     slot ?? 'date',
   );
@@ -187,9 +193,17 @@ const FIRST_PART = phrase(',|.|!|;|because');
 export function readAnswer(reply: Reply): Request[] | null {
   const { words, question, request, scene } = reply;
   const reader = READERS[question.awaits];
-  if (!reader || question.awaits in TIME_READERS) return reader?.(reply) ?? null;
+  if (!reader) return null;
+  const said = trimCourtesy(words);
+  // A trailing ", pm" overrides earlier tokens: "who swims at 7am, pm".
+  if (question.slot === 'meridiem' && ENDS_IN_HALF.closes(said))
+    return reader({ ...reply, words: said.slice(-1) });
+  const isAboutTime = question.awaits in TIME_READERS;
+  const whole = reader(reply);
+  if (whole && isAboutTime) return whole;
   if (isNewTopic(words, scene, request)) return null;
   // "Just this week, I'm away" holds its reason after the comma.
-  const [opening = []] = FIRST_PART.split(trimCourtesy(words));
-  return reader(reply) ?? reader({ ...reply, words: opening });
+  const [opening = []] = FIRST_PART.split(said);
+  const saysMore = isAboutTime && new Timing(said.slice(opening.length)).says.anything;
+  return whole ?? (saysMore ? null : reader({ ...reply, words: opening }));
 }

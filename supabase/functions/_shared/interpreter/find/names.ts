@@ -1,13 +1,15 @@
 // Finds the items that a name fits.
 import type { Item } from '../../schemas/item.ts';
 import type { Reference } from '../requests.ts';
+import { isContentWord } from '../spans/site.ts';
 import { nearestWord } from '../text/spelling.ts';
+import type { Words } from '../words/phrase.ts';
 import { categoryOf } from './category.ts';
-import { termsOf, type Terms } from './terms.ts';
+import { getTitleAliases, termsOf, type Terms } from './terms.ts';
 
 export interface NameMatch {
   items: Item[];
-  /** False when the name only resembles these items, as "lunch with Tom" does "Lunch with Jess". */
+  /** False when the name only resemblesTitle these items, as "lunch with Tom" does "Lunch with Jess". */
   sure: boolean;
   /** The name has words that no title explains: "gym during the move". */
   loose?: boolean;
@@ -29,7 +31,11 @@ function indexOf(items: Item[]): Index {
   for (const item of items) {
     const title = termsOf(item.title);
     index.titles.set(item, title);
-    for (const term of [...title.all, ...(item.locationText ? termsOf(item.locationText).all : [])]) {
+    for (const term of [
+      ...title.all,
+      ...getTitleAliases(item.title),
+      ...termsOf(item.locationText ?? '').all,
+    ]) {
       if (!index.holders.has(term)) index.holders.set(term, []);
       index.holders.get(term)?.push(item);
     }
@@ -127,10 +133,26 @@ export function matchName({ name, sort }: Pick<Reference, 'name' | 'sort'>, item
 export const namesItem = (name: string, items: Item[]): boolean =>
   name !== '' && matchName({ name }, items).sure;
 
+const normalizeTitle = (text: string) => text.toLowerCase().replace(/ w\/? /, ' with ');
+
 /** True when one title holds all of these words, as "Sunday roast" does. */
 export const withinTitle = (text: string, items: Item[]): boolean =>
   termsOf(text).all.some((term) =>
     indexOf(items)
       .holders.get(term)
-      ?.some(({ title }) => title.toLowerCase().includes(text.toLowerCase())),
+      ?.some(({ title }) => normalizeTitle(title).includes(normalizeTitle(text))),
   );
+
+/** Returns the content words of `words` that occur in a title of `items`. */
+export const findTitleWords = (words: Words, items: Item[]): Words =>
+  words.filter((word) => isContentWord(word) && withinTitle(word.normal.replace(/'s$/, ''), items));
+
+/** Sharing one of these does not make "lunch with Tom" the same as "Lunch with Jess". */
+const COMMON = new Set(
+  termsOf('meeting lunch dinner breakfast brunch coffee drinks party birthday call wedding').all,
+);
+
+export function resemblesTitle(name: string, { title }: Item): boolean {
+  const stored = termsOf(title).telling;
+  return termsOf(name).telling.some((term) => stored.includes(term) && !COMMON.has(term));
+}

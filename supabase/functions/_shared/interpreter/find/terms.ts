@@ -23,6 +23,7 @@ const SYNONYMS = formsOf({
   bike: 'cycling cycle bicycle biking',
   holiday: 'vacation',
   flight: 'fly flying plane',
+  with: 'w',
 });
 
 /** Written as one word or as two. */
@@ -52,4 +53,10 @@ export function termsOf(text: string): Terms {
   const all = stemsOf(text);
   const telling = all.filter((term) => !WEAK.has(term));
   return { all, telling: telling.length > 0 ? telling : all };
+}
+
+/** Extra index terms for `title`: "shift" matches the title "Work", and "work" matches "Night shift". */
+export function getTitleAliases(title: string): string[] {
+  if (/^work$/i.test(title)) return ['shift'];
+  return /\bshifts?$/i.test(title) ? ['work'] : [];
 }

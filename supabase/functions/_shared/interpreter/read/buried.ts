@@ -1,10 +1,9 @@
 // A verb of change that stands somewhere else than first: "Omar asked to push lunch to 1", "gym cancel for
 // tomorrow".
-import { withinTitle } from '../find/names.ts';
+import { findTitleWords } from '../find/names.ts';
 import { isExactlySaved } from '../find/targets.ts';
 import type { ChangeRequest, RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { isContentWord } from '../spans/site.ts';
 import { textOf, tokenise } from '../text/tokenise.ts';
 import { says } from '../when/index.ts';
 import { phrase, type Words } from '../words/phrase.ts';
@@ -41,7 +40,7 @@ function isWhole(request: Buried | null, scene: Scene): request is Buried {
 /** "The vet rang to change my appointment to 3" names the item before the verb. */
 function namedBefore(request: Buried | null, before: Words, scene: Scene): Buried | null {
   if (!request || request.ref.name || !(request.ref.sort || request.ref.points)) return request;
-  const name = textOf(before.filter((word) => isContentWord(word) && withinTitle(word.normal, scene.items)));
+  const name = textOf(findTitleWords(before, scene.items));
   return { ...request, ref: { ...request.ref, name, points: undefined } };
 }
 

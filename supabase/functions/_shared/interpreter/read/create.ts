@@ -32,16 +32,15 @@ function quotedIn(words: Words): Words {
   return quotation ? within(words, [quotation]) : [];
 }
 
+const findTaskStart = ({ words, plain }: Clause): number =>
+  (opensReminder(plain) && TASK_BEGINS.find(words)?.to) || Infinity;
+
 /** A reminder has no length, so "meditate for 10 minutes" keeps it in the title. */
-function lengthInTask({ words, plain, timing }: Clause): Words {
-  const start = opensReminder(plain) ? TASK_BEGINS.find(words)?.to : undefined;
-  const lengths = timing.ofKind('length').filter(({ said }) => said.lengthMin);
-  return start === undefined
-    ? []
-    : within(
-        words,
-        lengths.filter(({ from }) => from > start),
-      );
+function lengthInTask(clause: Clause): Words {
+  const lengths = clause.timing
+    .ofKind('length')
+    .filter(({ said, from }) => said.lengthMin && from > findTaskStart(clause));
+  return within(clause.words, lengths);
 }
 
 function timingOf(clause: Clause): Timing {
@@ -49,7 +48,8 @@ function timingOf(clause: Clause): Timing {
   const spare = [...quotedIn(words), ...lengthInTask(clause), ...THE_EVE.wordsIn(words)];
   // In "a weekly reminder" the adjective is the schedule, where in "the weekly report" it is not.
   const firm = ({ kind, to }: Span) =>
-    ITEM_NOUN.lengthAt(words, to) === 1 || (kind === 'repeat' && ITEM_NOUN.lengthAt(words, to) > 0);
+    to < findTaskStart(clause) &&
+    (ITEM_NOUN.lengthAt(words, to) === 1 || (kind === 'repeat' && ITEM_NOUN.lengthAt(words, to) > 0));
   return spare.length > 0 || timing.latent.some(firm) ? new Timing(words, { spare, firm, expect }) : timing;
 }
 

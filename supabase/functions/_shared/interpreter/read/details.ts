@@ -15,7 +15,7 @@ export const PADDING =
   phrase(`${CORRECTION}|${THANKS}|${I_WANT}|it|it's|it'll|that|that's|this|they're|them|is|are|was|be
   |been|will|would|should|could|can|has|have|needs|supposed|meant|going|gonna|make|set|put|do|go [with]
   |try|say|use|take|pick|move|moved|change|changed|keep|let's|i|i'll|i'd|we|we'll|you|me|(how|what) about
-  |duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably|like
+  |nvm|never mind|duh|lol|unfortunately|sadly|apparently|hopefully|alright|same (day|place)|maybe|perhaps|probably|like
   |about|around|roughly|ish|sharp|think|guess|reckon|suppose|prefer|rather|ideally|preferably|works
   |(would|will|should|could) work|suits|sounds|suit|lovely|nice|nicely|wonderful|brilliant|grand|splendid|super|excellent
   |convenient|preferable|easier|easiest|happens|held|takes place|(he's|she's|he is|she is) (due|coming)|fine|good|great|best|better|perfect|ideal|okay|yes|no

@@ -10,6 +10,7 @@ import { toWords } from '../words/words.ts';
 import { isFriend, namesIn } from './invite.ts';
 import { isSpeech } from './stories.ts';
 import { titleText } from './title.ts';
+import { buildCheckRemoval } from './weather/follow-up.ts';
 
 type FollowUp = (request: Request, last: Request, words: Words, scene: Scene) => Request | null;
 
@@ -75,7 +76,7 @@ const takenBack: FollowUp = (request, last, words, { focus }) => {
       : { type: 'remove', ref: { ...IT, scope: referenceOf(request)?.scope ?? 'all' } };
   }
   if (last.type === 'weather' && last.wishes.every(({ action }) => action === 'add')) {
-    return { type: 'weather', ref: IT, wishes: last.wishes.map(({ rule }) => ({ action: 'remove', rule })) };
+    return buildCheckRemoval(last.wishes);
   }
   const isUnclear = drops || last.type === 'invite' || THAT.closes(trimCourtesy(words));
   return isUnclear && ['change', 'remove', 'weather', 'invite'].includes(last.type)

@@ -5,8 +5,10 @@ import { withinTitle } from '../find/names.ts';
 import { isSaved } from '../find/targets.ts';
 import { IT, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
+import { isContentWord } from '../spans/site.ts';
 import { textOf } from '../text/tokenise.ts';
 import { trimCourtesy } from '../words/courtesy.ts';
+import { I_WANT } from '../words/fragments.ts';
 import { phrase, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { shortened } from '../words/words.ts';
@@ -25,6 +27,8 @@ interface Wording {
   reversed?: boolean;
   /** It says "invite", so the names need not be known and the second half may be missing. */
   sure?: boolean;
+  /** The verb takes a person as its object, so with a saved event the name need not match a friend. */
+  ofPeople?: boolean;
 }
 
 const WORDINGS: Wording[] = [
@@ -39,12 +43,19 @@ const WORDINGS: Wording[] = [
   {
     opens: phrase('(ask|see|check) [if|whether]|get|tell'),
     between: phrase(`[(if|whether) (he|she|they)] (to|can|(wants|want|would like) to|wanna) ${COMING}`),
+    ofPeople: true,
   },
   { opens: phrase('add|include|bring|loop in|put|get'), between: phrase('[along] (to|in|on|into)') },
   { opens: phrase('ask'), between: phrase('[along] to|along') },
   {
     opens: phrase('can|could|let|have'),
     between: phrase(`${COMING}|((get|have) ${INVITE}|be (invited|added)) [to|for]`),
+    ofPeople: true,
+  },
+  {
+    opens: phrase(`${I_WANT}|get|have`),
+    between: phrase(`[to be] (invited|added) [to|for]|to ${COMING}`),
+    ofPeople: true,
   },
   { opens: phrase('share'), between: phrase('with'), reversed: true },
 ];
@@ -70,7 +81,7 @@ export function splitInvite(
   words: Words,
   scene: Scene,
 ): { friends: string[]; naming: Words; known: boolean } | null {
-  for (const { opens, between, reversed, sure } of WORDINGS) {
+  for (const { opens, between, reversed, sure, ofPeople } of WORDINGS) {
     const rest = opens.after(words);
     if (!rest) continue;
     const gap = between.find(rest);
@@ -81,10 +92,11 @@ export function splitInvite(
     // "Add Kieran to trivia" is an invite even when there is no such friend.
     const toEvent =
       gap &&
-      words[0]?.normal === 'add' &&
+      (ofPeople || words[0]?.normal === 'add') &&
       first.length === 1 &&
+      isContentWord(first[0]) &&
       !new Timing(rest).says.anything &&
-      withinTitle(textOf(second), scene.items);
+      withinTitle(readReference(second, scene).ref.name, scene.items);
     if (sure || toEvent || (whole && known) || (gap && SAYS_INVITE.opens(rest.slice(gap.from)))) {
       return { friends, naming: reversed ? first : second, known };
     }

@@ -4,6 +4,7 @@ import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { mergeWhen, says } from '../when/index.ts';
 import { phrase } from '../words/phrase.ts';
+import { NO_TIME } from '../words/timing.ts';
 import { amend } from './amend.ts';
 import { readCreate } from './create.ts';
 import { isIdea, type Said } from './join-plans.ts';
@@ -101,4 +102,17 @@ export const timeBeforePlan: Rule = ({ request: earlier, clause }, second, scene
   return [
     { ...second, request: amend(later, earlier), day: says(earlier.when).time ? undefined : earlier.when },
   ];
+};
+
+/** Merges a question with the filter that follows it: "What's on tomorrow? Anything in the morning?". */
+export const mergeQuestions: Rule = (first, second) => {
+  const [earlier, later] = [first.request, second.request];
+  if (earlier.type !== 'question' || later.type !== 'question' || earlier.freeSlotMin || later.wants)
+    return null;
+  const [{ when }, { ref }] = [earlier.ref, later];
+  if (!when || !says(when).day || ref.next || (ref.when && says(ref.when).day)) return null;
+  if (!ref.name && !ref.sort && !ref.when) return later.focus ? null : [first];
+  return earlier.ref.name
+    ? null
+    : [referring(second, later, { ...ref, when: mergeWhen(when, ref.when ?? NO_TIME) })];
 };

@@ -12,5 +12,8 @@ export const isAside = (request: Request): boolean =>
 
 export const referring = (said: Said, request: ItemRequest, ref: Reference): Said => ({
   ...said,
-  request: { ...request, ref: { ...ref, scope: request.ref.scope ?? ref.scope } },
+  request: {
+    ...request,
+    ref: { ...ref, scope: request.ref.scope ?? ref.scope, many: request.ref.many ?? ref.many },
+  },
 });

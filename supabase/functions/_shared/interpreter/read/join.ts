@@ -1,19 +1,21 @@
 // People spread one request over several clauses: "I need to pay the invoice tonight, remind me at 7."
-import { isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
-import { meansIt, withReference } from '../requests.ts';
+import type { Item } from '../../schemas/item.ts';
+import { matchName, resemblesTitle, findTitleWords } from '../find/names.ts';
+import { groupPlans, isExactlySaved, isKnown, isSaved } from '../find/targets.ts';
+import { meansIt, withReference, type Reference } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { says } from '../when/index.ts';
-import { phrase } from '../words/phrase.ts';
+import { phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { clauseOf } from './clause.ts';
 import { readCreate } from './create.ts';
-import { BUT, moreAboutIt, timeBeforePlan } from './join-details.ts';
+import { BUT, moreAboutIt, timeBeforePlan, mergeQuestions } from './join-details.ts';
 import { isIdea, joinPlans, withTopic, type Said } from './join-plans.ts';
 import { isAside, referring, type Rule } from './join-rule.ts';
 import { readReference } from './reference.ts';
 import { readClause } from './request.ts';
-import { isPast } from './stories.ts';
+import { isPast, isSpeech } from './stories.ts';
 import { NOTIFY } from './weather/forms.ts';
 import { holdsSignal } from './weather/signals.ts';
 
@@ -135,6 +137,17 @@ const guestBefore: Rule = (first, second, scene) => {
   return antecedent(first, told, scene) ?? [first, told];
 };
 
+/** Reduces `words` to the title words of the one item that matches: "they took me off the statin". */
+function findAntecedent(words: Words, { sort }: Reference, scene: Scene): Reference {
+  const { ref } = readReference(words, scene);
+  const { items, sure } = matchName(ref, scene.items);
+  const fits = (item: Item) =>
+    resemblesTitle(ref.name, item) &&
+    ((sure && isSpeech(words)) || (sort === 'reminder' && item.kind === sort));
+  const isClear = groupPlans(items).length === 1 && items.every(fits);
+  return isClear ? { ...ref, name: textOf(findTitleWords(words, items)) || ref.name } : ref;
+}
+
 /** "I have a meeting with Frank on the 1st, can you delete that?" */
 const antecedent: Rule = (first, second, scene) => {
   const { request } = second;
@@ -142,7 +155,7 @@ const antecedent: Rule = (first, second, scene) => {
   // "The vet called, now it's 11:40" is news. "Tennis, it's on Sunday at 3" may be another game.
   const isNews = REPORTING.occursIn(first.clause.words) || NOW.occursIn(second.clause.typed);
   if (request.type === 'change' && request.bare && !isNews) return null;
-  const { ref } = readReference(HAVING_DONE.cut(first.clause.words), scene);
+  const ref = findAntecedent(HAVING_DONE.cut(first.clause.words), request.ref, scene);
   // What is not found must not fall back on deleting whatever was last talked about.
   const removes =
     request.type === 'remove' && (ref.name || ref.sort) && (first.request.type === 'create' || !scene.focus);
@@ -188,6 +201,7 @@ const RULES = [
   twoPlans,
   guestBefore,
   antecedent,
+  mergeQuestions,
   moreAboutIt,
   timeBeforePlan,
   sharedVerb,

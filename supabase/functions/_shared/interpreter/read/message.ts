@@ -72,11 +72,11 @@ function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
 }
 
 function readAfterLast(words: Words, scene: Scene): Request[] {
-  const check = readWeatherFollowUp(words, scene);
-  const requests = check ? [check] : readAlone(words, scene);
+  const checks = readWeatherFollowUp(words, scene);
+  const requests = checks ?? readAlone(words, scene);
   const [first] = requests;
   const previous = lastMessage(scene);
-  const isComplete = check || (first?.type === 'create' && says(first.when).anything);
+  const isComplete = checks || (first?.type === 'create' && says(first.when).anything);
   const last = isComplete ? undefined : readAlone(previous, scene).at(-1);
   if (!last) return requests;
 

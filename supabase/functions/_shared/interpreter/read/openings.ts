@@ -51,6 +51,7 @@ const NEGATED = phrase("not|never|don't|didn't|needn't|no|forgot|had|was|got");
 const BARE_TELLING = phrase(`${TELLING}|remind|${REMINDER}`);
 /** "Remind Dad to…" can only remind the user, so the title keeps who it was for. */
 const REMINDING_OTHERS = phrase('remind _');
+const REMINDING_KIN = phrase('remind (my|the) _ [_] (to|about|of|that)');
 const ALARM_OPENING = phrase(`(${VERB} [${ARTICLE}|#]|[a|an]) ${QUALITY} ${ALARM} ${WHICH_REPEATS}
   |${I_WANT} waking [up]|[arrange to] (wake ${ME} [up]|get ${ME} up|be woken [up]) [${ALARM}]`);
 const EVENT_OPENING = phrase(`[${VERB}] [${ARTICLE}] ${QUALITY} ${ENTRY} ${WHICH_REPEATS}
@@ -107,6 +108,7 @@ function taskAfter(words: Words): Words {
 
 function readReminder(words: Words): Opening | null {
   if (NO_COMMAND.opens(words)) return null;
+  if (REMINDING_KIN.opens(words)) return { makes: 'reminder', subject: words };
   const afterAlarm = ALARM_OPENING.after(words);
   if (afterAlarm) return { makes: 'alarm', subject: RINGING.covers(afterAlarm) ? [] : taskAfter(afterAlarm) };
   const afterReminder = REMINDER_OPENING.after(words);

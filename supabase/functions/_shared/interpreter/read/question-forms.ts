@@ -14,6 +14,7 @@ const TELLING = `((tell|show|give|read|send|list|inform|update) [to] ${ME} [out|
   |go (over|through)|(run|walk|take) ${ME} through|get ${ME} (my|the)|do you (know|remember)|any idea
   |i (forgot|forget|wonder|(can't|don't) [for the life of me] (remember|recall)))`;
 
+const FINISHING_WORK = '(i|we) [be] ((get|knock|clock) (off|out)|done|finished)';
 const DIRECT = phrase(`${WH}|${INVERSION}|[got] (any|anything)`);
 export const EMBEDDED =
   phrase(`${TELLING} [[my|the] ${CALENDAR}] [(and|to) (see|tell ${ME})] (${WH}|if|whether)
@@ -48,7 +49,9 @@ export const HEADING =
   (${CALENDAR}|events|reminders|plans|meetings|appointments|tasks|alarms|lineup|line - up|rundown|lowdown)
   |upcoming|coming up|[my|the] next|up next`);
 
-export const MY_WEEK = phrase('[hit me with] my (day|week|weekend|month|[weekly|daily] plan)');
+export const MY_WEEK = phrase(
+  `[hit me with] my (day|week|weekend|month|[weekly|daily] plan)|weekend (plans|${CALENDAR})`,
+);
 export const AM_I_FREE = phrase('free|busy|available');
 export const ABOUT_SCHEDULE = phrase(SCHEDULE_NOUN);
 export const ABOUT_EVERYTHING =
@@ -62,7 +65,7 @@ export const ABOUT_ONE =
     |the next)
   |(when|what time|what day) [and where] (is|do i|am i|are we|does the)|when's|(do|did) (i|we) have
   |have (i|we) got|how long (until|before)`);
-export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any");
+export const WHETHER_ON_DAY = phrase("(is|are) (there|my|our|~'s)|any|(am i|are we) ~ing");
 export const ABOUT_THE_WORLD =
   phrase(`how (to|do|does|can|would|should|is it)|why|did i ever|what if|who even|what can i
   |should (i|we) (cancel|move|skip|go|do|get|try)|(do|did|would|are|were|have) you|your|yourself
@@ -81,7 +84,10 @@ export const FOCUSES: [QuestionRequest['focus'], Phrase][] = [
     phrase(`how (soon|far)|how (long|much (time|longer)|many (days|hours|weeks|minutes|sleeps))
       {is|it|left|do|i|have|there} (until|before|to)`),
   ],
-  ['length', phrase('how long|(does|do|will) {_} (end|finish)')],
+  [
+    'length',
+    phrase(`how long|(does|do|will) {_} (end|finish)|${FINISHING_WORK}|(when|time) (is|will) _ [be] over`),
+  ],
   ['count', phrase('how many')],
   [
     'availability',
@@ -111,7 +117,7 @@ export const OPEN_ENDED = phrase(
 
 /** The wording of a question, as against the name of what it asks about. */
 export const QUESTION_WORDS =
-  phrase(`${TELLING}|${WH}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was|were
+  phrase(`${TELLING}|${WH}|${FINISHING_WORK}|remind ${ME}|if|whether|do|does|did|have|has|had|am|is|isn't|are|was|were
   |will|be|been|got|there|there's|their|it's|i|we|you|me|us|time|time's|times|hour|day|days|date|dates|long
   |soon|far|many|much|more|until|before|left|else|going [on|to]|happening|happen|happens|taking place
   |coming|lined up|in store|due|doing|look|looks|looking|like|shaping|free|busy|available|clear|around

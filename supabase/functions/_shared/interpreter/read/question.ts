@@ -34,7 +34,7 @@ function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manne
 /** A title may be made of the words of a question: "Long day", "Date night". */
 function titleWords(words: Words, { items }: Scene): Words {
   const pairs = words.slice(1).map((_, index) => words.slice(index, index + 2));
-  return pairs.filter((pair) => pair.every(isContentWord) && withinTitle(textOf(pair), items)).flat();
+  return pairs.filter((pair) => isContentWord(pair[0]) && withinTitle(textOf(pair), items)).flat();
 }
 
 function referenceIn(clause: Clause, scene: Scene): Reference {

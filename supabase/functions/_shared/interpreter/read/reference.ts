@@ -22,7 +22,7 @@ const WHOLE_SERIES =
   |completely|entirely|recurring|repeating|(every|each) [single] (one|time|occurrence)|always|forever`);
 const ONE = phrase(`${JUST_ONCE}|(just|only) (this|that) (one|occurrence)|(this|that) (one only|occurrence)`);
 const ALL_OF_IT = 'all (day|week|weekend|month|hands|morning|afternoon|evening|night)';
-const NOT_A_SCOPE = phrase(`${ALL_OF_IT}|the following _`);
+const NOT_A_SCOPE = phrase(`${ALL_OF_IT}|after all|the following _`);
 const SCOPES: [Reference['scope'], Phrase][] = [
   ['one', ONE],
   ['following', FOLLOWING],
@@ -39,7 +39,7 @@ const SORTS: [Reference['sort'], Phrase][] = [
 const PLURAL =
   phrase(`all|everything|every|both|any|anything|them|those|these|events|reminders|alerts|alarms|items
   |entries|plans|things|stuff|tasks|appointments|meetings|lessons|classes|calls|ones`);
-const NOT_PLURAL = phrase(`${ALL_OF_IT}|any more`);
+const NOT_PLURAL = phrase(`${ALL_OF_IT}|after all|any more`);
 const POINTER = phrase('it|this|that|them|those|these|the (last|previous|latest|same)');
 /** A reason with no comma before it: "…about the bonsai it died". */
 const RUNS_ON = phrase(

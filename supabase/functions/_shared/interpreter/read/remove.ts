@@ -1,12 +1,12 @@
 // Reads a clause as a request to delete, skip, stop or bring back something.
 import { matchName, namesItem } from '../find/names.ts';
-import { isKnown } from '../find/targets.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
 import type { Reference, RemoveRequest } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { isContentWord } from '../spans/site.ts';
 import { textOf } from '../text/tokenise.ts';
 import { says } from '../when/index.ts';
-import { CALENDAR, DO_NOT, I_AM, I_WILL, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
+import { CALENDAR, DO_NOT, I_AM, I_HAVE, I_WILL, ME, NUDGE, SCHEDULE_NOUN } from '../words/fragments.ts';
 import { phrase, within, without, type Phrase, type Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
 import { toWords } from '../words/words.ts';
@@ -119,6 +119,9 @@ const NO_REMOVAL =
 const FROM = phrase('from');
 const UNTIL = phrase('from {_} (to|until|through|-)');
 const WANTS_GONE = phrase(`(i|we) (want|need|would like) {_|'} ${GONE}`);
+const ABSENT =
+  phrase(`[${I_AM}|${I_WILL} be] (off [sick|work]|on [annual|sick] (leave|holiday|vacation)|not working)
+  |(${I_HAVE}|[${I_AM}] taking) [(a|the) day] off|day off`);
 const INDEFINITE = phrase('a|an');
 const TOLD_BY = phrase('_ [_] (said|says|called|texted) [that]');
 
@@ -177,6 +180,13 @@ function removalIn(words: Words, wording: Wording, clause: Clause, scene: Scene)
   return { type: 'remove', ref: { ...ref, scope, sort, many }, doubtful, unread };
 }
 
+/** Parses "I'm off sick on the 19th" as a removal of that date's shift, which needs confirmation. */
+function readAbsence({ plain, timing }: Clause, scene: Scene): RemoveRequest | null {
+  const ref = { name: 'shift', when: timing.when };
+  const isAbsent = ABSENT.covers(plain) && timing.says.day && !timing.says.time && isSaved(ref, scene);
+  return isAbsent ? { type: 'remove', ref, doubtful: true } : null;
+}
+
 export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
   if (NO_REMOVAL.opens(clause.plain)) return null;
   for (const wording of WORDINGS) {
@@ -184,5 +194,5 @@ export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
     const removal = words && removalIn(words, wording, clause, scene);
     if (removal) return removal;
   }
-  return null;
+  return readAbsence(clause, scene);
 }

@@ -1,9 +1,10 @@
 // Cuts a message at every point where another request could begin.
-import { ME, NUDGE, WEEKDAY } from '../words/fragments.ts';
+import { CALENDAR, ME, NUDGE, WEEKDAY } from '../words/fragments.ts';
 import { phrase, within, type Phrase, type Words } from '../words/phrase.ts';
 import type { Timing } from '../words/timing.ts';
 import { findQuotation, touches } from '../words/words.ts';
 import type { Link } from './clause.ts';
+import { opensReminder } from './openings.ts';
 
 export interface Segment {
   link: Link;
@@ -29,7 +30,8 @@ const LINKS: [Link, Phrase][] = [
   [
     'pause',
     phrase(`[please] (${NUDGE} ${ME}|(can|could|would) you|invite _)|actually|no wait|it will be
-  |with (a|an) (reminder|alert|alarm)|so|before (they|it)`),
+  |please (add|put|save|note|book) (it|that|this)|(lol|lmao|haha) _
+      |with (a|an) (reminder|alert|alarm)|so|before (they|it)`),
   ],
 ];
 const NO_BREAK_AFTER = phrase(
@@ -39,7 +41,12 @@ const NO_BREAK_AFTER = phrase(
 const SENTENCE_START = phrase("please|would|could|can|it|it's|the|we|also|thanks|thank|let|tell|check");
 const AN_INVITE = phrase('invite (to|for|list)');
 /** Dictation has no commas: "call mum at five she's been asking". */
-const NEW_SUBJECT = phrase("(i|i'm|i've|we're|he's|she's|they're|it's) _");
+const NEW_SUBJECT = phrase(`(i|i'm|i've|we're|he's|she's|they're|it's) _
+  |(take|skip|cancel|delete|remove) (it|that)`);
+const EXCUSE = phrase(
+  `(due|owing) to _|on account of|(feeling|~'s) (ill|sick|unwell|rough|poorly|away|shut|~ed)`,
+);
+const OFF_CALENDAR = phrase(`(off|from) (my|the) ${CALENDAR}`);
 const FURTHERMORE = phrase('[oh] (and|also|plus|then)');
 
 function linkAt(words: Words, index: number): Link | null {
@@ -66,7 +73,19 @@ function linkAt(words: Words, index: number): Link | null {
   return PAUSE.covers([mark]) && !(joined && mark.normal !== ',') ? 'pause' : null;
 }
 
-export function segmentsOf({ words, spans }: Timing): Segment[] {
+function findImplicitLink({ words, spans }: Timing, index: number): Link | null {
+  if (OFF_CALENDAR.lengthAt(words, index - 3) > 0 && NEW_SUBJECT.lengthAt(words, index) > 0) return 'pause';
+  const at = spans.findIndex(({ to }) => to === index);
+  if (at < 0) return null;
+  if (at === spans.length - 1 && NEW_SUBJECT.lengthAt(words, index) > 0) return 'pause';
+  const timeFollows = spans.slice(at + 1).some(({ kind }) => kind === 'time');
+  return EXCUSE.lengthAt(words, index) > 0 && spans[0]?.from !== 0 && !timeFollows && !opensReminder(words)
+    ? 'reason'
+    : null;
+}
+
+export function segmentsOf(timing: Timing): Segment[] {
+  const { words, spans } = timing;
   const quotation = findQuotation(words);
   const wholes = quotation ? [...spans, quotation] : spans;
   const inside = new Set(
@@ -78,8 +97,7 @@ export function segmentsOf({ words, spans }: Timing): Segment[] {
   const segments: Segment[] = [];
   let [from, link]: [number, Link] = [0, 'stop'];
   words.forEach((word, index) => {
-    const runsOn = spans.at(-1)?.to === index && NEW_SUBJECT.lengthAt(words, index) > 0;
-    const next = inside.has(word) ? null : (linkAt(words, index) ?? (runsOn ? 'pause' : null));
+    const next = inside.has(word) ? null : (linkAt(words, index) ?? findImplicitLink(timing, index));
     if (!next) return;
     segments.push({ link, words: words.slice(from, index) });
     // "…. Also remind me" is a further request, as it is after "and".

@@ -27,7 +27,7 @@ import { PLAN_STATEMENT } from './title.ts';
 export const EDITING =
   phrase(`cancel|delete|remove|erase|skip|clear|stop|get rid of|move|reschedule|change|push|postpone
   |shift|bump|rename|(call|make) (it|that)|snooze|restore|no more|forget
-  |(take|knock|cross) (it|them|that [_] [_]) (off|out)|(scrap|bin|ditch|axe) (it|them)`);
+  |(take|knock|cross) (it|them|that [_] [_]) (off|out)|(scrap|bin|ditch|axe|kill) (it|them|that|those)|end it`);
 const SHOWING = phrase('show|list|tell me|let me');
 const KEEPING = phrase(`keep|leave|${DO_NOT}`);
 const CLEARING = phrase('everything|all|clear');
@@ -189,7 +189,8 @@ function beginsClause(
 /** Read as one request, a second day and time look like part of the first one's title. Here they count. */
 function kindsOf(timing: Timing, segments: Segment[]): Map<Token | undefined, SpanKind> {
   const { words, spans, latent } = timing;
-  const inFirst = segments[0]?.words.length ?? 0;
+  const first = segments[0]?.words ?? [];
+  const inFirst = spans.some(({ from }) => from < first.length) ? first.length : -1;
   const later = latent.filter(({ kind, from }) => from > inFirst && (kind === 'time' || kind === 'date'));
   const timed = later.filter((span) =>
     later.some(({ kind, from, to }) => kind === 'time' && (span.to === from || span.to === to)),

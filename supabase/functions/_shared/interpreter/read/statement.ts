@@ -1,8 +1,7 @@
 // A clause with no command may state a new plan, report a change to a saved one, or only tell a story.
-import { matchName, withinTitle } from '../find/names.ts';
+import { matchName, findTitleWords } from '../find/names.ts';
 import type { ChangeRequest, CreateRequest, Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
-import { isContentWord } from '../spans/site.ts';
 import { textOf } from '../text/tokenise.ts';
 import { ME } from '../words/fragments.ts';
 import { phrase, without } from '../words/phrase.ts';
@@ -18,7 +17,9 @@ export const OFF_TOPIC: Request = { type: 'talk', about: 'off_topic' };
 const SOUNDS_CHANGED = phrase(`moved|rescheduled|pushed|postponed|changed|switched|swapped|bumped|delayed
   |cancelled|can only (do|make)|running (late|behind)|new time|fit ${ME} in|(,|.|please) (update|amend)`);
 /** These say so only beside the name of a saved item. */
-const HINTS_AT_CHANGE = phrase('now|instead|later|earlier|same day|can do|confirmed|after all');
+const HINTS_AT_CHANGE = phrase(
+  'now|instead|later|earlier|same day|can do|confirmed|after all|must|(needs|has) to',
+);
 const SURELY_CHANGED = phrase('now|instead|(,|.|please) (update|amend)');
 const VERB_FOLLOWS = phrase(
   '[now] ([office] wants|says|said|leaves|departs|lands|arrives|comes|goes|opens|kicks|can|will|due)',
@@ -32,9 +33,7 @@ const LONGEST_VERB = 5;
 /** The change that it would be, to the saved item whose title it shares words with. */
 function possibleChange(clause: Clause, scene: Scene): { change: ChangeRequest; sure: boolean } | null {
   const { plain, typed, words } = clause;
-  const name = plain.filter(
-    (word) => isContentWord(word) && withinTitle(word.normal.replace(/'s$/, ''), scene.items),
-  );
+  const name = findTitleWords(plain, scene.items);
   const { items, sure: isSaved } = matchName({ name: textOf(name) }, name.length > 0 ? scene.items : []);
   const titles = new Set(items.map(({ title }) => title));
   const ref = { name: titles.size === 1 ? [...titles].join() : textOf(name) };

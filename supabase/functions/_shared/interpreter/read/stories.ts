@@ -27,6 +27,9 @@ const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|
     |kinda} (too _|tired|exhausted|bored|sick|hungry|sleepy|sad|happy|excited|stressed|awake|worst|best
     |great|good|bad|nice|fun|awful|terrible|rough|hard|brutal|boring|lovely|beautiful|sunny|raining
     |snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)`);
+const FEELING = phrase(
+  `dreading|(nervous|anxious|worried|stressed|excited|hyped|stoked|buzzing|pumped|psyched) (for|about)`,
+);
 const TELLING_THE_TIME = phrase(`(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
 const NEGATION =
   phrase(`(i|we|he|she|they|${I_AM}|is|are|will|do|does|have) (not|never|no)|don't|doesn't|won't|isn't|aren't
@@ -52,14 +55,14 @@ const PLANNING = phrase(`${PLAN_STATEMENT}|(is|are|~'s) ~ing|i|we`);
 const SPEECH =
   phrase(`i|i'm|i've|i'll|i'd|we|we're|we've|we'll|you|you're|me|it|it's|it'll|he|he's|she|she's|they
   |they're|they've|that's|there's|is|are|was|were|been|has|had|will|can't|won't|don't|isn't|~'s ~ing|thing
-  |things|news|again|treat|rang|called|texted|joined`);
+  |things|news|excited|again|treat|rang|called|texted|joined`);
 
 /** True for words that read as something said, and not as the name of something. */
 export const isSpeech = (words: Words): boolean => SPEECH.occursIn(words);
 
 const HEARSAY =
   phrase(`if|whether|might|maybe|perhaps|probably|possibly|hope|hopefully|hoping|thought|wonder|almost
-  |nearly|glad|wish (i|we|it|they)|should have|(may|could) (be|get|have)
+  |nearly|gets ~ed|glad|wish (i|we|it|they)|should have|(may|could) (be|get|have)
   |(not|never|isn't|aren't|wasn't|hasn't|haven't|won't) [be|been|getting] ~ed`);
 
 /** "Tennis might be cancelled" and "lunch hasn't been moved" report no change. */
@@ -81,6 +84,7 @@ export function planLikeness(clause: Clause): 'plan' | 'doubtful' | 'talk' {
   if (isPast({ ...clause, words })) return FUTURE.occursIn(words) && time ? 'doubtful' : 'talk';
   if (TELLING_THE_TIME.opens(words) || OPENS_NEGATED.opens(plain)) return 'talk';
 
+  if (FEELING.occursIn(plain) && !time) return 'talk';
   const isComplete = time && (day || repeat);
   const isRemark = (some: Words) =>
     REMARK.occursIn(some) || NEGATION.occursIn(some.filter((word) => plain.includes(word)));

@@ -46,6 +46,9 @@ const AFTERTHOUGHT =
   |thereafter|ideally|(is|would be|sounds) (fine|good|great|best|perfect|okay)
   |i (think|guess|believe|reckon)|or so|maybe|as usual|if possible|ish|yay|[no] make (it|that)`);
 const JOINING = phrase('with|for|to|about|at|in|on|from|and');
+/** The final "in" of these nouns is a particle, not a dangling preposition. */
+const PARTICLE_NOUN = phrase('(check|checking|clock|sign|weigh|drop|move|moving|hand|lie|dial) in');
+const TO_HAVE = phrase('to have');
 const TASK_END = phrase('for|at|from|by|of');
 /** "Do that" and "get it done" lose their sense without the last word. */
 const NO_SUBJECT = phrase(
@@ -62,8 +65,13 @@ export function titleText(words: Words): string {
 /** `whole` is the clause that the words came from, which shows where a date or a place was cut out. */
 export function tidyTitle(words: Words, whole: Words, task: boolean): Words {
   const trimRun = (run: Words): Words =>
-    trimFully(run, (rest) => (task ? TASK_END : EVENT_HANGING).trimEnd(HANGING.trimEnd(rest)));
-  const opened = trimFully(words, (rest) => LEAD_IN.after(rest) ?? rest);
+    trimFully(run, (rest) =>
+      PARTICLE_NOUN.closes(rest) ? rest : (task ? TASK_END : EVENT_HANGING).trimEnd(HANGING.trimEnd(rest)),
+    );
+  // In "remind me to have lunch", "have" is the verb of the title, not a lead-in.
+  const isTask = (rest: Words) =>
+    task && TO_HAVE.lengthAt(whole, whole.findIndex((word) => word === rest[0]) - 1) > 0;
+  const opened = trimFully(words, (rest) => (isTask(rest) ? rest : (LEAD_IN.after(rest) ?? rest)));
   const [first = [], ...later] = runsOf(opened, whole);
   // "…, 10pm works" and "…, I'm [away on the 26th]" leave nothing of substance behind.
   const additions = later

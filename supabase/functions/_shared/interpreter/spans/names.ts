@@ -1,5 +1,5 @@
 // Names that hold a word of time. They belong to the title whatever else the message says.
-import { onlyDay, type Candidate } from './candidate.ts';
+import { justBefore, onlyDay, type Candidate } from './candidate.ts';
 import { isDayOfMonth } from './days.ts';
 import { hasSense } from './lexicon.ts';
 import { beforeContentWord, countsSomething, lastWord, wordAfter, wordSet, type Sentence } from './site.ts';
@@ -9,13 +9,18 @@ const NAMES = wordSet(`
   pancake_tuesday maundy_thursday mothering_sunday ruby_tuesday ruby_tuesdays tgi_fridays tgi_friday
   freaky_friday usa_today today_show wednesday_addams daily_mail daily_show sun_cream sun_screen sun_block
   sun_lotion sun_hat sun_salutation sun_salutations sun_room sun_lounger sun_glasses sun_tan sat_nav sat_prep
-  sat_exam sat_test sat_tutoring sat_tutor sat_down five_guys 5_guys four_seasons one_point 7_eleven`);
+  sat_exam sat_test sat_tutoring sat_tutor sat_down five_guys 5_guys four_seasons one_point 7_eleven
+  drive_through`);
 
 /** Names that also say which day it is. */
 const CUSTOMS = wordSet(`
   sunday_roast sunday_school sunday_service sunday_mass friday_prayers friday_prayer taco_tuesday taco_tuesdays`);
 
 const STREETS = wordSet('street st road rd avenue ave lane ln drive boulevard blvd way terrace crescent');
+/** Street suffixes that count only when capitalised: "at 10 Rose Court", but not "at 10 tennis court". */
+const NAMED_STREETS = wordSet(
+  'Court Ct Close Place Pl Gardens Grove Mews Row Circle Parkway Pkwy Highway Hwy',
+);
 const MEASURES = wordSet('degrees ° % percent mph');
 
 const isIn = (names: ReadonlySet<string>, words: readonly string[], index: number) =>
@@ -31,6 +36,16 @@ export function endsInBareNumber(candidate: Candidate): boolean {
   return candidate.kind === 'time' && (Number.isInteger(Number(last)) || hasSense(last, 'spelled'));
 }
 
+/** True when a capitalised street name follows the number: "at 10 Rose Court", "at 430 Madison". */
+function hasProperName(candidate: Candidate): boolean {
+  const [first = '', second = ''] = candidate.sentence.tokens
+    .slice(candidate.to, candidate.to + 2)
+    .map(({ text }) => text);
+  if (!/^\p{Lu}\p{Ll}+$/u.test(first)) return false;
+  const isHouseNumber = /^[1-9]\d\d/.test(lastWord(candidate)) && !justBefore(candidate);
+  return first === 'Broadway' || NAMED_STREETS.has(second) || (isHouseNumber && candidate.from > 0);
+}
+
 /** "At 10 Downing Street", but not "at 10 on Park Lane". */
 function isAddress(candidate: Candidate): boolean {
   // "At 350 5th Ave"
@@ -40,6 +55,7 @@ function isAddress(candidate: Candidate): boolean {
   // "At 3 May 1st"
   if (Number(second) > 0) return false;
   return (
+    hasProperName(candidate) ||
     STREETS.has(second) ||
     (STREETS.has(wordAfter(candidate, 3)) && !['on', 'at', 'in', 'the'].includes(second))
   );

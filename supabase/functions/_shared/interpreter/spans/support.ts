@@ -130,6 +130,7 @@ function supportsDayPart(candidate: Candidate, { schedule, expect }: Surrounding
   if (['good', 'i'].includes(wordBefore(candidate)) || wordAfter(candidate) === 'i') return false;
   if (first === 'before' || first === 'after') return !schedule.some(namesTime);
   if (expect === 'meridiem' && candidate.from === 0) return true;
+  if ((candidate.said.dayParts?.length ?? 0) > 1 && justAfter(candidate)) return true;
   if (expect || justBefore(candidate)?.to === candidate.from) return !beforeContentWord(candidate);
   // "Evening 6 o'clock", but not "movie night at 8".
   const { next } = candidate;
@@ -146,6 +147,7 @@ function supportsLength(candidate: Candidate, { schedule, taskStart, expect }: S
   if (expect === 'length' || (lengthMin && RESERVES.has(wordBefore(candidate)) && candidate.from < taskStart))
     return true;
   if (!beforeContentWord(candidate)) {
+    if (lengthMin && [',', '('].includes(wordBefore(candidate)) && candidate.from < taskStart) return true;
     return !!justBefore(candidate) && (lengthMin !== undefined || schedule.some(({ said }) => said.repeat));
   }
   // "A one-hour meeting", but not "do the 7 minute workout" or "a 30 day trial".

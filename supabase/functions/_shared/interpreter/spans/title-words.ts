@@ -197,10 +197,14 @@ const isReportedHabit: TitleRule = (candidate, { task, upFront, repeats }) =>
 const isObject = ({ sentence: { tokens, words }, from }: Candidate) =>
   words[from - 1] === 'the' && !!words[from - 2] && isContentWord(tokens[from - 2]);
 
+/** "A weekly reminder", "annual boiler service reminder". */
+const describesPlan = (candidate: Candidate) =>
+  (candidate.from === 0 ? [1, 2, 3] : [1]).some((distance) => PLAN_NOUNS.has(wordAfter(candidate, distance)));
+
 /** "Send the weekly report", and "quarterly review on Thursday", which is one meeting. */
 const describesHowOften: TitleRule = (candidate, { others, task }) => {
   const { every, weekdays } = candidate.said.repeat ?? {};
-  if (!every || weekdays || !isAdjective(candidate) || PLAN_NOUNS.has(wordAfter(candidate))) return false;
+  if (!every || weekdays || !isAdjective(candidate) || describesPlan(candidate)) return false;
   if (justBefore(candidate)) return false;
 
   const rivals = others.flatMap(({ said }) => said.repeat ?? []);
@@ -212,6 +216,7 @@ const describesHowOften: TitleRule = (candidate, { others, task }) => {
   const day = others.find(({ kind }) => kind === 'date')?.said.days?.[0];
   if (task || (day && isObject(candidate))) return true;
   if (!day) return every.unit === 'year';
+  if (day.type === 'nth') return every.unit !== 'year';
   return !((every.unit === 'week' && isPlainWeekday(day)) || (every.unit === 'month' && isDayOfMonth(day)));
 };
 
@@ -222,10 +227,20 @@ const movesNothing: TitleRule = (candidate, rest) =>
 /** "Remind me tomorrow at 9 to book the hotel for 3 days" */
 const measuresTask: TitleRule = (candidate, rest) => !!rest.task && standsApart(candidate) && isOneTime(rest);
 
+/** "Remit HST on Friday at 2pm" */
+const isObjectOfTask: TitleRule = (candidate, { others }) =>
+  isContentWord(candidate.sentence.tokens[candidate.from - 1]) &&
+  candidate.to - candidate.from === 1 &&
+  !isBeside(candidate, namesTime) &&
+  !justBefore(candidate) &&
+  others.some((other) => namesTime(other) && other.from > candidate.from) &&
+  !beforeContentWord(candidate);
+
 function rulesFor(candidate: Candidate, rest: Rest): TitleRule[] {
   const { kind, said } = candidate;
   if (kind === 'repeat') return [isReportedHabit, describesHowOften];
   if (kind === 'shift') return [movesNothing];
+  if (kind === 'zone') return [isObjectOfTask];
   if (said.days ?? said.start ?? said.end) return rulesForDay(candidate, rest);
   if (said.before ?? said.after) return [limitsTask];
   if (namesTime(candidate))

@@ -78,6 +78,8 @@ export interface Repeat {
   rota?: { on: number; off: number };
   /** "Every second Tuesday", which is fortnightly to some people and monthly to others. */
   everySecond?: boolean;
+  /** "Every third Saturday", with no word of the month. */
+  everyNth?: boolean;
 }
 
 export interface Exclusion {

@@ -1,5 +1,6 @@
 // Finds words that bear on the schedule and were not understood. Saving without them would be a guess.
 import { impliesRepeat } from '../spans/select.ts';
+import { gluedAt } from '../spans/site.ts';
 import type { Span, Stretch } from '../spans/span.ts';
 import { sentenceOf } from '../spans/words.ts';
 import type { Token } from '../text/tokenise.ts';
@@ -15,7 +16,8 @@ export function findUnread(
   taken?: ReadonlySet<number>,
 ): Stretch[] {
   const schedule = spans.filter(({ latent, alsoCounts }) => !latent || alsoCounts);
-  const words = [...sentenceOf(tokens, taken).words];
+  const sentence = sentenceOf(tokens, taken);
+  const words = [...sentence.words];
   // A time that was given to the title has been read too: "the 3pm train".
   for (const { from, to } of [...schedule, ...spans.filter(({ kind }) => kind === 'time')])
     words.fill('', from, to);
@@ -48,10 +50,13 @@ export function findUnread(
   }
 
   const unread: Stretch[] = [];
-  for (const [from, word] of words.entries()) {
+  for (const [from, token] of tokens.entries()) {
+    const word = words[from] ?? '';
     if (word === '' || from < (unread.at(-1)?.to ?? 0)) continue;
     const leftover: Leftover = {
       word,
+      token,
+      glued: gluedAt(sentence, from),
       at: (distance) => words[from + distance] ?? '',
       kindAt: (distance) => tokens[from + distance]?.kind,
       spanBefore:

@@ -7,7 +7,7 @@ import type { Exclusion, NthDay } from '../spans/values.ts';
 import { ask } from './ask.ts';
 import { daysOf, partsOf, plus, weekOf } from './calendar.ts';
 import { groupsOf } from './lists.ts';
-import type { Pattern } from './pattern.ts';
+import { resolveEveryNth, type Pattern } from './pattern.ts';
 
 export const ALL_WEEKDAYS = runOf(0, 6, 7);
 const ALL_MONTHS = runOf(1, 12, 12, 1);
@@ -252,7 +252,11 @@ function withDaysLeft(pattern: Pattern, { except }: Frame): Pattern {
 }
 
 export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
-  const pattern = atQuarterEnds(settleEverySecond(withDaysLeft(said, frame), frame.firstDay), frame.firstDay);
+  const unambiguous = resolveEveryNth(
+    settleEverySecond(withDaysLeft(said, frame), frame.firstDay),
+    frame.firstDay,
+  );
+  const pattern = atQuarterEnds(unambiguous, frame.firstDay);
   const { every, weekdays, nthDays, rota, stepMin, months = ALL_MONTHS } = pattern;
   const isOpen = !(every ?? weekdays ?? nthDays ?? rota ?? stepMin);
   if (isOpen || (every && (every.count < 1 || every.count > LARGEST_INTERVAL))) {

@@ -1,14 +1,18 @@
 // What a message means without saying it: that a plan repeats, or which of its days is the first.
+import { DAY } from '../../time/local.ts';
 import { both, isPlainWeekday, offset, range, TODAY } from '../spans/days.ts';
 import { DAILY, ONE_WEEK } from '../spans/repeats.ts';
+import { minutesIn } from '../spans/rules/length.ts';
 import type { Days, Repeat, Timing } from '../spans/values.ts';
 import { ask } from './ask.ts';
+import { startRun, lastDayOf } from './bounds.ts';
 import { DAY_MIN, readHour } from './hours.ts';
 import { asWeekdays } from './pattern.ts';
 import { startsOf, type Request } from './starts.ts';
 import type { When } from './types.ts';
 
 const HOW_OFTEN: Repeat = {};
+const MAX_IMPLIED_DAILY_DAYS = 14;
 
 /** A few days with hours of their own are a daily series. Without, they may be one trip. */
 function overAFewDays({ times }: Timing): Repeat | undefined {
@@ -23,9 +27,17 @@ function endsWithinAWeek({ lasting, end }: When): boolean {
   return lasting.unit === 'day' || (lasting.unit === 'week' && lasting.count === 1);
 }
 
+/** True for an event that spans more than MAX_IMPLIED_DAILY_DAYS, where a daily frequency cannot be assumed. */
+function isLongCourse({ when: { start, end, lasting }, subject, calendar }: Request): boolean {
+  if (subject.kind !== 'event') return false;
+  if (lasting) return lasting.unit !== 'day' && minutesIn(lasting) > MAX_IMPLIED_DAILY_DAYS * DAY_MIN;
+  const from = start ? startRun(start, calendar).from : calendar.today;
+  return !!end && lastDayOf(end, calendar, from) - from > MAX_IMPLIED_DAILY_DAYS * DAY;
+}
+
 /** "Tuesday at 6 for 8 weeks", "9am until Friday" and "6am except Sundays" all repeat. */
-export function impliedRepeat(timing: Timing, when: When): Repeat | undefined {
-  const { days } = timing;
+export function impliedRepeat(timing: Timing, request: Request): Repeat | undefined {
+  const [{ days }, { when }] = [timing, request];
   const { start, lasting, end, endClock, count, throughout, except = [] } = when;
   if (count === 1) return undefined;
   if (throughout) return DAILY;
@@ -34,7 +46,9 @@ export function impliedRepeat(timing: Timing, when: When): Repeat | undefined {
   const ends = !!lasting || (!!end && !end.deadline && !endClock);
   if (!days) {
     if (count !== undefined) return HOW_OFTEN;
-    return ends || except.some(({ weekdays }) => weekdays) ? DAILY : undefined;
+    if (except.some(({ weekdays }) => weekdays)) return DAILY;
+    if (!ends) return undefined;
+    return isLongCourse(request) ? HOW_OFTEN : DAILY;
   }
   if (ends && endsWithinAWeek(when)) return overAFewDays(timing);
   const isBounded = ends || count !== undefined;

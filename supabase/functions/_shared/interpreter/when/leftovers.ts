@@ -51,6 +51,9 @@ const NOT_SLIPS = wordSet(`
 /** One word outside the spans, with what surrounds it. */
 export interface Leftover {
   word: string;
+  token: Token;
+  /** True when no whitespace precedes the token. */
+  glued: boolean;
   /** The word at some distance, or "" where that is taken or read. */
   at: (distance: number) => string;
   kindAt: (distance: number) => Token['kind'] | undefined;
@@ -88,7 +91,8 @@ function isLimiter(leftover: Leftover): boolean {
 function namesUnknownDays(leftover: Leftover): boolean {
   const { word, at, repeats, hasDay, spanBefore } = leftover;
   if (spanBefore?.kind === 'lead' && isIn(MOVABLE_DAYS, leftover)) return !hasDay;
-  const continuesSchedule = !!spanBefore && ['for', 'from', 'this', 'next', 'all'].includes(word);
+  const continuesSchedule =
+    word === 'next' || (!!spanBefore && ['for', 'from', 'this', 'all'].includes(word));
   if (!PLACES_IN_TIME.has(word) && !continuesSchedule) return false;
   const distance = [1, 2, 3, 4, 5].find((ahead) => !FILLS.has(at(ahead))) ?? 1;
   if (repeats) return SEASONS.has(at(distance)) || (at(distance) === 'year' && distance > 1);
@@ -132,7 +136,7 @@ function countsPeriods(leftover: Leftover): boolean {
   const counts =
     isNumberAt(leftover, 0) || word === 'last' || hasSense(word, 'ordinal') || hasSense(word, 'spelled');
   const distance = ORDINAL_ENDINGS.has(at(1)) ? 2 : 1;
-  if (counts && at(1) === 'off') return !isNounAt(leftover, 2) && kindAt(-1) !== 'mark';
+  if (counts && at(1) === 'off') return !isNounAt(leftover, 2) && kindAt(-1) !== 'mark' && at(-1) !== 'that';
   if (word === 'weeks' && kindAt(1) === 'digits') return repeats;
   const isShare =
     ['in', 'out'].includes(at(distance + 1)) &&
@@ -173,8 +177,15 @@ function isUnknownZone({ word, at, spanBefore }: Leftover): boolean {
 }
 
 /** "Lab R 2-5pm": a timetable's letter for a weekday, or the name of the lab. */
-const isDayLetter = ({ word, hasDay, repeats, spanAfter, kindAt }: Leftover) =>
-  DAY_LETTERS.has(word) && !hasDay && !!spanAfter?.said.times && (repeats || kindAt(1) === 'digits');
+function isDayLetter({ token, hasDay, repeats, spanBefore, spanAfter, kindAt }: Leftover): boolean {
+  if (hasDay || !DAY_LETTERS.has(token.text.toLowerCase())) return false;
+  if (spanAfter?.said.times) return repeats || kindAt(1) === 'digits';
+  return repeats && !!spanBefore?.said.times && (!!spanAfter || kindAt(1) === undefined);
+}
+
+/** True when the preceding span consumed only the digits of a mistyped token: "May 1oth". */
+const endsHalfReadWord = ({ glued, spanBefore, kindAt }: Leftover) =>
+  glued && !!spanBefore && kindAt(-1) === 'digits' && kindAt(0) === 'word';
 
 const isSlipFor = (word: string, targets: string[]) =>
   !targets.includes(word) && !NOT_SLIPS.has(word) && !!nearestWord(word, targets);
@@ -212,6 +223,7 @@ const SIGNS = [
   isImpossible,
   isUnknownZone,
   isDayLetter,
+  endsHalfReadWord,
   isSlipBeforeDay,
   isSlipForMonth,
   isVague,

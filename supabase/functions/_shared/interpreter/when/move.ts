@@ -17,6 +17,7 @@ import {
   type Calendar,
 } from './calendar.ts';
 import { findDays, findRun, inCalendar } from './days.ts';
+import { deferElapsedStart } from './elapsed-start.ts';
 import { clockAt, minutesUntil } from './hours.ts';
 import { defined } from './lists.ts';
 import { saysOnlyHalf } from './merge-times.ts';
@@ -122,8 +123,9 @@ function changesPattern({ when, series }: Change): boolean {
 function moveOf(change: Change, setting: Setting): Move {
   const { when, calendar } = change;
   if (changesPattern(change)) {
-    const onwards = onlyLimits(when) ? undefined : onwardsOf(when, calendar);
-    return { schedules: newPattern(change), onwards, until: when.end === null ? null : undefined };
+    const deferred = deferElapsedStart(change, newPattern);
+    const onwards = onlyLimits(when) ? undefined : onwardsOf(deferred.when, calendar);
+    return { schedules: newPattern(deferred), onwards, until: when.end === null ? null : undefined };
   }
   if (when.fromNowMin !== undefined) {
     const wall = instantToWall(instantIn(when.fromNowMin, setting), calendar.timeZone);
@@ -137,7 +139,7 @@ function moveOf(change: Change, setting: Setting): Move {
 
 export function resolveMove(when: When, { series, start }: Present, setting: Setting): Resolved<Move> {
   return resolved(() => {
-    checkDoubt(when);
+    checkDoubt(when, setting.timeZone);
     const timeZone = zoneNamed(when, setting.timeZone) ?? series.timeZone;
     const wall = wallOf(start);
     const subject = { text: '', alarm: false, facts: [] };

@@ -123,3 +123,13 @@ export function patternOf(repeat: Repeat, list: Days[] | undefined, { when, cale
     yearDays: dates.map(({ month }, index) => ({ month, day: nthDays[index] as NthDay })),
   };
 }
+
+/** "Every third Saturday" counts weeks when it starts on a Saturday that is not the third of its month. */
+export function resolveEveryNth(pattern: Pattern, firstDay?: number): Pattern {
+  const { everyNth, every, nthDays: [only, other] = [] } = pattern;
+  if (!everyNth || every || !only || other || only.nth < 3 || firstDay === undefined) return pattern;
+  const { day, weekday } = partsOf(firstDay);
+  return weekday === only.of && Math.ceil(day / 7) !== only.nth
+    ? { ...pattern, nthDays: undefined, weekdays: [weekday], every: { count: only.nth, unit: 'week' } }
+    : pattern;
+}

@@ -8,6 +8,7 @@ import type { Timing } from '../spans/values.ts';
 import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';
 import { clockAt } from './hours.ts';
+import { deferElapsedStart } from './elapsed-start.ts';
 import { impliedRepeat, withFirstDay, withStayOfDays } from './implied.ts';
 import { groupsOf } from './lists.ts';
 import { instantIn, oneTimeSchedules, scheduleFromNow } from './once.ts';
@@ -19,8 +20,10 @@ import type { Plan, Resolved, Setting, Subject, When } from './types.ts';
 export const zoneNamed = ({ zones }: When, own: string): string | undefined =>
   zones && (zones.includes(own) ? own : (zones[0] ?? own));
 
-export function checkDoubt({ doubt }: When): void {
-  if (doubt) ask(doubt.slot, doubt.question, doubt.chips);
+/** Asks about `doubt`, unless it concerns a city whose zone is `userZone`. */
+export function checkDoubt({ doubt, zones }: When, userZone: string): void {
+  if (doubt && !(doubt.slot === 'zone' && zones?.includes(userZone)))
+    ask(doubt.slot, doubt.question, doubt.chips);
 }
 
 /** "Every day, starting in 10 minutes" and "this time tomorrow". */
@@ -40,7 +43,7 @@ export function schedulesOf(request: Request): Schedule[] {
   if (when.timings.length > LIMITS.itemsPerMessage) tooManyRules();
   const timings = when.timings.map((timing) => ({
     ...timing,
-    repeat: timing.repeat ?? impliedRepeat(timing, when),
+    repeat: timing.repeat ?? impliedRepeat(timing, request),
   }));
   const repeating = timings.filter((timing): timing is RepeatingTiming => !!timing.repeat);
   const once = timings.filter(({ repeat }) => !repeat);
@@ -67,9 +70,11 @@ function planSchedules(setting: Setting, request: Request): Schedule[] {
 
 export function resolvePlan(when: When, subject: Subject, setting: Setting): Resolved<Plan> {
   return resolved(() => {
-    checkDoubt(when);
+    checkDoubt(when, setting.timeZone);
     const timeZone = zoneNamed(when, setting.timeZone) ?? setting.timeZone;
-    const schedules = planSchedules(setting, { when, subject, calendar: calendarOf(setting, timeZone) });
+    const buildSchedules = (request: Request) => planSchedules(setting, request);
+    const request = { when, subject, calendar: calendarOf(setting, timeZone) };
+    const schedules = buildSchedules(deferElapsedStart(request, buildSchedules));
     return timeZone === setting.timeZone ? { schedules } : { schedules, timeZone };
   });
 }

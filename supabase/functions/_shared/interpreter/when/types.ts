@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate, LocalDateTime, LocalTime } from '../../schemas/time.ts';
-import type { Series } from '../../schemas/item.ts';
+import type { ItemKind, Series } from '../../schemas/item.ts';
 import type { Schedule, ToolArguments } from '../../schemas/tools.ts';
 import type { Ask, Details, Timing } from '../spans/values.ts';
 
@@ -18,6 +18,7 @@ export interface Subject {
   /** The title and any other words that may hint at the hour: "dinner", "wake me". */
   text: string;
   alarm: boolean;
+  kind?: ItemKind;
   /** Remembered facts, which order the chips of "What time?". */
   facts: string[];
 }

@@ -10,7 +10,7 @@ export const THANKS = `([many] (thanks|thank you) [a lot|[ever] so much|very muc
   |thankyou|tysm|tia|cheers|ta|much appreciated)`;
 export const CORRECTION = `(actually|wait|[${I_AM}] [so|very|really|terribly|awfully] sorry [to bother you]|oops|whoops|my (bad|mistake)
   |on second (thought|thoughts)|correction|on reflection|come to think of it|thinking about it
-  |[i beg your] pardon [me]|apologies|silly me|typo
+  |[i beg your] pardon [me]|apologies|silly me|typo|mb|jk|just kidding|[i] tell a lie|i lied
   |[that's|it's] [the] wrong [day|time|date|one] (,|!|.|-)|that (clashes|doesn't work|won't work|is wrong)
   |change of (plan|plans)|hang on|hold on|i (meant|mean|said) [to say])`;
 
@@ -20,6 +20,7 @@ const ADDRESSEE = '(brolly|olly|alexa|siri|(okay|hey) google|cortana|pda|assista
 const INTERJECTION = `(okay|oh|ooh|ah|er|eh|hm|hmm|hmmm|so|and|also|then|plus|but|just|btw|by the way
   |[the] thing is|be a (dear|love|pal|star)|so you know|honestly|tbh|fwiw|ngl|unfortunately|sadly|oh man
   |heads up (,|:|!|-)|(cool|great|perfect|awesome|nice|lovely) ${THANKS}|yes|sure|alright|anyway|lol|haha
+  |oh (no|shoot|god|gosh|dear)|shoot (,|!)|ack|eek|yikes|gah|oof|darn [it]|shit|bugger
   |omg|ugh|argh|wow|yay|damn|dang|crap|doh|oi|lmao|basically|pray|one more thing
   |(title|what|when|time|date) :|before i forget|quick (one|question)
   |(well|right|great|cool|perfect|nice|awesome|good|fine|now|no|listen|look|first|finally|k) (,|!|.|-)
@@ -54,8 +55,17 @@ const CLOSING =
 const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);
 const ABOUT_THANKS = phrase('thank you (card|cards|note|notes|letter|letters|gift|dinner|lunch|drinks)');
 
-export const trimOpening = (words: Words): Words =>
-  trimFully(words, (rest) => (ABOUT_THANKS.opens(rest) ? rest : (OPENING.after(rest) ?? rest)));
+/** With no comma after it, "no" is still an interjection before a command. */
+const NO_THEN_COMMAND = phrase(
+  'no [just|please] (cancel|delete|remove|scrap|move|change|make|put|skip) (it|that|this|them|the|my)',
+);
+
+function dropOpening(words: Words): Words {
+  if (NO_THEN_COMMAND.opens(words)) return words.slice(1);
+  return ABOUT_THANKS.opens(words) ? words : (OPENING.after(words) ?? words);
+}
+
+export const trimOpening = (words: Words): Words => trimFully(words, dropOpening);
 
 export const trimCourtesy = (words: Words): Words =>
   trimFully(trimOpening(words), (rest) => (SPOKEN.closes(rest) ? rest : CLOSING.trimEnd(rest)));

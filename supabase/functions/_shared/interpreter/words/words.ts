@@ -13,7 +13,7 @@ export const formsOf = (table: Record<string, string>): ReadonlyMap<string, stri
 const SLIPS = formsOf({
   when: 'wen whn',
   "when's": 'wens',
-  what: 'wat wot wut wht waht',
+  what: 'wat wot wut wht waht whit',
   "what's": 'wats wots whts wuts',
   "how's": 'hows',
   "it's": 'its',
@@ -52,6 +52,8 @@ function respelled(token: Token, index: number, all: Words): Token {
   if (
     kind !== 'word' ||
     touches(all[index - 1], token) ||
+    // The "W" of "M W F" is no "with".
+    (normal === 'w' && ['m', 't', 'tu'].includes(all[index - 1]?.normal ?? '')) ||
     LOOKALIKES.has(normal) ||
     COMMAND_WORDS.some((word) => normal.startsWith(word))
   ) {

@@ -10,15 +10,14 @@ import {
 } from '../../requests.ts';
 import type { Scene } from '../../scene.ts';
 import { says, type When } from '../../when/index.ts';
-import { phrase } from '../../words/phrase.ts';
+import { phrase, type Words } from '../../words/phrase.ts';
 import { clauseOf } from '../clause.ts';
 import { isIdea, type Said } from '../join-plans.ts';
-import { readReference } from '../reference.ts';
+import { findHostReference } from './host.ts';
 import type { LiftedWeather } from './lift.ts';
 import { nearestOf, PAUSE } from './outline.ts';
 
 const BOTH = phrase('both|either|(each|all) of them');
-const KEEPING = phrase('keep|leave');
 
 /** "Send me the forecast every day at 7am" needs an item to hang on. */
 const reminderFor = (when: When): CreateRequest => ({
@@ -29,23 +28,26 @@ const reminderFor = (when: When): CreateRequest => ({
   when,
 });
 
-const referenceIn = ({ clause: { words } }: Said, scene: Scene): Reference =>
-  KEEPING.opens(words) ? IT : readReference(words, scene).ref;
-
-function namesItem(part: Said, scene: Scene): boolean {
-  const ref = referenceIn(part, scene);
+function namesItem(part: Said, words: Words, scene: Scene): boolean {
+  const ref = findHostReference(part, words, scene);
   return !meansIt(ref) && isKnown(ref, scene);
 }
 
 /** "Tennis on Saturday, check for rain" is about the tennis that is there, unless it gives another time. */
 function isNew(plan: CreateRequest, ref: Reference, scene: Scene): boolean {
   const { time, anything } = says(plan.when);
+  if (!anything && !plan.lead && isSaved(ref, scene)) return false;
   return plan.form === 'command' || (anything && !isSaved(time ? ref : { ...ref, when: undefined }, scene));
 }
 
-function withCheck(host: Said, check: WeatherRequest, asked: boolean, scene: Scene): Request[] {
+function withCheck(
+  host: Said,
+  check: WeatherRequest,
+  { words, asked }: LiftedWeather,
+  scene: Scene,
+): Request[] {
   const { request, clause } = host;
-  const ref = referenceIn(host, scene);
+  const ref = findHostReference(host, words, scene);
   if (request.type === 'create' && isNew(request, ref, scene)) {
     return [{ ...request, form: 'command' }, check];
   }
@@ -66,10 +68,10 @@ function withCheck(host: Said, check: WeatherRequest, asked: boolean, scene: Sce
 }
 
 /** "Rain before tennis and snow before the gym" leaves "tennis and the gym", which is then two hosts. */
-function listedIn(host: Said, scene: Scene): Said[] {
+function listedIn(host: Said, whole: Words, scene: Scene): Said[] {
   const names = PAUSE.split(host.clause.words).filter((words) => words.length > 0);
   const listed = names.map((words) => ({ ...host, clause: clauseOf(words, 'and') }));
-  return isIdea(host.request) && listed.length > 1 && listed.every((part) => namesItem(part, scene))
+  return isIdea(host.request) && listed.length > 1 && listed.every((part) => namesItem(part, whole, scene))
     ? listed
     : [host];
 }
@@ -81,8 +83,8 @@ export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scen
   // "I hate it when it rains" asks for nothing.
   if (!asked && !parts.some((part) => acts(part) || part.clause.words.length === 0)) return null;
 
-  const real = parts.filter((part) => isReal(part) || namesItem(part, scene));
-  const hosts = (real.length > 0 ? real : parts.slice(0, 1)).flatMap((host) => listedIn(host, scene));
+  const real = parts.filter((part) => isReal(part) || namesItem(part, words, scene));
+  const hosts = (real.length > 0 ? real : parts.slice(0, 1)).flatMap((host) => listedIn(host, words, scene));
   const hostAt = nearestOf(hosts, ({ clause }) => clause.words, words);
   // One wording before a list of saved items is for them all.
   const oneWording = new Set(wishes.map(({ start }) => hostAt(start))).size === 1;
@@ -91,7 +93,7 @@ export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scen
     const own = wishes.filter(({ start }) => forAll || hostAt(start) === host).map(({ wish }) => wish);
     const check: WeatherRequest = { type: 'weather', ref: IT, wishes: own, city, at };
     return own.length > 0
-      ? withCheck(host, check, asked, scene).map((request) => ({ ...host, request }))
+      ? withCheck(host, check, weather, scene).map((request) => ({ ...host, request }))
       : [host];
   });
 }

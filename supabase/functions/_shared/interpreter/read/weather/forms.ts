@@ -10,7 +10,7 @@ const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|shall|would|be|goin
   |i'm|we|we'll|need|should|bring|take|pack|wear|expected|due|supposed|meant|set|about|temperature
   |temperature's|temp|temps|temperatures|drops|drop|dips|falls|goes|go|gets|get|getting|turns|rises|climbs
   |stays|feels|too|really|very|super|quite|heavy|might|may|could|starts|start|shows|says|calls|they
-  |predict|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
+  |predict|worried|still|%|#|roads|road|pitch|ground|outside|actually|even|much|lot|bit|little|properly|at all)`;
 const TAIL = `{outside|out [there]
   |[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
   |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily|looking}`;
@@ -22,9 +22,9 @@ const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}
 const ARTICLES =
   '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
 
-export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|nudge|update|buzz|remind) ${ME}
+export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|advise|nudge|update|buzz|remind) ${ME}
   |let ${ME} know|lemme know|lmk|[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)
-  |(send|give) ${ME} (a|an) (alert|warning|notification)|shout|holler|flag [it]|warn|notify
+  |(send|give) ${ME} (a|an) (alert|warning|notification)|shout|holler|flag [it]|warn|notify|inform|intimate
   |${I_WANT} (to (know|be (told|warned|alerted))|(a|an) (warning|alert))
   |(add|set [up]|with) (a|an) (warning|alert))`;
 const CHECK = '((check|checking|look [out]|watch [out]|keep an eye [out]|monitor) [for|on|at|up])';
@@ -64,11 +64,11 @@ export const FORMS: Form[] = [
     wording: phrase(`${REMOVE} ${TELLING} ${ARTICLES} (${SIGNALS}|temperature) [${NOUN}] [from|on|for]
       |${REMOVE} ${ARTICLES} (${SIGNALS}|temperature) ${NOUN} [from|on|for]
       |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off
-      |no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check`),
+      |no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check|(take|turn|switch) (the|that) check off`),
     action: 'remove',
   },
   {
-    wording: phrase(`${CHANGE} (the|that|my) (check|threshold
+    wording: phrase(`threshold to|${CHANGE} (the|that|my) (check|threshold
       |(${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]])`),
     action: 'change',
   },
@@ -80,7 +80,7 @@ export const FORMS: Form[] = [
   },
   {
     wording:
-      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add) [${ME}]|${WANTING})
+      phrase(`(${NOTIFY}|(send|give|show|get|share|provide|fetch|include|attach|add|put|pop|stick|chuck|whack) [${ME}]|${WANTING})
       ${ARTICLES} ${SIGNALS} ${TAIL}`),
     action: 'add',
     alwaysAlert: true,
@@ -88,7 +88,8 @@ export const FORMS: Form[] = [
   },
   { wording: phrase(`${CHECK} ${ARTICLES} ${SIGNALS} ${TAIL}`), action: 'add', alwaysAlert: true },
   {
-    wording: phrase(`[add|attach|include|set [up]|put|do|run|(send|give|get) [${ME}]|${WANTING}]
+    wording:
+      phrase(`[add|attach|include|set [up]|put|pop|stick|chuck|whack|do|run|(send|give|get) [${ME}]|${WANTING}]
       ${ARTICLES} ${SIGNALS} [-] ${NOUN} [[for|at] ${SIGNAL}]`),
     action: 'add',
   },
@@ -108,3 +109,6 @@ export const UNWANTED = phrase(`[please|so|just|you can|can you] (${REMOVE} (it|
   |([is|are] (not|no longer)|isn't|aren't) (required|needed|necessary|wanted) [any more|anymore]
   |(can|should) (go|be (removed|deleted|cancelled|stopped))`);
 export const BARE_REMOVAL = phrase(`${REMOVE} ${ARTICLES} ${SIGNAL}`);
+
+/** "Forecast before the dentist" needs no verb. */
+export const BARE_CHECK = phrase(`${SIGNAL} before`);

@@ -14,8 +14,9 @@ import { opensReminder } from '../openings.ts';
 import { IF_FORM, NOTIFY, SIGNAL } from './forms.ts';
 import { findMentions, tokensOf, type Mention } from './mentions.ts';
 import { outlineOf, PAUSE, type Lead, type Outline } from './outline.ts';
+import { findWeatherRemarks } from './remarks.ts';
 import { findSignals } from './signals.ts';
-import { wishesOf, type PlacedWish } from './wishes.ts';
+import { wishesOf, attachDetachedThreshold, type PlacedWish } from './wishes.ts';
 
 export interface LiftedWeather extends Pick<WeatherRequest, 'city' | 'at'> {
   wishes: PlacedWish[];
@@ -36,9 +37,11 @@ const GEAR = `(umbrella|brolly|coat|jacket|raincoat|waterproofs|boots|gloves|hat
 const ADVICE = phrase(`([and] ${NOTIFY} to|so [that] (i|we) [can|know to|remember to|know whether to
     |know if i should]) ((take|bring|pack|grab|wear|carry) [a|an|my|the|some|extra] ${GEAR}|wrap up [warm]
     |dress (warmly|warm)|prepare)
-  |so (i|we) know`);
-const ABOUT_A_CHECK = phrase('(the|that|my) (check|threshold)|temperature');
-const CHECKING = phrase(`check [it]|[do] the check|see|find out|give ${ME}|with`);
+  |so (i|we) know|[so (i|we) know|tell ${ME}] what to wear`);
+const ABOUT_A_CHECK = phrase('(the|that|my) check|threshold|temperature');
+const CHECKING = phrase(
+  `check [it]|[do] the check|keep an eye [on it|out]|have a look|see|find out|give ${ME}|with`,
+);
 const BEFORE =
   phrase(`before [it starts|it begins|(i|we) (leave|go|head out|set off)|each [one|time]|every one
     |hand]
@@ -123,7 +126,7 @@ function checkTime(following: Words[], rest: Words): Words {
   return others.says.time || BEFORE.occursIn(others.rest) || FOR.opens(trimCourtesy(others.rest)) ? time : [];
 }
 
-function readRest(rest: Words, words: Words): Pick<LiftedWeather, 'city' | 'at' | 'rest'> {
+function readRest(rest: Words, words: Words, hasLead: boolean): Pick<LiftedWeather, 'city' | 'at' | 'rest'> {
   const following = runsOf(rest, words).filter(([first]) => first !== words[0]);
   const town = following.map(townOpening).find((name) => name.length > 0) ?? [];
   const vague = [...THE_EVE.wordsIn(rest), ...THE_MORNING.wordsIn(rest)];
@@ -132,7 +135,7 @@ function readRest(rest: Words, words: Words): Pick<LiftedWeather, 'city' | 'at' 
   const at = time.length > 0 ? new Timing(time).when : undefined;
   return {
     city: textOf(town, 1) || undefined,
-    at: at ?? (vague.length > 0 ? whenOf('in the evening') : undefined),
+    at: at ?? (vague.length > 0 && !hasLead ? whenOf('in the evening') : undefined),
     rest: without(left, BEFORE.wordsIn(new Timing(left).rest)),
   };
 }
@@ -178,18 +181,25 @@ export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
   const unclaimed = without(words, [...tokensOf(mentions), ...telling].flatMap(spelledOut));
   const runs = runsOf(unclaimed, words);
   const leads = allLeads.filter((lead) => !isReminderLead(lead, runs));
+  const left = without(
+    unclaimed,
+    leads.flatMap((lead) => leadWithVerb(lead, words)),
+  );
+  const { wishes, rest } = attachDetachedThreshold(
+    wishesOf(mentions, { ...outline, leads }),
+    left,
+    scene.user.units,
+  );
   return {
     words,
-    wishes: wishesOf(mentions, { ...outline, leads }),
+    wishes,
     asked:
       telling.length + leads.length > 0 ||
       mentions.some(({ form, tokens }) => form !== IF_FORM || CHECKING.opens(tokens)),
     ...readRest(
-      without(
-        unclaimed,
-        leads.flatMap((lead) => leadWithVerb(lead, words)),
-      ),
+      without(rest, findWeatherRemarks(rest, words, within(words, signals), scene)),
       words,
+      leads.length > 0,
     ),
   };
 }

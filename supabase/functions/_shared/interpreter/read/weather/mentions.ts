@@ -1,5 +1,5 @@
 // Finds the wordings that ask for a check.
-import { withinTitle } from '../../find/names.ts';
+import { withinTitle, findTitleWords } from '../../find/names.ts';
 import type { Scene } from '../../scene.ts';
 import { isContentWord } from '../../spans/site.ts';
 import { textOf, type Token } from '../../text/tokenise.ts';
@@ -9,6 +9,7 @@ import { phrase, without, type Phrase, type Words } from '../../words/phrase.ts'
 import { Timing } from '../../words/timing.ts';
 import { runsOf } from '../../words/words.ts';
 import {
+  BARE_CHECK,
   BARE_REMOVAL,
   FOLLOW_UP,
   FORMS,
@@ -78,8 +79,7 @@ function isRequest({ tokens: said }: Mention, outline: Outline): boolean {
   return CHECKING.opens(said) && !new Timing([...reminding, ...task]).says.anything;
 }
 
-const isInTitle = ({ normal }: Token, { items }: Scene): boolean =>
-  withinTitle(normal.replace(/'s$/, ''), items);
+const isInTitle = (word: Token, { items }: Scene): boolean => findTitleWords([word], items).length > 0;
 
 /** "Snow boots", but not "snow tomorrow" or "rain tennis". */
 function describesNoun(said: Words, { words, signals }: Outline, scene: Scene): boolean {
@@ -156,7 +156,12 @@ function looseMentions(outline: Outline, found: Mention[], scene: Scene): Mentio
   // A further check needs no verb of its own: "…and for snow before the gym".
   const isFurther = (said: Words) =>
     found.length > 0 && PAUSE.closes(before(said, outline)) && said.length <= 3;
-  if (outline.leads.length + found.length === 0) return warnedOf(outline, scene);
+  if (outline.leads.length + found.length === 0) {
+    const isBare = BARE_CHECK.opens(outline.tokens) && PLAINLY_WEATHER.opens(outline.words);
+    return isBare
+      ? [{ form: { action: 'add' }, tokens: outline.tokens.slice(0, 1) }]
+      : warnedOf(outline, scene);
+  }
   return matches(WITH_LEAD)
     .filter((said) => outline.leads.length > found.length || isFurther(said))
     .map((tokens) => ({ form: { action: 'add' }, tokens }));
@@ -174,7 +179,7 @@ function laterRemoval(said: Words, scene: Scene): Mention[] {
   const unwanted = check && UNWANTED.findAll(said).findLast(({ from }) => from >= check.to);
   if (!unwanted) return [];
   const between = said.slice(check.from, unwanted.to);
-  const tokens = between.filter((token) => !isContentWord(token) || !isInTitle(token, scene));
+  const tokens = between.filter((token) => !isInTitle(token, scene));
   return [{ form: { action: 'remove' }, tokens }];
 }
 

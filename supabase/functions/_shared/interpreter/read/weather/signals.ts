@@ -26,7 +26,8 @@ const NAMED: [Omit<Signal, keyof Stretch>, Phrase][] = [
     phrase(`(wet|rainy|bad) weather|rain|rain's|rains|raining|rainy|rainfall|wet|drizzle|drizzling
   |showers|pour|pouring|pours|downpour|washout|precipitation|storm|storms|stormy|thunderstorm|thunderstorms
   |(chuck|chucks|chucking|tip|tips|tipping|bucket|bucketing|lash|lashing|piss|pissing|pelting) [it] down
-  |(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella
+  |(an|my|the|a) (umbrella|brolly|raincoat|rain (coat|jacket))|waterproofs|umbrella|umbrellas|brollies|raincoats
+      |wellies
   |brolly (check|alert|warning)`),
   ],
   [{ rule: 'rain', alwaysAlert: true }, phrase('dry')],
@@ -58,7 +59,7 @@ const OR_BELOW = phrase('(or|and) (below|under|less|lower|colder|cooler)');
 const OR_ABOVE = phrase('(or|and) (above|over|more|higher|hotter|warmer|up)|+|plus');
 const MINUS = phrase('-|minus|negative');
 const BELOW_ZERO = phrase('below zero');
-const UNIT =
+export const UNIT =
   phrase(`[°|º|o|degrees|degree|deg|degs] (c|f|celsius|centigrade|fahrenheit|celcius|farenheit|°c|°f)
   |°|º|degrees|degree|deg|degs`);
 const FAHRENHEIT = phrase('f|°f|fahrenheit|farenheit');

@@ -1,9 +1,11 @@
 // Turns the weather wordings of a message into one wish for each rule, each with its lead.
+import type { Units } from '../../../schemas/account.ts';
 import type { WeatherWish } from '../../requests.ts';
-import { phrase } from '../../words/phrase.ts';
+import { phrase, type Words } from '../../words/phrase.ts';
 import { SIGNAL } from './forms.ts';
 import type { Mention } from './mentions.ts';
 import { nearestOf, type Outline } from './outline.ts';
+import { temperatureAt, UNIT } from './signals.ts';
 
 export interface PlacedWish {
   wish: WeatherWish;
@@ -21,7 +23,10 @@ const WARNING = phrase('warning|warnings|alert|alerts|watch');
 const NEGATED = phrase("unless|not|isn't|doesn't|won't|whether");
 const ATTACHING = phrase('add|with|include|attach|plus');
 const AND = phrase('and|plus');
-const ALSO = phrase('also|too|as well|plus');
+const ALSO = phrase('also|as well|plus');
+const TOO = phrase('too [.|!]');
+const BEFORE_THRESHOLD = phrase('to|at|of');
+const LAST_HOUR = 24;
 
 function actionOf({ form, tokens }: Mention, index: number, { words }: Outline): WeatherWish['action'] {
   const replaced = form.action === 'change' && REPLACED_BY.lengthAt(tokens, index) > 0;
@@ -86,7 +91,7 @@ export function wishesOf(mentions: Mention[], outline: Outline): PlacedWish[] {
   const placed = mentions.flatMap((mention) =>
     wishesIn(mention, outline, leadAt).map((wish) => ({ wish, start: mention.tokens[0]?.start ?? 0 })),
   );
-  if (ALSO.occursIn(outline.words.slice(1))) return placed;
+  if (ALSO.occursIn(outline.words.slice(1)) || TOO.closes(outline.words)) return placed;
 
   // "Check the forecast and tell me if I need an umbrella" is one check, which still reports every time.
   const wishes = placed.map(({ wish }) => wish);
@@ -96,4 +101,29 @@ export function wishesOf(mentions: Mention[], outline: Outline): PlacedWish[] {
   return placed
     .filter(({ wish }) => !vague.includes(wish))
     .map(({ wish, start }) => ({ wish: { ...wish, ...always }, start }));
+}
+
+/** Moves a temperature from `rest` to the wish that has no threshold: "a cold warning for the gym, 2 degrees". */
+export function attachDetachedThreshold(
+  placed: PlacedWish[],
+  rest: Words,
+  units: Units,
+): { wishes: PlacedWish[]; rest: Words } {
+  const incomplete = placed.find(
+    ({ wish }) => isVague(wish) && (wish.rule.endsWith('_temp') || wish.action === 'change'),
+  );
+  for (const from of incomplete ? rest.keys() : []) {
+    const found = temperatureAt(rest, from, units);
+    const { normal = '' } = rest[from] ?? {};
+    const hasUnit = found && found.to > from + 1 && UNIT.closes(rest.slice(from, found.to));
+    const isNoHour = normal === 'zero' || (incomplete?.wish.rule !== 'weather' && Number(normal) > LAST_HOUR);
+    if (!found || !(hasUnit || isNoHour)) continue;
+    return {
+      wishes: placed.map((each) =>
+        each === incomplete ? { ...each, wish: { ...each.wish, threshold: found.celsius } } : each,
+      ),
+      rest: [...BEFORE_THRESHOLD.trimEnd(rest.slice(0, from)), ...rest.slice(found.to)],
+    };
+  }
+  return { wishes: placed, rest };
 }

@@ -75,7 +75,9 @@ const BOUNDS = [
     `with? the? ${FIRST_ONE} ${ONE}|one's! is|being|will_be|:? on? <date>`,
     startsOn,
   ).inSeries(),
-  clause('bound', 'with? the? first! <word> is|being|will_be|:? on? <date>', (_, date) => startsOn(date))
+  clause('bound', 'with? the|his|her|my|our? first|next! <word> is|being|will_be|:? on? <date>', (_, date) =>
+    startsOn(date),
+  )
     .inSeries()
     .where(opensClause),
   clause('bound', 'with? the? last|final! <word> is|being|will_be|:? on? <date>', (_, date) => through(date))

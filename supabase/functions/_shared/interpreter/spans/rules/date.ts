@@ -42,7 +42,7 @@ const partOf = (date: Days, part: DayPart): Said => ({ days: [date], dayParts: [
 
 /** The length is that of "for 2 weeks from Monday", "twice a week on Monday" or "every 3 days from today". */
 const lengthIsTaken = after(
-  ...'for every next once twice thrice times x days nights mornings evenings'.split(' '),
+  ...'for all every next once twice thrice times x days nights mornings evenings'.split(' '),
 );
 
 /** "The day before Friday's party" counts from the party, not from Friday. */
@@ -100,7 +100,7 @@ const isVerb = (site: Site) =>
 
 const RELATIVE = [
   phrase('date', 'today', () => TODAY),
-  phrase('date', 'tomorrow|to_morrow', () => TOMORROW),
+  phrase('date', 'tomorrow|to_morrow|the_morra|the_morrow', () => TOMORROW),
   phrase('date', 'yesterday', () => YESTERDAY),
   phrase('date', 'overmorrow', () => offset(TOMORROW, 1)),
   phrase('date', 'the? <unit> after|following! <date>', later).where(countsFromDate),
@@ -212,6 +212,9 @@ const CLAUSES = [
   clause('date', 'last night', () => partOf(YESTERDAY, 'night')),
   clause('date', 'for? the? rest|remainder of today|the_day|my_day', () => partOf(TODAY, 'later')),
   clause('date', 'on? the? same day|date', () => ({})),
+  clause('date', 'on? that|on_the day|date itself?', () => ({})).where(
+    (site) => standsAlone(site) && !['of', 'before', 'after', 'i', 'we', 'that'].includes(wordAfter(site)),
+  ),
 ];
 
 export const DATE_RULES = [...RELATIVE, ...WEEKDAYS, ...TWICE_DESCRIBED, ...LISTS, ...CLAUSES];

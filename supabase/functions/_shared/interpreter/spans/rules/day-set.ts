@@ -1,6 +1,16 @@
 // Sets of weekdays, of months and of days of the month, from which repetitions and exclusions are built.
 import { AND, joined, listOf, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { gluedAt, lastWord, standsAlone, wordAfter, wordsIn, type Site } from '../site.ts';
+import {
+  after,
+  firstWord,
+  gluedAt,
+  lastWord,
+  standsAlone,
+  wordAfter,
+  wordSet,
+  wordsIn,
+  type Site,
+} from '../site.ts';
 import type { Length, NthDay } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -10,13 +20,30 @@ export const WEEKEND = [5, 6];
 const WORKDAY = 'weekday|workday|week_day|work_day|working_day|business_day';
 const WORKDAYS = 'weekdays|workdays|week_days|work_days|working_days|business_days';
 
-const TIMETABLE_CODES: [string, number[]][] = [
-  ['mwf', [0, 2, 4]],
-  ['tr|tth|tuth|tuthu', [1, 3]],
-  ['mtwtf|mtwthf|mtwrf', WORKING_DAYS],
-  ['mtwth|mtwr', [0, 1, 2, 3]],
-  ['mw', [0, 2]],
-];
+const DAY_LETTERS = [['m'], ['t', 'tu'], ['w'], ['r', 'th', 'thu'], ['f']];
+const EXCLUDED_CODES = wordSet('mr mt wth');
+
+/** Generates each code of two or more weekdays ("mwf", "tuth"), paired with its weekday indexes. */
+function buildTimetableCodes(): [string, number[]][] {
+  const codes: [string, number[]][] = [['', []]];
+  for (const [weekday, letters] of DAY_LETTERS.entries()) {
+    for (const [prefix, weekdays] of [...codes]) {
+      for (const letter of letters) codes.push([prefix + letter, [...weekdays, weekday]]);
+    }
+  }
+  return codes.filter(([code, weekdays]) => weekdays.length > 1 && !EXCLUDED_CODES.has(code));
+}
+
+const TIMETABLE_CODES = buildTimetableCodes();
+const COMMON_CODES = wordSet('mw tr');
+
+/** Two letters may be initials, so most count only before a time. */
+function isTimetableCode(site: Site): boolean {
+  const { sentence, to } = site;
+  const timeAt = ['at', 'from'].includes(wordAfter(site)) ? to + 1 : to;
+  const beforeTime = sentence.tokens[timeAt]?.kind === 'digits' && !after('with', 'call', 'at', 'to')(site);
+  return beforeTime || firstWord(site).length > 2 || COMMON_CODES.has(firstWord(site));
+}
 
 /** From `first` to `last` on a wheel that starts at `least`: Friday to Monday, November to February. */
 export function runOf(first: number, last: number, size: number, least = 0): number[] {
@@ -43,6 +70,15 @@ const startsWord = (site: Site) =>
 const endsList = (site: Site) => lastWord(site) !== 'weekend' || standsAlone(site);
 
 const WEEKDAY_SETS = [
+  phrase('weekday', '<dayLetter>', same)
+    .as(PLAIN)
+    .where(
+      (site) =>
+        firstWord(site).length === 2 &&
+        firstWord(site) !== 'we' &&
+        firstWord(site) !== 'mo' &&
+        after('on', 'every', 'other', 'next', 'this')(site),
+    ),
   phrase('weekdayRun', '<weekday>', listOf),
   phrase('weekdayRun', '<pluralWeekday>', listOf),
   phrase('weekdayRun', `<weekday> ${TO} <weekday>`, (first, last) => runOf(first, last, 7)).as(PLAIN),
@@ -65,7 +101,9 @@ const WEEKDAY_SETS = [
     joined([first], rest),
   ).where(endsList),
   phrase('pluralWeekdays', `<weekdayRun> ${AND}|,|/? <pluralWeekdays>`, joined),
-  ...TIMETABLE_CODES.map(([codes, weekdays]) => phrase('pluralWeekdays', codes, () => weekdays)),
+  ...TIMETABLE_CODES.map(([code, weekdays]) =>
+    phrase('pluralWeekdays', code, () => weekdays).where(isTimetableCode),
+  ),
   phrase(
     'pluralWeekdays',
     '<dayLetter> -|to|through <dayLetter>',

@@ -56,6 +56,7 @@ const INTERVALS = [
   phrase('interval', 'on a|an <frequency> basis!', same),
   phrase('interval', `${EVERY}! <unit>`, same),
   phrase('interval', `${EVERY}|once_in! <length>`, same),
+  phrase('interval', 'all! <length>', (length) => length.unit !== 'day' && length),
   phrase('interval', `on? ${EVERY_OTHER}! <unit>`, (unit) => scaled(2, unit)),
   phrase('interval', `${EVERY}! <ordinal> <unit>`, (count, unit) => count > 1 && scaled(count, unit)),
   phrase('interval', `${EVERY}|once_a|once_per! quarter`, () => scaled(3, ONE_MONTH)),

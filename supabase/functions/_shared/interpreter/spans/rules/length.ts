@@ -9,11 +9,12 @@ import {
   standsAlone,
   wordAfter,
   wordSet,
+  wordsIn,
   type Site,
 } from '../site.ts';
 import type { Length, Said } from '../values.ts';
 
-const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|~';
+const ROUGHLY = 'about|around|approximately|roughly|like|exactly|just|only|at_least|another|maybe|say|~';
 const LASTING =
   'for|during|lasting|lasts|lasting_for|lasts_for|takes|taking|runs_for|duration|duration_:|duration_of';
 
@@ -35,6 +36,9 @@ const startsRange = (site: Site) =>
   ['-', 'to', 'until'].includes(wordAfter(site)) && site.sentence.tokens[site.to + 1]?.kind === 'digits';
 
 const minutes = (count: number): Length => ({ count, unit: 'minute' });
+
+/** True for a `count` that can stand for minutes without a unit: a multiple of 5, up to 90. */
+const isRoundMinutes = (count: number) => count % 5 === 0 && count > 0 && count <= 90;
 
 /** Fractions are kept only where a smaller unit can hold them. */
 function times(factor: number, { count, unit }: Length): Length | false {
@@ -72,7 +76,9 @@ const goesLater = (site: Site) => saidEarlier(site, TOWARDS_LATER);
 
 const LENGTHS = [
   phrase('unit', 'working|business|work day|days', () => ({ count: 1, unit: 'workday' })).as(WEAK),
-  phrase('length', '<number> -|more|full|whole|straight? <unit>', times),
+  phrase('length', '<number> -|more|full|whole|straight? <unit>', times).where(
+    (site) => !wordsIn(site).join('').endsWith('-h'),
+  ),
   phrase('length', '<number> m', minutes).where(endsGlued),
   phrase('length', '<number> d', (count) => times(count, { count: 1, unit: 'day' })).where(endsGlued),
   phrase('length', '<number> nights', (count) => times(count, { count: 1, unit: 'day' })),
@@ -108,11 +114,9 @@ const CLAUSES = [
     fromNow(minutes(0)),
   ),
   // "Remind me in 10"
-  clause(
-    'fromNow',
-    'in! <number>',
-    (count) => count % 5 === 0 && count > 0 && count <= 90 && fromNow(minutes(count)),
-  ).where((site) => standsAlone(site) && saidEarlier(site, ME)),
+  clause('fromNow', 'in! <number>', (count) => isRoundMinutes(count) && fromNow(minutes(count))).where(
+    (site) => standsAlone(site) && saidEarlier(site, ME),
+  ),
   clause('fromNow', 'now', () => fromNow(minutes(0))).as(WEAK),
 
   clause('length', '<length>', lasts).as(WEAK),
@@ -133,6 +137,12 @@ const CLAUSES = [
   clause('lead', "with? <length> '? notice|warning|heads_up|heads_-_up!", lead),
   clause('lead', 'for <length> before|prior|prior_to|ahead_of!', lead).where(afterTimer),
   clause('lead', 'the <unit> before!', lead),
+  // "Tell me 20 before"
+  clause(
+    'lead',
+    '<number> before|beforehand|ahead|prior!',
+    (count) => isRoundMinutes(count) && lead(minutes(count)),
+  ).where(after(...'me check weather rain snow forecast alert warning it that do'.split(' '))),
   clause('lead', `${ROUGHLY}? <length> after|afterwards!`, (length) => ({
     amount: -minutesIn(length),
   })).where(not(after('for', 'every'))),

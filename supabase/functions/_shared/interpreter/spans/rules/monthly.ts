@@ -72,9 +72,11 @@ const MONTHLY = [
   phrase('repeat', `${EVERY}? <nthDays> of|in|,? <interval>`, monthly).where(not(endsInQuarter)),
   phrase('repeat', `${EVERY}? <nthDays> of|in! the|a? month`, (nthDays) => ({ nthDays })),
   phrase('repeat', `${EVERY}? <nthDays> of|in? every|each|the! quarter`, quarterly),
-  phrase('repeat', `${EVERY}! <nthDays>`, (nthDays) => !isEverySecond(nthDays) && { nthDays }).where(
-    (site) => !countsDays(site) && !countsSomething(site) && wordAfter(site) !== 'weekend',
-  ),
+  phrase(
+    'repeat',
+    `${EVERY}! <nthDays>`,
+    (nthDays) => !isEverySecond(nthDays) && { nthDays, everyNth: true },
+  ).where((site) => !countsDays(site) && !countsSomething(site) && wordAfter(site) !== 'weekend'),
   phrase(
     'repeat',
     `the|day? <number> of ${EVERY}! month`,
@@ -119,6 +121,11 @@ const CLAUSES = [
   clause('repeat', `on? ${EVERY}! <dates>`, anniversaries),
   clause('repeat', 'on|every? the? <nth> weekend of|in! the|a|each|every month', whichWeekendDay),
   clause('date', 'on|by|for? <nthDays> of! the month', perhapsMonthly),
+  clause(
+    'repeat',
+    'on|for? <nthDays> of|in|of_each_of! the? next|coming <length>',
+    (nthDays, { count, unit }) => unit === 'month' && { repeat: { nthDays }, count: count * nthDays.length },
+  ),
   clause('repeat', 'on!? <nthDays> <dayPart>?', numberedWeekdays),
   clause('repeat', `on|${EVERY}? <nthDays> <dayPart> of|in! the|each|every month`, (nthDays, part) => ({
     repeat: { nthDays },

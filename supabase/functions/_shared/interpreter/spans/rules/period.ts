@@ -166,6 +166,9 @@ const CLAUSES = [
   clause('period', 'in|for|over|within? the? next|coming few|several days', () => ({
     days: [{ type: 'coming', length: { count: 4, unit: 'day' } }],
   })),
+  clause('period', 'weekend', () => ({ days: [current('weekend')] }))
+    .as(WEAK)
+    .where(({ from }) => from === 0),
   clause('date', 'at <date>', (date) => date.type === 'nth' && { days: [date] }),
   clause(
     'period',

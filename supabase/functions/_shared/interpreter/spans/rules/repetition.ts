@@ -1,7 +1,7 @@
 // Repetition on days of the week, and the clauses that any repetition can stand in.
 import { DAILY, EVERY, EVERY_OTHER, ONE_DAY, ONE_WEEK, scaled } from '../repeats.ts';
 import { clause, phrase, PLAIN, WEAK } from '../rule.ts';
-import { wordAfter, type Site } from '../site.ts';
+import { firstWord, not, standsAlone, wordAfter, wordBefore, type Site } from '../site.ts';
 import type { DayPart, Repeat, Said } from '../values.ts';
 import { WEEKEND, WORKING_DAYS } from './day-set.ts';
 import { isBetween } from './number.ts';
@@ -22,6 +22,8 @@ function timetable(weekdays: number[]): Said | false {
   return weekdays.length >= (isRun && weekdays.includes(6) ? 5 : 3) && repeating({ weekdays });
 }
 
+const isOneWorkday = (site: Site) =>
+  wordBefore(site) === 'a' && firstWord(site).startsWith('work') && standsAlone(site);
 const hasNoOwnTime = (site: Site) => !['at', 'from'].includes(wordAfter(site));
 
 const WEEKLY = [
@@ -47,7 +49,7 @@ const CLAUSES = [
   ),
   clause('repeat', `that|which|to|that_is|and ${REPEATING}! it|this? on? <repeat>`, repeating),
   clause('repeat', 'for|of|during <repeat>', repeating),
-  clause('repeat', 'only|but_only? on|from!? <weekdays> only?', timetable),
+  clause('repeat', 'only|but_only? on|from!? <weekdays> only?', timetable).where(not(isOneWorkday)),
   clause('repeat', 'on!? <weekday> / <weekday>', (...weekdays) => repeating({ weekdays })).as(PLAIN),
   clause('repeat', `${REPEATING}|on_repeat|regularly`, () => repeating({})).as(WEAK),
 ];

@@ -1,5 +1,5 @@
-import { clause, phrase, PLAIN, WEAK } from '../rule.ts';
-import { wordSet, type Site } from '../site.ts';
+import { clause, phrase, PLAIN, WEAK, type Rule } from '../rule.ts';
+import { after, wordSet, type Site } from '../site.ts';
 import type { Said } from '../values.ts';
 import { isBetween } from './number.ts';
 
@@ -49,11 +49,21 @@ const SEVERAL_ZONES: [names: string, chips: string[]][] = [
   ['australia|australian|aus|aussie', ['Sydney time', 'Brisbane time', 'Adelaide time', 'Perth time']],
 ];
 
-/** After the time of a call, "4pm Berlin" may name a zone or a place. */
-const HUBS = `London Berlin Paris Amsterdam Madrid Zurich Stockholm Dublin Lisbon Dubai Mumbai Bangalore Singapore
-  Hong_Kong Tokyo Seoul Sydney Melbourne Auckland New_York Boston Toronto Chicago Denver Seattle San_Francisco`;
-const REMOTE = wordSet('call zoom teams webinar sync standup meeting interview demo facetime skype');
-const isRemote = ({ sentence }: Site) => sentence.words.some((word) => REMOTE.has(word));
+/** "4pm Berlin" may name a zone or a place. Each entry is "zone" or "zone:city". */
+const CITY_ZONES =
+  wordSet(`Europe/London Europe/Berlin Europe/Paris Europe/Amsterdam Europe/Madrid Europe/Zurich
+  Europe/Stockholm Europe/Dublin Europe/Lisbon Asia/Dubai Asia/Kolkata:Mumbai Asia/Kolkata:Bangalore Asia/Kolkata:Delhi
+  Asia/Singapore Asia/Hong_Kong Asia/Tokyo Asia/Seoul Australia/Sydney Australia/Melbourne Pacific/Auckland
+  America/New_York America/New_York:Boston America/Toronto America/Chicago America/Denver America/Los_Angeles
+  America/Los_Angeles:Seattle America/Los_Angeles:San_Francisco`);
+const IN_PERSON =
+  wordSet(`flight fly train coach bus ferry drive leave arrive land depart hotel breakfast brunch
+  lunch dinner drinks coffee party wedding concert gig viewing`);
+function mayNameZone(site: Site): boolean {
+  const { tokens, words } = site.sentence;
+  const followsClock = tokens[site.from - 1]?.kind === 'digits' || after('am', 'pm', 'noon')(site);
+  return followsClock && !words.some((word) => IN_PERSON.has(word));
+}
 
 /** The Etc zones count westwards. */
 const fixedOffset = (hours: number): string[] | false =>
@@ -62,6 +72,14 @@ const fixedOffset = (hours: number): string[] | false =>
 const whichZone = (chips: string[]): Said => ({
   doubt: { slot: 'zone', question: 'Which time zone?', chips },
 });
+
+function buildCityZoneRule(entry: string): Rule {
+  const [zone = '', city = zone.slice(zone.indexOf('/') + 1)] = entry.split(':');
+  const said = { zones: [zone], ...whichZone([`${city.replace('_', ' ')} time`, 'My time']) };
+  return clause('zone', city.toLowerCase(), () => said)
+    .as(WEAK)
+    .where(mayNameZone);
+}
 
 export const ZONE_RULES = [
   ...ZONES.flatMap(([zones, abbreviations, weakNames]) => [
@@ -80,11 +98,7 @@ export const ZONE_RULES = [
   clause('zone', 'in? <zone>', (zones) => ({ zones })),
   clause('zone', 'in? <zone> standard|daylight|summer? time|time_zone|timezone', (zones) => ({ zones })),
   clause('zone', 'in? my|our|local|my_local time', () => ({ zones: [] })).as(WEAK),
-  ...[...wordSet(HUBS)].map((city) =>
-    clause('zone', city.toLowerCase(), () => whichZone([`${city.replace('_', ' ')} time`, 'My time']))
-      .as(WEAK)
-      .where(isRemote),
-  ),
+  ...[...CITY_ZONES].map(buildCityZoneRule),
   ...SEVERAL_ZONES.map(([names, chips]) =>
     clause('zone', `in? ${names} time`, () => whichZone(chips)).as(WEAK),
   ),
