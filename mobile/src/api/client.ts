@@ -16,10 +16,13 @@ import {
   type ScheduleRequest,
 } from '../lib/shared';
 import { removeStoredToken, supabase } from '../lib/supabase';
+import { withTimeout } from '../lib/withTimeout';
 import { currentAccountId, SIGNED_OUT, useSession } from '../stores/session';
 
 /** Longer than the server waits for a model, so that a slow model is reported as one. */
 const FUNCTION_TIMEOUT_MS = 45_000;
+/** Offline, the SDK retries an expired token for 30 s. The refresh continues after this timeout. */
+const SESSION_TIMEOUT_MS = 5000;
 
 export const unreachable = (cause?: unknown) =>
   new BrollyError('unavailable', 'Can’t reach Brolly. Check your connection and try again.', { cause });
@@ -38,7 +41,9 @@ export const errorCode = (error: unknown): ErrorCode =>
  */
 export async function requireSession(): Promise<Session> {
   const accountId = currentAccountId();
-  const { data, error } = await supabase.auth.getSession();
+  const { data, error } = await withTimeout(supabase.auth.getSession(), SESSION_TIMEOUT_MS).catch((cause) => {
+    throw unreachable(cause);
+  });
   if (error) throw unreachable(error);
   if (!data.session || data.session.user.id !== accountId) throw signedOut();
   return data.session;

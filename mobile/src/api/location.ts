@@ -1,7 +1,7 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import { BrollyError } from '../lib/shared';
-import { withDeadline } from '../lib/withDeadline';
+import { withTimeout } from '../lib/withTimeout';
 import { queryClient } from './cache';
 import { callSchedule } from './client';
 import { useSaveProfile } from './profile';
@@ -23,7 +23,7 @@ async function findPosition() {
   }
   try {
     const position = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
-    const { coords } = await withDeadline(position, POSITION_WAIT_MS);
+    const { coords } = await withTimeout(position, POSITION_WAIT_MS);
     return { homeCity: null, homeLat: coarse(coords.latitude), homeLon: coarse(coords.longitude) };
   } catch (cause) {
     throw new BrollyError('refused', 'Couldn’t find your position. You can type a city instead.', { cause });

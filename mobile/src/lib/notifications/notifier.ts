@@ -1,7 +1,7 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { withDeadline } from '../withDeadline';
+import { withTimeout } from '../withTimeout';
 import type { LocalNotification, Notifier, Permission } from './types';
 
 /** app.json names it too, as the channel for pushes. */
@@ -45,13 +45,11 @@ export const notifier: Notifier = {
   async pushToken() {
     // A token from Expo Go would belong to Expo's own app, which no gateway of ours can reach.
     if (isRunningInExpoGo()) return null;
-    const token = await withDeadline(Notifications.getDevicePushTokenAsync(), TOKEN_WAIT_MS).catch(
-      () => null,
-    );
+    const token = await withTimeout(Notifications.getDevicePushTokenAsync(), TOKEN_WAIT_MS).catch(() => null);
     return token && String(token.data);
   },
 
-  dropPushToken: () => withDeadline(Notifications.unregisterForNotificationsAsync(), TOKEN_WAIT_MS),
+  dropPushToken: () => withTimeout(Notifications.unregisterForNotificationsAsync(), TOKEN_WAIT_MS),
 
   async pending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
