@@ -27,7 +27,7 @@ function keepOnly(item: Item, parts: Series[], details: Partial<Done>): Step {
   return parts.length > 0 ? done('changed', spreadOver(item, parts), details) : cancel(item);
 }
 
-function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step {
+function skipOccurrences(item: Item, occurrences: Occurrence[]): Step {
   if (!item.rrule) return cancel(item);
   const originals = occurrences.map(({ originalStart }) => originalStart);
   const [only] = originals.length === 1 ? originals : [];
@@ -40,7 +40,7 @@ function skip(item: Item, occurrences: Occurrence[], situation: Situation): Step
 function skipOne(item: Item, { occurrence }: Removal, situation: Situation): Step {
   const found = occurrencesAt(item, occurrence, situation);
   return found.length > 0
-    ? skip(item, found, situation)
+    ? skipOccurrences(item, found)
     : unchanged(whyNoOccurrence(item, occurrence, situation));
 }
 
@@ -58,7 +58,7 @@ function skipRange(item: Item, { range }: Removal, situation: Situation): Step {
 
   const found = occurrencesBetween(item, from, to);
   if (found.length === 0) return unchanged(`${named(item)} has nothing to skip ${days}.`);
-  if (found.length < LIMITS.occurrencesAhead) return skip(item, found, situation);
+  if (found.length < LIMITS.occurrencesAhead) return skipOccurrences(item, found);
 
   // Too many to skip one by one, so the series stops and a new one takes up after the break.
   const { before, after } = splitSeries(item, from);

@@ -16,7 +16,7 @@ import type { Situation, Step } from './step.ts';
 import { dayWords, named, timeWords } from './words.ts';
 
 /** The series with the end that the update asks for. A new pattern takes its end by itself. */
-function withEnd(item: Item, { until, schedules }: Update, situation: Situation) {
+function applyEndDate(item: Item, { until, schedules }: Update) {
   const asItIs = { parts: [item], changes: [] };
   if (until === undefined || schedules || (until === null && !item.rrule)) return asItIs;
   if (!item.rrule) throw new BrollyError('refused', `${named(item)} doesn't repeat, so it has no end date.`);
@@ -53,7 +53,7 @@ function divide(item: Item, parts: Series[], update: Update, situation: Situatio
 }
 
 export function updateItem(item: Item, update: Update, situation: Situation): Step {
-  const ended = withEnd(item, update, situation);
+  const ended = applyEndDate(item, update);
   const { earlier, affected } = divide(item, ended.parts, update, situation);
   // A new pattern can take up a series that has run out, as if in place of a part with no dates.
   if (affected.length === 0 && update.schedules) affected.push(endingAt(item, Date.parse(item.startAt) - 1));

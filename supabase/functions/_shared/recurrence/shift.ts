@@ -1,6 +1,5 @@
 // A whole series moved earlier or later, across midnight too.
 import type { Lead, Series } from '../schemas/item.ts';
-import { LIMITS } from '../schemas/limits.ts';
 import type { DateRange, LocalDate, LocalTime } from '../schemas/time.ts';
 import type { Schedule } from '../schemas/tools.ts';
 import { dateOf, DAY, HOUR, localOf, midnightOf, MINUTE } from '../time/local.ts';

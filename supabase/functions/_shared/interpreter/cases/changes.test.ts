@@ -152,6 +152,10 @@ change gym to tuesdays and thursdays at 7am from tuesday
 work 4 on 4 off from monday 7am to 7pm » push all work back a day
   Event “Work”: Every 8 days at 7:00 AM, starting 19 January + Every 8 days at 7:00 AM, starting 20 January + Every 8 days at 7:00 AM, starting 21 January + Every 8 days at 7:00 AM, starting 22 January; 12 hours
 `,
+  'a reason without punctuation': `
+no tennis saturday shes got a fever
+  Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

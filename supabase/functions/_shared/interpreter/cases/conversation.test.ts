@@ -175,6 +175,14 @@ am I swimming friday
 What's on friday? Anything in the morning?
   Lists Gym (Fri 15 Jan)
 `,
+  'an invite to an unsaved event': `
+invite Priya for coffee on friday » 11
+  Event “Coffee”: Fri 15 Jan at 11:00 AM; invites Priya Nair
+`,
+  'a finished activity': `
+just got off a 12 hour shift im dead
+  Nothing changes
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -177,6 +177,18 @@ hotel check in friday 3pm
 remind me to have lunch at 1pm
   Reminder “Have lunch”: Tue 12 Jan at 1:00 PM
 `,
+  'an interval within a period that has begun': `
+budget sync every other friday at 2 for the rest of the year
+  Event “Budget sync”: Every other Friday at 2:00 PM, starting 15 January, until 31 December
+sauna every other wednesday at 6pm this month
+  Event “Sauna”: Every other Wednesday at 6:00 PM, starting 13 January, until 31 January
+sauna every 3 days at 6pm this month
+  Event “Sauna”: Every 3 days at 6:00 PM, starting 12 January, until 31 January
+sauna every other day at 7am this week
+  Event “Sauna”: Every other day at 7:00 AM, starting 13 January, until 17 January
+sauna every other day at 7am in february
+  Event “Sauna”: Every other day at 7:00 AM, starting 1 February, until 28 February
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

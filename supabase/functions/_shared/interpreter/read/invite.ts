@@ -2,7 +2,7 @@
 import { wordsOf } from '../../memory/keywords.ts';
 import { LIMITS } from '../../schemas/limits.ts';
 import { withinTitle } from '../find/names.ts';
-import { isSaved } from '../find/targets.ts';
+import { isKnown, isSaved } from '../find/targets.ts';
 import { IT, type Request } from '../requests.ts';
 import type { Scene } from '../scene.ts';
 import { isContentWord } from '../spans/site.ts';
@@ -111,7 +111,9 @@ export function readInvite(clause: Clause, scene: Scene): Request[] | null {
   const { ref } = readReference(naming, scene);
   const event = clauseOf(naming, clause.link);
   // "Invite Sam to dinner on Friday at 7" makes the dinner if there is none.
-  if (ref.name && event.timing.says.time && !isSaved(ref, scene)) {
+  const { time, day } = event.timing.says;
+  const isNewEvent = time ? !isSaved(ref, scene) : day && !isKnown({ ...ref, when: undefined }, scene);
+  if (ref.name && isNewEvent) {
     return [
       { ...readCreate(event, scene), form: 'command' },
       { type: 'invite', ref: IT, friends },

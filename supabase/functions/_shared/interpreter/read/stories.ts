@@ -6,7 +6,7 @@ import { PLAN_STATEMENT } from './title.ts';
 
 const PAST_VERB = `(was|were|wasn't|weren't|had|did|didn't|went|woke|came|saw|ate|met|slept|forgot|missed
   |took|ran|felt|fell|spent|stayed|ended|finished|started|arrived|happened|lasted|kept|wore|bought|used to
-  |(could|should|would) have been|been up|got (up|home|back|in|[~ly|so] (soaked|drenched|caught|stuck|lost|wet)))`;
+  |(could|should|would) have been|been up|got (off|out of|done|up|home|back|in|[~ly|so] (soaked|drenched|caught|stuck|lost|wet)))`;
 const PAST = phrase(`${PAST_VERB}|# [more] (days|sleeps|weeks) (until|to go)
   |(i|we|he|she|they) [just|already|finally|only|almost|nearly] (~ed|left|made|won|lost|drove)`);
 const LAST_DAY = phrase(`yesterday|ago|last (${WEEKDAY}|~day's|week's|night's|weekend|week|night|time|year)`);

@@ -65,9 +65,15 @@ function lastMoment({ end, endClock }: When, calendar: Calendar, from: number): 
   return endClock ? day + readHour(endClock, { clock24: calendar.style.clock24 }) * MINUTE : endOfDay(day);
 }
 
+/** Undefined once the first of `periods` has begun, so that an interval counts from the next occurrence. */
+function getFutureStart(periods: Run[], { today }: Calendar): number | undefined {
+  const start = Math.min(...periods.map(({ from }) => from));
+  return start > today ? start : undefined;
+}
+
 export function boundsOf({ within = [], firstDay }: Pattern, when: When, calendar: Calendar): Bounds {
   const start = when.start && startRun(when.start, calendar);
-  const opens = within.length > 0 ? Math.min(...within.map((run) => run.from)) : firstDay;
+  const opens = within.length > 0 ? getFutureStart(within, calendar) : firstDay;
   const closes = within.length > 0 ? endOfDay(Math.max(...within.map((run) => run.to))) : Infinity;
   const from = start ? Math.max(start.from, opens ?? -Infinity) : opens;
 
