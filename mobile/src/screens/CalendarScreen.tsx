@@ -72,6 +72,8 @@ export function CalendarScreen() {
         data={day.entries}
         keyExtractor={(entry) => entry.itemId + entry.originalStart}
         renderItem={({ item }) => <EntryRow entry={item} />}
+        // A change of day remounts every row in the window, which is 21 screens by default.
+        windowSize={3}
         ListHeaderComponent={top}
         ListEmptyComponent={nothing}
         ListFooterComponent={day.more ? rest : null}
