@@ -11,12 +11,16 @@ import { readUndo } from './read/undo.ts';
 import { sceneOf } from './scene.ts';
 import { toWords } from './words/words.ts';
 
+/** A longer message is a new topic. This fits the longest answer, a list of 60 excluded dates. */
+const MAX_ANSWER_TOKENS = 250;
+
 export function interpret(text: string, context: ModelContext): ModelAnswer {
   const [words, scene] = [toWords(text), sceneOf(context)];
   if (readUndo(words) === 'mixed') {
     return { calls: [], text: 'Nothing has changed yet. Please send “undo” on its own, and then the rest.' };
   }
-  const answered = context.question && resume(text.trim(), context.question, scene);
+  const question = words.length <= MAX_ANSWER_TOKENS ? context.question : null;
+  const answered = question && resume(text.trim(), question, scene);
   return answered ?? run(readMessage(words, scene), scene);
 }
 

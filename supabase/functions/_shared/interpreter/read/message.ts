@@ -6,13 +6,12 @@ import { lastMessage, type Scene } from '../scene.ts';
 import { textOf } from '../text/tokenise.ts';
 import { says, type Slot } from '../when/index.ts';
 import type { Words } from '../words/phrase.ts';
-import { Timing } from '../words/timing.ts';
 import { quoted, toWords } from '../words/words.ts';
 import { followUp } from './follow-up.ts';
 import { EVENT_NOUN, isIdea, type Said } from './join-plans.ts';
 import { joinRequests } from './join.ts';
 import { readClause } from './request.ts';
-import { segmentsOf } from './segments.ts';
+import { checkSizeLimits, TOO_MANY_ITEMS } from './size-limits.ts';
 import { splitClauses } from './split.ts';
 import { isSpeech } from './stories.ts';
 import { attachWeather } from './weather/attach.ts';
@@ -20,12 +19,6 @@ import { readWeatherFollowUp } from './weather/follow-up.ts';
 import { liftWeather } from './weather/lift.ts';
 
 const LONGEST_FOLLOW_UP = 12;
-/** Room for every item to have a few commas of its own. */
-const MOST_SEGMENTS = 4 * LIMITS.itemsPerMessage;
-const TOO_MANY: Request = {
-  type: 'remark',
-  text: `One message can hold up to ${LIMITS.itemsPerMessage} items, so I haven't saved any. Please send them in parts.`,
-};
 
 function readParts(words: Words, scene: Scene, expect?: Slot): Said[] {
   const clauses = splitClauses(words, scene, expect).filter(({ link }) => link !== 'reason');
@@ -48,7 +41,7 @@ function essentials(parts: Said[]): Request[] {
   const requests = parts.map(({ request }) => request);
   const real = requests.filter((request) => request.type !== 'talk' && !isIdea(request));
   const sure = real.filter(({ type }) => type !== 'doubt');
-  if (sure.filter(({ type }) => type === 'create').length > LIMITS.itemsPerMessage) return [TOO_MANY];
+  if (sure.filter(({ type }) => type === 'create').length > LIMITS.itemsPerMessage) return [TOO_MANY_ITEMS];
   if (sure.length > 0) return [...sure, ...parts.flatMap(leftOut)];
   if (real.length > 0) return real.slice(0, 1);
 
@@ -60,7 +53,8 @@ function essentials(parts: Said[]): Request[] {
 }
 
 function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
-  if (words.length > MOST_SEGMENTS && segmentsOf(new Timing(words)).length > MOST_SEGMENTS) return [TOO_MANY];
+  const refusal = checkSizeLimits(words);
+  if (refusal) return [refusal];
   const weather = liftWeather(words, scene);
   const checked = weather && attachWeather(weather, readParts(weather.rest, scene, expect), scene);
   const requests = essentials(checked ?? readParts(words, scene, expect));

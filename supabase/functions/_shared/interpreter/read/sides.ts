@@ -32,6 +32,8 @@ const ONE_WEEK = phrase('(this|next) week');
 const FROM_WEEK = phrase('(from|starting|after|until|to|of) (this|next) (week|month)');
 /** A name is short, so the "to" that ends it is among the first few. */
 const MOST_GAPS = 4;
+/** The number of tokens after "to" that are parsed to see whether a time follows. */
+const LOOKAHEAD_TOKENS = 20;
 
 /** A bare "3" is a time only with a preposition before it. */
 export const asClock = (words: Words): Words => {
@@ -58,7 +60,7 @@ export function splitAtTo(words: Words): Sides | null {
   const gap = TO.findAll(words)
     .slice(0, MOST_GAPS)
     .filter(({ to }) => words[to - 1]?.normal !== 'for' || !PLAIN_TO.find(words, to))
-    .find(({ to }) => opensWithTime(words.slice(to)));
+    .find(({ to }) => opensWithTime(words.slice(to, to + LOOKAHEAD_TOKENS)));
   return gap ? { naming: withOldTime(words.slice(0, gap.from)), news: words.slice(gap.to) } : null;
 }
 

@@ -70,9 +70,11 @@ function spanOf(candidate: Candidate): Span {
   };
 }
 
-function tooMuch(tokens: readonly Token[]): Span[] {
-  const question = 'That has more times and dates than I can follow at once. Can you send it in parts?';
-  const said = { doubt: { slot: 'time' as const, question, chips: [] } };
+export const TOO_MANY_SPANS =
+  'That has more times and dates than I can follow at once. Can you send it in parts?';
+
+function buildOverflowSpans(tokens: readonly Token[]): Span[] {
+  const said = { doubt: { slot: 'time' as const, question: TOO_MANY_SPANS, chips: [] } };
   return [{ kind: 'time', from: tokens.length - 1, to: tokens.length, latent: false, said, text: '' }];
 }
 
@@ -80,10 +82,10 @@ function tooMuch(tokens: readonly Token[]): Span[] {
 export function readSpans(tokens: readonly Token[], { taken, expect }: Options = {}): Span[] {
   const sentence = withoutNames(sentenceOf(tokens, taken));
   const clauses = findClauses(sentence, GRAMMAR);
-  if (!clauses) return tooMuch(tokens);
+  if (!clauses) return buildOverflowSpans(tokens);
   clauses.push(...findPlaceZones(sentence, clauses));
   const selected = selectClauses(clauses, tokens.length, ASKS_ABOUT_SERIES.includes(expect));
-  if (selected.length > MOST_SPANS) return tooMuch(tokens);
+  if (selected.length > MOST_SPANS) return buildOverflowSpans(tokens);
 
   const numbers = clauses.filter(({ kind }) => kind === 'number');
   const candidates = candidatesOf(selected.map((clause) => withNumber(clause, numbers, expect)));

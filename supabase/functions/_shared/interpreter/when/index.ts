@@ -1,5 +1,5 @@
 // The time grammar: tokens → spans → a When → schedules, periods and moves, or a question.
-export { readSpans } from '../spans/read.ts';
+export { readSpans, TOO_MANY_SPANS } from '../spans/read.ts';
 export type { Span, SpanKind, Stretch } from '../spans/span.ts';
 export type { Ask, Slot } from '../spans/values.ts';
 export { findUnread } from './audit.ts';
