@@ -3,7 +3,10 @@ import { keywordsOf, wordsOf } from './keywords.ts';
 
 /** What a person or a pet has only one of. */
 const ATTRIBUTE =
-  /^my (.*\b(?:name|birthday|anniversary|age|address|postcode|number|email|size|job|doctor|gp|dentist|vet|teacher|boss|manager)|favou?rite .+?) (?:is|are) /;
+  /^my (.*\b(?:name|birthday|anniversary|age|address|postcode|number|email|size|job)|favou?rite .+?) (?:is|are) /;
+/** Matches the identity of a provider ("my gym is Forge"), but not a predicate ("my gym is closed on Sundays"). */
+const PROVIDER =
+  /^my (.*\b(?:doctor|gp|dentist|vet|teacher|boss|manager|gym|pharmacy|school|bank|hairdresser|barber|optician)) is (?!(?:closed|shut|open|away|off|on|in|at|near|next|only|not|very|too|always|never|usually|busy|\d+)\b)/;
 const NAMED = /^my (.+) is (?:called|named) /;
 const PLACE_OR_JOB =
   /^i (?:(live) (?:in|at)|(work) (?:at|for)|(work (?:as|in))) (?!\d|night|the (?:morning|afternoon|evening))/;
@@ -24,7 +27,7 @@ function keyOf(text: string): string {
 
   const named = NAMED.exec(words);
   if (named) return `has ${topicOf(`${named[1]} name`)}`;
-  const attribute = ATTRIBUTE.exec(words);
+  const attribute = ATTRIBUTE.exec(words) ?? PROVIDER.exec(words);
   if (attribute) return `has ${topicOf(attribute[1] ?? '').replace('favorite', 'favourite')}`;
   const placeOrJob = PLACE_OR_JOB.exec(words);
   if (placeOrJob && !words.includes('day')) return `does ${placeOrJob.slice(1).join(' ')}`;

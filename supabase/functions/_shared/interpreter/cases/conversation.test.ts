@@ -183,6 +183,30 @@ invite Priya for coffee on friday » 11
 just got off a 12 hour shift im dead
   Nothing changes
 `,
+  'an adjacent period': `
+whats on wed » what about the day after
+  Lists Dentist (Thu 14 Jan)
+whats on fri » and the day before?
+  Lists Dentist (Thu 14 Jan)
+whats on wed » and the next day » and the day after that
+  Lists Gym (Fri 15 Jan), Lunch with Omar (Fri 15 Jan)
+whats on next week » and the week after
+  Lists Gym (Mon 25 Jan), Guitar lesson (Tue 26 Jan), Gym (Wed 27 Jan), Flight to Lisbon (Thu 28 Jan), Gym (Fri 29 Jan), Tennis (Sat 30 Jan)
+`,
+  'a provider fact': `
+remember my gym is Forge » remember my gym is Pulse now
+  Remembers “My gym is Pulse now”
+remember my dentist is Dr Shah » remember my dentist is closed on Fridays
+  Remembers “My dentist is closed on Fridays”. Remembers “My dentist is Dr Shah”
+`,
+  'indirect wording': `
+invite Priya on my game night
+  Event “Game night”: Fri 22 Jan at 7:30 PM; invites Priya Nair
+The dentist has changed my appointment to Friday at 3.20
+  Event “Dentist”: Fri 15 Jan at 3:20 PM
+longest week ever. so happy its friday
+  Nothing changes
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

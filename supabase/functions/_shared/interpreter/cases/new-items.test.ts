@@ -189,6 +189,26 @@ sauna every other day at 7am this week
 sauna every other day at 7am in february
   Event “Sauna”: Every other day at 7:00 AM, starting 1 February, until 28 February
 `,
+  'a start date in a later clause': `
+duty every 4th day at 08:00, first is on 30 january
+  Event “Duty”: Every 4 days at 8:00 AM, starting 30 January
+duty every 4th day at 08:00, the first on 30 january
+  Event “Duty”: Every 4 days at 8:00 AM, starting 30 January
+duty every 4th day at 08:00, next is on 30 january
+  Event “Duty”: Every 4 days at 8:00 AM, starting 30 January
+duty every 4th day at 08:00, they want me there on 30 january
+  Asks [Go ahead without that] [Never mind]
+duty every 4th day at 08:00, they want me there on 30 january » 30 january
+  Event “Duty”: Every 4 days at 8:00 AM, starting 30 January
+duty every other monday at 08:00, my turn comes on 25 january » starting 25 january
+  Event “Duty”: Every other Monday at 8:00 AM, starting 25 January
+`,
+  'a remark after the title': `
+remind me mondays at 8pm to put the bins out, missed them twice now
+  Reminder “Put the bins out”: Every Monday at 8:00 PM
+remind me at 10pm to hide the presents, kids nearly caught me
+  Reminder “Hide the presents”: Tue 12 Jan at 10:00 PM
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

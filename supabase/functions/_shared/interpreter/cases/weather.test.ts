@@ -101,6 +101,14 @@ add a cold warning for the gym, 2 degrees
 forecast before the dentist
   Event “Dentist”: Thu 14 Jan at 9:30 AM; Send the forecast 1 hour before
 `,
+  'a replaced check': `
+check for rain 1 hour before tennis » better do the rain check 90 minutes before
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 1 hour 30 minutes before
+check for rain before tennis » swap the rain check for a full forecast
+  Event “Tennis”: Every Saturday at 10:00 AM; Send the forecast 1 hour before
+send me the forecast before tennis » replace the forecast with a snow check
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for snow 1 hour before
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

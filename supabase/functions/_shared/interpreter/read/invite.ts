@@ -36,7 +36,7 @@ const WORDINGS: Wording[] = [
   { opens: phrase(`send [out] ${INVITE} for`), between: phrase('to'), reversed: true, sure: true },
   {
     opens: phrase(`invite|inv|send [out] ${INVITE} [to]`),
-    between: phrase(`[along|over] (to [${COMING}]|for)`),
+    between: phrase(`[along|over] (to [${COMING}]|for|(on|at) (my|our))`),
     sure: true,
   },
   { opens: phrase('send|shoot|give|get|drop'), between: phrase(`${INVITE} [to|for]`) },

@@ -64,6 +64,20 @@ const limitInAside: Rule = (first, second, scene) => {
     : null;
 };
 
+/** A date beside a series with an interval and no start may set its phase, so it must not be discarded. */
+const flagPossibleStart: Rule = (first, { request: later, clause }) => {
+  const { request } = first;
+  if (request.type !== 'create' || request.when.start) return null;
+  const hasInterval = request.when.timings.some(
+    ({ repeat, days }) => (repeat?.every?.count ?? 1) > 1 && !days,
+  );
+  const { day, time } = clause.timing.says;
+  const isStatement = isAside(later) || (later.type === 'create' && later.form !== 'command');
+  return hasInterval && day && !time && isStatement
+    ? [{ ...first, request: { ...request, unread: { text: textOf(clause.words) } } }]
+    : null;
+};
+
 /** "Delete the reminder, we went to Costco." */
 const nameInReason: Rule = (first, second, scene) => {
   const { request } = first;
@@ -194,6 +208,7 @@ const reasonBeside: Rule = (first, second, scene) => {
 
 const RULES = [
   limitInAside,
+  flagPossibleStart,
   nameInReason,
   topicBefore,
   leadOnSaved,

@@ -7,6 +7,7 @@ import { textOf } from '../text/tokenise.ts';
 import { says, type Slot } from '../when/index.ts';
 import type { Words } from '../words/phrase.ts';
 import { quoted, toWords } from '../words/words.ts';
+import { readAdjacentPeriod } from './adjacent-period.ts';
 import { followUp } from './follow-up.ts';
 import { EVENT_NOUN, isIdea, type Said } from './join-plans.ts';
 import { joinRequests } from './join.ts';
@@ -66,6 +67,9 @@ function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
 }
 
 function readAfterLast(words: Words, scene: Scene): Request[] {
+  const question = readAdjacentPeriod(words, scene, (earlier) => readAlone(earlier, scene).at(-1));
+  if (question) return [question];
+
   const checks = readWeatherFollowUp(words, scene);
   const requests = checks ?? readAlone(words, scene);
   const [first] = requests;

@@ -17,7 +17,7 @@ import { isHearsay } from './stories.ts';
 const MOVED = `[is|are|was|has|have|got] [just|now] [been|being|getting] (moved|moving|moves|rescheduled|changed
   |changing|pushed|postponed|shifted|switched|switching|bumped|delayed|brought)`;
 const WAS_MOVED = phrase(
-  `${MOVED}|(must|should|(has|needs|will have|will need) to) ((go|move|shift|change) to|move|be ${MOVED})
+  `${MOVED} [(my|our|the) (appointment|booking|slot|session|visit|time|date)]|(must|should|(has|needs|will have|will need) to) ((go|move|shift|change) to|move|be ${MOVED})
   |[has|have] [got|given|gave|offered] [me|us] a (new|different) (time|date|day|slot) [of|,|:|-]`,
 );
 const THEY_MOVED = phrase(`(i|we|they|he|she|i've|we've|they've) ${MOVED} [me|us]`);

@@ -36,7 +36,7 @@ const SENTENCE =
     |it'll|he|he's|she|she's|they|they're|you|that's|that (is|was|will|goes|lasts)|there's|(my|our
     |the) _ [_] [_] (is|are|was|has|will)|last (time|year) (i|we|it)|can't|already|${DO_NOT}|no need|should be|${NEVER_MIND}) _
   |[so|very|super|really] (excited|nervous|important|urgent)|finally|wish me luck|fingers crossed|yay
-  |woohoo|ugh|as usual`);
+  |woohoo|ugh|as usual|{,} ((missed|forgot|keep (missing|forgetting)) (it|them)|[_] (nearly|almost) _ (me|it|them|us))`);
 const ASKS_OUTRIGHT = phrase(`{and|also|then|plus} (${ASKING}|also)`);
 const CORRECTING = phrase(`{no|oh|,} ${CORRECTION}`);
 const CARRIES_ON = phrase('with|at|in|on|for|to|from|about|only|just|except|not|instead');

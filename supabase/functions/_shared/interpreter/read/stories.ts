@@ -28,7 +28,7 @@ const REMARK = phrase(`can't (believe|wait|sleep|stand|imagine)|looking forward|
     |great|good|bad|nice|fun|awful|terrible|rough|hard|brutal|boring|lovely|beautiful|sunny|raining
     |snowing|cold|hot|freezing|dark|long day|favourite|favorite|overrated)`);
 const FEELING = phrase(
-  `dreading|(nervous|anxious|worried|stressed|excited|hyped|stoked|buzzing|pumped|psyched) (for|about)`,
+  `dreading|(happy|glad|thank (god|goodness)) it's|(nervous|anxious|worried|stressed|excited|hyped|stoked|buzzing|pumped|psyched) (for|about)`,
 );
 const TELLING_THE_TIME = phrase(`(it's|it is) [only|already|almost|nearly] (#|${WEEKDAY}|noon|midnight)`);
 const NEGATION =

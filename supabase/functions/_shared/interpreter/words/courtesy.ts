@@ -55,13 +55,14 @@ const CLOSING =
 const SPOKEN = phrase(`(say|saying|give|send|tell _) (${THANKS}|sorry)`);
 const ABOUT_THANKS = phrase('thank you (card|cards|note|notes|letter|letters|gift|dinner|lunch|drinks)');
 
-/** With no comma after it, "no" is still an interjection before a command. */
-const NO_THEN_COMMAND = phrase(
-  'no [just|please] (cancel|delete|remove|scrap|move|change|make|put|skip) (it|that|this|them|the|my)',
+/** Before a command, these words are interjections even without a comma. */
+const PREFIXED_COMMAND = phrase(
+  `(no|better|rather) [just|please] (cancel|delete|remove|scrap|move|change|make|put|skip|do|check|set|send|run)
+  (it|that|this|them|the|my|for)`,
 );
 
 function dropOpening(words: Words): Words {
-  if (NO_THEN_COMMAND.opens(words)) return words.slice(1);
+  if (PREFIXED_COMMAND.opens(words)) return words.slice(1);
   return ABOUT_THANKS.opens(words) ? words : (OPENING.after(words) ?? words);
 }
 

@@ -19,8 +19,8 @@ const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification
 const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}
   |[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also
     |if|say} ${SIGNAL}}`;
-const ARTICLES =
-  '{the|a|an|any|my|that|this|all|both|also|quick|little|full|possible|some|chance of|risk of|temperature|temps}';
+export const ARTICLES =
+  '{the|a|an|any|my|that|this|all|both|also|quick|little|full|general|whole|proper|possible|some|chance of|risk of|temperature|temps}';
 
 export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|advise|nudge|update|buzz|remind) ${ME}
   |let ${ME} know|lemme know|lmk|[(give|send) ${ME}] [a] heads [-] up|give ${ME} a (shout|warning)
@@ -69,7 +69,7 @@ export const FORMS: Form[] = [
   },
   {
     wording: phrase(`threshold to|${CHANGE} (the|that|my) (check|threshold
-      |(${SIGNAL}|temperature) ${NOUN} [(to|for|with) {${GLUE}} ${SIGNALS} [${NOUN}]])`),
+      |(${SIGNAL}|temperature) (${NOUN}|[${NOUN}] (to|for|with) {${GLUE}} ${ARTICLES} ${SIGNALS} [${NOUN}]))`),
     action: 'change',
   },
   IF_FORM,

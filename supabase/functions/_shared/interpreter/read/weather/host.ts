@@ -16,6 +16,7 @@ const ANY_PLAN =
   phrase(`{the|my|our|each|every|that|this|it|his|her|their} {game|games|match|matches|session|sessions
   |practice|event|outing|thing|day|start|starts|begins|kick [-] off|kickoff|(i|we) (go|start|play|leave)}`);
 const HAS_PLAN = phrase(`${I_HAVE}|${I_AM} ~ing`);
+const ADVERBS = phrase('{better|best|rather|maybe|perhaps|instead|ideally|probably|preferably|,}');
 const KEEPING = phrase('keep|leave');
 const MAX_LABEL_WORDS = 2;
 const MAX_NAME_COUNT = 4;
@@ -37,6 +38,7 @@ export function findHostReference({ clause: { words } }: Said, whole: Words, sce
   const { ref } = readReference(words, scene);
   if (KEEPING.opens(words)) return IT;
   if (!ref.name) return ref;
+  if (ADVERBS.covers(words)) return IT;
   const objects = findPrepositionObjects(words, whole);
   const names = objects.filter((name) => !ANY_PLAN.covers(name));
   const isGeneral = objects.length > 0 && names.length === 0;

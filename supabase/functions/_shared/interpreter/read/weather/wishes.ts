@@ -2,7 +2,7 @@
 import type { Units } from '../../../schemas/account.ts';
 import type { WeatherWish } from '../../requests.ts';
 import { phrase, type Words } from '../../words/phrase.ts';
-import { SIGNAL } from './forms.ts';
+import { ARTICLES, SIGNAL } from './forms.ts';
 import type { Mention } from './mentions.ts';
 import { nearestOf, type Outline } from './outline.ts';
 import { temperatureAt, UNIT } from './signals.ts';
@@ -16,7 +16,7 @@ export interface PlacedWish {
 const REJECTING = phrase(
   `${SIGNAL} {,|check|alert|warning} (not|instead of|rather than) {for|if|it|it's|the|a}`,
 );
-const REPLACED_BY = phrase(`${SIGNAL} [_] (to|with|for) [a|an|the] ${SIGNAL}`);
+const REPLACED_BY = phrase(`${SIGNAL} [_] (to|with|for) ${ARTICLES} ${SIGNAL}`);
 const REJECTED_FIRST = phrase(`not ${SIGNAL} {,|but|-} ${SIGNAL}`);
 const INSTEAD = phrase('instead');
 const WARNING = phrase('warning|warnings|alert|alerts|watch');
@@ -52,7 +52,9 @@ const isVague = ({ rule, threshold }: WeatherWish): boolean =>
 /** In "check the weather for snow" and "if it's cold, say under 5", the second word says what the first means. */
 function isSpelledOut(wish: WeatherWish, all: WeatherWish[], forecastToo: boolean): boolean {
   if (!isVague(wish) || wish.action === 'remove') return false;
-  const others = all.filter((other) => other !== wish && other.offsetMin === wish.offsetMin);
+  const others = all.filter(
+    (other) => other !== wish && other.action !== 'remove' && other.offsetMin === wish.offsetMin,
+  );
   if (wish.rule === 'weather') return others.some(({ rule }) => rule !== 'weather');
   if (wish.rule === 'any_summary') return forecastToo && others.some((other) => !isVague(other));
   return others.some((other) => other.rule === wish.rule && !isVague(other));

@@ -84,6 +84,7 @@ const BOUNDS = [
     .inSeries()
     .where(opensClause),
   clause('bound', 'next|first! on|due|is|due_on <date>', startsOn).inSeries(),
+  clause('bound', 'the? next|first! is|being|will_be|:? on? <date>', startsOn).inSeries().where(opensClause),
   clause('bound', `${STARTING}? after! <days>`, (days) => ({ start: offset(days, 1) })).where(
     not(isPossessive),
   ),
