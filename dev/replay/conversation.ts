@@ -2,9 +2,16 @@
 import { z } from 'zod';
 import { toSeries } from '../../supabase/functions/_shared/recurrence/series.ts';
 import { units, type Fact } from '../../supabase/functions/_shared/schemas/account.ts';
-import { category, itemKind, type Item } from '../../supabase/functions/_shared/schemas/item.ts';
+import { category, itemKind, weatherRule, type Item } from '../../supabase/functions/_shared/schemas/item.ts';
 import { localDateTime, timeZone } from '../../supabase/functions/_shared/schemas/time.ts';
 import { isoOf, toInstant } from '../../supabase/functions/_shared/time/zone.ts';
+
+const givenCondition = z.object({
+  rule: weatherRule,
+  offsetMin: z.int(),
+  threshold: z.number().nullable().default(null),
+  alwaysAlert: z.boolean().default(true),
+});
 
 const givenItem = z.object({
   kind: itemKind,
@@ -14,6 +21,7 @@ const givenItem = z.object({
   rrule: z.string().nullish(),
   durationMin: z.int().nullish(),
   location: z.string().nullish(),
+  conditions: z.array(givenCondition).default([]),
 });
 
 export const conversation = z.object({
@@ -35,7 +43,7 @@ export const conversation = z.object({
 export type Conversation = z.infer<typeof conversation>;
 
 export const givenItems = ({ given, timeZone: zone }: Conversation, ownerId: string): Item[] =>
-  given.items.map(({ start, rrule, durationMin, location, ...named }) => ({
+  given.items.map(({ start, rrule, durationMin, location, conditions, ...named }) => ({
     ...named,
     ...toSeries({ start, rrule: rrule ?? undefined }, zone),
     id: crypto.randomUUID(),
@@ -49,7 +57,12 @@ export const givenItems = ({ given, timeZone: zone }: Conversation, ownerId: str
     status: 'active',
     version: 1,
     anchor: null,
-    conditions: [],
+    conditions: conditions.map((condition) => ({
+      ...condition,
+      id: crypto.randomUUID(),
+      lastRunAt: null,
+      lastResult: null,
+    })),
     invites: [],
   }));
 
