@@ -209,6 +209,10 @@ remind me mondays at 8pm to put the bins out, missed them twice now
 remind me at 10pm to hide the presents, kids nearly caught me
   Reminder “Hide the presents”: Tue 12 Jan at 10:00 PM
 `,
+  'a verb before a relative date': `
+plumber coming day after tomorrow 1-3pm
+  Event “Plumber coming”: Thu 14 Jan at 1:00 PM; 2 hours
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

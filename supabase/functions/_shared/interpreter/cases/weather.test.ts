@@ -109,6 +109,46 @@ check for rain before tennis » swap the rain check for a full forecast
 send me the forecast before tennis » replace the forecast with a snow check
   Event “Tennis”: Every Saturday at 10:00 AM; Check for snow 1 hour before
 `,
+  'a title that modifies a check': `
+warn me before tennis if it's above 28 » Change the tennis heat warning to above 32.
+  Event “Tennis”: Every Saturday at 10:00 AM; Warn if above 32 °C, 1 hour before
+warn me before tennis if it's below 3 » change my tennis cold alert to 0
+  Event “Tennis”: Every Saturday at 10:00 AM; Warn if below 0 °C, 1 hour before
+check for rain before tennis » move the tennis rain check to 2 hours before
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 2 hours before
+check for rain before tennis » change the tennis rain check to snow
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for snow 1 hour before
+send me the forecast before tennis » what's next » send the tennis forecast 3 hours before instead
+  Event “Tennis”: Every Saturday at 10:00 AM; Send the forecast 3 hours before
+check for rain before tennis » quit the tennis rain alerts
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 1 hour before
+check for rain before tennis » skip the tennis rain check this week
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 1 hour before
+check for rain before tennis » move the tennis rain check to 8am
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 2 hours before
+check for rain before tennis » move the rain check to 8am
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 2 hours before
+check for rain before tennis » change tennis from rain to snow
+  Event “Tennis”: Every Saturday at 10:00 AM; Check for rain 1 hour before. Asks [Go ahead without that] [Never mind]
+check for rain before tennis » cancel tennis on saturday bad weather
+  Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan; Check for rain 1 hour before
+`,
+  'a removal by compound name reverts the first message only': `
+check for rain before tennis » remove the tennis rain check
+  Nothing changes
+check for rain before guitar » turn off my guitar lesson weather alert
+  Nothing changes
+send me the forecast before tennis » what's next » remove the tennis forecast
+  Nothing changes
+sales forecast friday 3pm » cancel the sales forecast
+  Nothing changes
+check for rain before lunch with Omar » delete the lunch with Omar rain check
+  Nothing changes
+check for rain before game night » turn the game night rain alert off
+  Nothing changes
+check for rain before tennis » cancel tennis's weather check
+  Nothing changes
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -16,6 +16,7 @@ import { checkSizeLimits, TOO_MANY_ITEMS } from './size-limits.ts';
 import { splitClauses } from './split.ts';
 import { isSpeech } from './stories.ts';
 import { attachWeather } from './weather/attach.ts';
+import { checkCompoundRemoval, expandCompoundCheck } from './weather/compound.ts';
 import { readWeatherFollowUp } from './weather/follow-up.ts';
 import { liftWeather } from './weather/lift.ts';
 
@@ -56,9 +57,11 @@ function essentials(parts: Said[]): Request[] {
 function readAlone(words: Words, scene: Scene, expect?: Slot): Request[] {
   const refusal = checkSizeLimits(words);
   if (refusal) return [refusal];
-  const weather = liftWeather(words, scene);
+  const weather = liftWeather(expandCompoundCheck(words, scene), scene);
   const checked = weather && attachWeather(weather, readParts(weather.rest, scene, expect), scene);
   const requests = essentials(checked ?? readParts(words, scene, expect));
+  const ambiguity = checkCompoundRemoval(words, requests, scene);
+  if (ambiguity) return [ambiguity];
   // A secret with no time beside it is no plan. Saving it lets the server say why it will not.
   const planned = requests.some((request) => request.type !== 'create' || says(request.when).time);
   return !planned && holdsSecret(textOf(words))

@@ -17,6 +17,7 @@ import { readRemove } from './remove.ts';
 import { asClock, readSides, splitAfterName, splitAtTo } from './sides.ts';
 import { isSpeech } from './stories.ts';
 import { titleText } from './title.ts';
+import { findSignals } from './weather/signals.ts';
 
 const MOVING =
   phrase(`(move|reschedule|change|push|shift|switch|bump|postpone|prepone|delay|defer|bring|pull|update
@@ -41,7 +42,9 @@ function readNewName(clause: Clause, words: Words, scene: Scene): ChangeRequest 
   const { ref } = readReference(words.slice(0, gap.from), scene);
   const { rest, when } = new Timing(words.slice(gap.to));
   if (rest.length === 0 || !isKnown(ref, scene) || (ref.sort && !ref.name)) return null;
-  if (ABOUT_TIME.occursIn(rest) || isSpeech(rest)) {
+  const [signal] = findSignals(rest, scene.user.units);
+  const isWeatherRule = signal?.from === 0 && signal.to === rest.length;
+  if (ABOUT_TIME.occursIn(rest) || isSpeech(rest) || isWeatherRule) {
     return { type: 'change', ref, when, unread: { text: textOf(rest) } };
   }
   const edit = RENAMING.opens(clause.plain)

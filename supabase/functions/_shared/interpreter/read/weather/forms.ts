@@ -14,7 +14,7 @@ const GLUE = `(it|it's|it'll|is|isn't|not|doesn't|won't|will|shall|would|be|goin
 const TAIL = `{outside|out [there]
   |[is|are|be] (expected|likely|predicted|due|coming|possible|on the way|in the ${SIGNAL})|is ${SIGNAL}
   |(is|looks|turns) bad|overnight|or not|at (the|that) time|heavily|looking}`;
-const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications
+export const NOUN = `(check|checks|alert|alerts|warning|warnings|condition|notification|notifications
   |heads [-] up|watch|thing|one|threshold|limit|reminder|reminders)`;
 const SIGNALS = `${SIGNAL} {[${NOUN}] ${SIGNAL}
   |[${NOUN}] (,|or|and|/|for|+|not|instead of|rather than|like|say|meaning|to|with|:) {${GLUE}|or|and|also
@@ -28,10 +28,12 @@ export const NOTIFY = `((tell|warn|alert|notify|ping|text|message|inform|advise|
   |${I_WANT} (to (know|be (told|warned|alerted))|(a|an) (warning|alert))
   |(add|set [up]|with) (a|an) (warning|alert))`;
 const CHECK = '((check|checking|look [out]|watch [out]|keep an eye [out]|monitor) [for|on|at|up])';
-export const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|forget [about]|clear
+export const REMOVE = `(remove|delete|drop|cancel|stop|scrap|kill|ditch|lose|disable|deactivate|erase|end|pause|mute
+  |forget [about]|clear
   |(turn|switch|take) off|get rid of|no more|no need (to|for)
   |[i] (${DO_NOT}|no longer) [need|want|bother [with]|care about]|never mind)`;
-const CHANGE = '(change|make|move|switch|update|swap|replace|set|do|run|push|bump)';
+export const CHANGE =
+  '(change|make|move|switch|update|swap|replace|set|do|run|push|bump|reschedule|edit|adjust)';
 
 export interface Form {
   wording: Phrase;
@@ -63,7 +65,7 @@ export const FORMS: Form[] = [
   {
     wording: phrase(`${REMOVE} ${TELLING} ${ARTICLES} (${SIGNALS}|temperature) [${NOUN}] [from|on|for]
       |${REMOVE} ${ARTICLES} (${SIGNALS}|temperature) ${NOUN} [from|on|for]
-      |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off
+      |(take|turn|switch) ${ARTICLES} ${SIGNALS} [${NOUN}] off|${SIGNAL} ${NOUN} off
       |no ${SIGNAL} ${NOUN}|${REMOVE} (the|that) check|(take|turn|switch) (the|that) check off`),
     action: 'remove',
   },

@@ -11,6 +11,7 @@ import { Timing, whenOf } from '../../words/timing.ts';
 import { runsOf } from '../../words/words.ts';
 import { THE_EVE } from '../lead.ts';
 import { opensReminder } from '../openings.ts';
+import { EDITING } from '../split.ts';
 import { IF_FORM, NOTIFY, SIGNAL } from './forms.ts';
 import { findMentions, tokensOf, type Mention } from './mentions.ts';
 import { outlineOf, PAUSE, type Lead, type Outline } from './outline.ts';
@@ -126,12 +127,29 @@ function checkTime(following: Words[], rest: Words): Words {
   return others.says.time || BEFORE.occursIn(others.rest) || FOR.opens(trimCourtesy(others.rest)) ? time : [];
 }
 
-function readRest(rest: Words, words: Words, hasLead: boolean): Pick<LiftedWeather, 'city' | 'at' | 'rest'> {
+/** Returns the tokens of "to 8am" in "move the rain check for tennis to 8am", or an empty list. */
+function findTargetTime(rest: Words): Words {
+  const index = rest.findLastIndex(({ normal }) => normal === 'to');
+  const [span] = index < 0 ? [] : new Timing(rest.slice(index + 1)).ofKind('time');
+  return span?.from === 0 ? rest.slice(index, index + 1 + span.to) : [];
+}
+
+function readRest(
+  rest: Words,
+  words: Words,
+  wishes: PlacedWish[],
+): Pick<LiftedWeather, 'city' | 'at' | 'rest'> {
   const following = runsOf(rest, words).filter(([first]) => first !== words[0]);
   const town = following.map(townOpening).find((name) => name.length > 0) ?? [];
   const vague = [...THE_EVE.wordsIn(rest), ...THE_MORNING.wordsIn(rest)];
-  const time = checkTime(following, without(rest, THE_MORNING.wordsIn(rest)));
-  const left = without(rest, [...town, ...time, ...vague]);
+  const hasLead = wishes.some(({ wish }) => wish.offsetMin !== undefined);
+  const changesOnlyCheck = wishes.every(({ wish }) => wish.action === 'change') && !EDITING.occursIn(rest);
+  const targetTime = changesOnlyCheck ? findTargetTime(rest) : [];
+  const time =
+    targetTime.length > 0
+      ? targetTime.slice(1)
+      : checkTime(following, without(rest, THE_MORNING.wordsIn(rest)));
+  const left = without(rest, [...town, ...targetTime, ...time, ...vague]);
   const at = time.length > 0 ? new Timing(time).when : undefined;
   return {
     city: textOf(town, 1) || undefined,
@@ -196,10 +214,6 @@ export function liftWeather(words: Words, scene: Scene): LiftedWeather | null {
     asked:
       telling.length + leads.length > 0 ||
       mentions.some(({ form, tokens }) => form !== IF_FORM || CHECKING.opens(tokens)),
-    ...readRest(
-      without(rest, findWeatherRemarks(rest, words, within(words, signals), scene)),
-      words,
-      leads.length > 0,
-    ),
+    ...readRest(without(rest, findWeatherRemarks(rest, words, within(words, signals), scene)), words, wishes),
   };
 }

@@ -118,7 +118,8 @@ export function attachDetachedThreshold(
     const found = temperatureAt(rest, from, units);
     const { normal = '' } = rest[from] ?? {};
     const hasUnit = found && found.to > from + 1 && UNIT.closes(rest.slice(from, found.to));
-    const isNoHour = normal === 'zero' || (incomplete?.wish.rule !== 'weather' && Number(normal) > LAST_HOUR);
+    const isTemperatureValue = Number(normal) > LAST_HOUR || rest[from - 1]?.normal === 'to';
+    const isNoHour = normal === 'zero' || (incomplete?.wish.rule !== 'weather' && isTemperatureValue);
     if (!found || !(hasUnit || isNoHour)) continue;
     return {
       wishes: placed.map((each) =>

@@ -1,5 +1,5 @@
 import { ANCHORED, clause, phrase, PLAIN, same, TO, WEAK } from '../rule.ts';
-import { after, standsAlone, wordSet, wordsIn, type Site } from '../site.ts';
+import { after, standsAlone, wordAfter, wordSet, wordsIn, type Site } from '../site.ts';
 import type { Days } from '../values.ts';
 import { monthLacksDay } from './calendar-date.ts';
 import { both, current, dateOn, isDayOfMonth, monthOf, range, THIS_MONTH, TODAY } from '../days.ts';
@@ -52,7 +52,9 @@ const CURRENT = UNITS.flatMap((unit) => {
 const PERIODS = [
   phrase('period', 'this|the? coming|upcoming weekend', () => current('weekend')),
   phrase('period', 'the new year', () => monthOf(1)).as(WEAK),
-  phrase('period', 'this|the|my? coming|upcoming <unit>', (length) => ({ type: 'coming', length })).as(PLAIN),
+  phrase('period', 'this|the|my? coming|upcoming <unit>', (length) => ({ type: 'coming', length }))
+    .as(PLAIN)
+    .where((site) => !['after', 'before'].includes(wordAfter(site))),
   phrase('period', 'the|my <unit> ahead', (length) => ({ type: 'coming', length })).as(PLAIN),
   phrase('period', 'the next <unit>', (length) => length.unit !== 'day' && { type: 'coming', length }).as(
     PLAIN,
