@@ -14,9 +14,17 @@ import { askAbout, askForDates, type Outcome } from './outcome.ts';
 
 type Query = ToolArguments<'list_upcoming'>;
 
+const CHECK_NOUNS = /^(?:(?:weather|rain|snow) )?(?:checks?|warnings|conditions)$/i;
+
 function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
   const { name, sort } = ref;
   if (ref.itemIds) return { itemIds: ref.itemIds };
+  if (focus === 'weather' && CHECK_NOUNS.test(name)) {
+    return {
+      itemIds: idsOf(scene.items.filter(({ conditions }) => conditions.length > 0)),
+      about: 'weather check',
+    };
+  }
   if (name && !(general && /^(?:after|before) /i.test(name))) {
     const match = candidatesFor(ref, scene);
     const items = match.sure ? match.items : match.items.filter((item) => resemblesTitle(name, item));

@@ -156,6 +156,22 @@ work 4 on 4 off from monday 7am to 7pm » push all work back a day
 no tennis saturday shes got a fever
   Event “Tennis”: Every Saturday at 10:00 AM, not Sat 16 Jan
 `,
+  'a reported delay': `
+flight is delayed 2 hours
+  Event “Flight to Lisbon”: Thu 28 Jan at 4:10 PM
+flight's been pushed 30 min
+  Event “Flight to Lisbon”: Thu 28 Jan at 2:40 PM
+dentist postponed for a week
+  Event “Dentist”: Thu 21 Jan at 9:30 AM
+dentist is running 20 minutes late
+  Event “Dentist”: Thu 14 Jan at 9:50 AM
+flight's 2 hours late
+  Event “Flight to Lisbon”: Thu 28 Jan at 4:10 PM
+`,
+  'a reason after a partial title': `
+Leo swimming every wednesday 4:15pm » no swimming on the 17th of feb, pool closed
+  Event “Leo swimming”: Every Wednesday at 4:15 PM, not Wed 17 Feb
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

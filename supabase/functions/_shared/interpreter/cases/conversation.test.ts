@@ -207,6 +207,12 @@ The dentist has changed my appointment to Friday at 3.20
 longest week ever. so happy its friday
   Nothing changes
 `,
+  'a title that is a time word': `
+nights every monday at 10pm » swap my nights on the 18th to the 20th
+  Event “Nights”: Every Monday at 10:00 PM, Mon 18 Jan moved to Wed 20 Jan at 10:00 PM
+nights every monday at 10pm » am I working on the 18th?
+  Event “Nights”: Every Monday at 10:00 PM. Lists Nights (Mon 18 Jan)
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

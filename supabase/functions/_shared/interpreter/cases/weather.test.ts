@@ -149,6 +149,10 @@ check for rain before game night » turn the game night rain alert off
 check for rain before tennis » cancel tennis's weather check
   Nothing changes
 `,
+  'listing checks': `
+check for rain before the dentist » what weather checks do I have
+  Event “Dentist”: Thu 14 Jan at 9:30 AM; Check for rain 1 hour before. Lists Dentist (Thu 14 Jan)
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -58,5 +58,6 @@ export function termsOf(text: string): Terms {
 /** Extra index terms for `title`: "shift" matches the title "Work", and "work" matches "Night shift". */
 export function getTitleAliases(title: string): string[] {
   if (/^work$/i.test(title)) return ['shift'];
+  if (/^(?:nights|days|lates|earlies)$/i.test(title)) return ['work', 'shift'];
   return /\bshifts?$/i.test(title) ? ['work'] : [];
 }

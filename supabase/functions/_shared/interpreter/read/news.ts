@@ -30,7 +30,9 @@ const CAN_IT = phrase('can|could');
 const BE = phrase(`be [${MOVED}] [to]|start|happen|(move|go) to`);
 const RECALLING = phrase("didn't|last time|used to");
 const END_OF = phrase('end of');
-const CONTRACTED = phrase("~'s (at|on|in|now)");
+const CONTRACTED = phrase("~'s (at|on|in|now|[running] _ _ [_] late)");
+const DELAY_PREFIX = phrase('for|running|about|another');
+const DELAY_SUFFIX = phrase('late|behind [schedule]');
 const THE_LAST = phrase('[my|the|our] (last|final)');
 const ON = phrase('on');
 const SIGN_OF_CHANGE = phrase(
@@ -46,6 +48,14 @@ interface News {
 function verbIn(words: Words): Stretch | null {
   const contracted = CONTRACTED.find(words);
   return BEING.find(words, 1) ?? (contracted && { from: contracted.from + 1, to: contracted.from + 1 });
+}
+
+/** Returns the tokens of the duration in "delayed 2 hours" or "is 20 minutes late", or null. */
+function findDelay(words: Words, followsMoveVerb: boolean): Words | null {
+  if (!followsMoveVerb && !DELAY_SUFFIX.closes(words)) return null;
+  const duration = DELAY_SUFFIX.trimEnd(DELAY_PREFIX.trimStart(words));
+  const [span] = new Timing(duration, { firm: () => true }).ofKind('length');
+  return span?.from === 0 && span.to === duration.length ? duration : null;
 }
 
 /** `said` is true when the verb itself says that something has changed. */
@@ -69,6 +79,8 @@ function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null 
   const [before, verb] = [free.slice(0, found.from), free.slice(found.from, found.to)];
   if (finishing) return { naming: before, news: free.slice(found.to - 1), said: true, verb: [] };
   const after = free.slice(found.to);
+  const delay = findDelay(after, moved !== null);
+  if (delay) return { naming: before, news: [...delay, ...tokenise('later')], said: true, verb: [] };
   const last = new Timing(before).says.anything ? null : THE_LAST.after(before);
   if (last) return { naming: last, news: [...tokenise('until'), ...ON.trimStart(after)], said: true, verb };
 

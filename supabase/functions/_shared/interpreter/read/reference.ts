@@ -89,9 +89,13 @@ function timingOf(words: Words, scene: Scene, verb?: Words): Timing {
     from + 2 <= words.length &&
     !EDGE.occursIn(words.slice(from, from + 2).filter(({ normal }) => normal !== 'with')) &&
     withinTitle(textOf(words, from, from + 2).replace(/['’]s$/, ''), scene.items);
+  // A shift can be titled with a single time word: "Nights".
+  const isWholeTitle = ([word]: Words) =>
+    scene.items.some(({ title }) => title.toLowerCase() === word?.normal);
   const quotation = findQuotation(words);
   const spare = timing.spans.flatMap(({ from, to }) => [
     ...(quotation && from > quotation.from && to < quotation.to ? words.slice(from, to) : []),
+    ...(isWholeTitle(words.slice(from, from + 1)) ? words.slice(from, from + 1) : []),
     ...(inTitle(from - 1) ? words.slice(from, from + 1) : []),
     ...(inTitle(to - 1) ? words.slice(to - 1, to) : []),
   ]);

@@ -122,6 +122,8 @@ const WANTS_GONE = phrase(`(i|we) (want|need|would like) {_|'} ${GONE}`);
 const ABSENT =
   phrase(`[${I_AM}|${I_WILL} be] (off [sick|work]|on [annual|sick] (leave|holiday|vacation)|not working)
   |(${I_HAVE}|[${I_AM}] taking) [(a|the) day] off|day off`);
+const COMMA = phrase(',|-');
+const RESTRICTION = phrase('except|unless|if|but|only|not|just');
 const INDEFINITE = phrase('a|an');
 const TOLD_BY = phrase('_ [_] (said|says|called|texted) [that]');
 
@@ -187,11 +189,22 @@ function readAbsence({ plain, timing }: Clause, scene: Scene): RemoveRequest | n
   return isAbsent ? { type: 'remove', ref, doubtful: true } : null;
 }
 
+/** Drops ", pool closed" from "swimming on Friday, pool closed", unless that part restricts the removal. */
+function dropTrailingReason(words: Words): Words {
+  const [head = [], ...tail] = COMMA.split(words);
+  const reason = tail.flat();
+  if (reason.length === 0 || RESTRICTION.occursIn(reason) || new Timing(reason).says.anything) return words;
+  return new Timing(head).says.day ? head : words;
+}
+
 export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
   if (NO_REMOVAL.opens(clause.plain)) return null;
   for (const wording of WORDINGS) {
     const words = wording.opens || !isHearsay(clause.words) ? namingWords(clause, wording) : null;
-    const removal = words && removalIn(words, wording, clause, scene);
+    const removal =
+      words &&
+      (removalIn(words, wording, clause, scene) ??
+        removalIn(dropTrailingReason(words), wording, clause, scene));
     if (removal) return removal;
   }
   return readAbsence(clause, scene);
