@@ -75,7 +75,11 @@ test('a day too long for the month’s reply loads in full', async ({ page }) =>
   await openNextMonth(page, account);
   await dayCell(page, tuesday(2)).click();
   await expect(page.getByText('48 plans')).toBeVisible();
-  await expect(agenda(page).last()).toContainText('11:30 PM');
+  // The list is virtualized, so each scroll mounts further rows.
+  await expect(async () => {
+    await agenda(page).last().scrollIntoViewIfNeeded();
+    expect(await agenda(page).last().textContent()).toContain('11:30 PM');
+  }).toPass({ timeout: 15_000 });
 });
 
 test('offline, Calendar opens with the month that it had loaded ahead', async ({ page }) => {
