@@ -1,5 +1,5 @@
 // A planner for tests. It is Tuesday 12 January 2027, 10:00 in London.
-import { changesInWords } from '../../supabase/functions/_shared/planning/change-words.ts';
+import { describeChanges } from '../../supabase/functions/_shared/planning/change-words.ts';
 import { Planner } from '../../supabase/functions/_shared/planning/planner.ts';
 import { earliestAcross } from '../../supabase/functions/_shared/recurrence/merge.ts';
 import { toSeries } from '../../supabase/functions/_shared/recurrence/series.ts';
@@ -52,7 +52,7 @@ export function planWith({ schedule = TUESDAYS, fields = {}, friends = [], home 
   const planner = new Planner({ ...context, items: [item] });
   const tool = (name, defaults) => (args) => {
     const outcome = planner.apply(toolCall.parse({ name, args: { ...defaults, ...args } }));
-    return 'changes' in outcome ? { ...outcome, changes: changesInWords([outcome], context) } : outcome;
+    return 'changes' in outcome ? { ...outcome, changes: describeChanges([outcome], context) } : outcome;
   };
   const itemId = item.id;
 

@@ -1,5 +1,5 @@
 // Tells what a turn did to one plan. Every word comes from the rows that are about to be saved.
-import { changesInWords } from '../planning/change-words.ts';
+import { describeChanges } from '../planning/change-words.ts';
 import { toEntry } from '../planning/entry.ts';
 import { isOpen } from '../planning/guests.ts';
 import type { Done, ItemChange } from '../planning/outcome.ts';
@@ -68,7 +68,7 @@ function deedsOf(outcomes: Done[], { action, kind, title, schedule }: PlanSummar
   const inSentence = (line: string) =>
     line.replace(/^(?:Every|The|First|Second|Third|Fourth|Fifth|Last)\b/, (word) => word.toLowerCase());
   const when = firstFew(schedule.map(inSentence));
-  const changes = changesInWords(outcomes, reader);
+  const changes = describeChanges(outcomes, reader);
   const guests = joinWords(distinct(outcomes.flatMap(({ guest }) => guest?.displayName ?? [])));
 
   const deeds = {
@@ -115,7 +115,7 @@ export async function reportPlan(
   const clashes = retimed.length > 0 ? clashNotes(standing, Math.min(...retimed), context) : [];
   const notes = distinct([...outcomes.flatMap((outcome) => outcome.notes), ...clashes]);
   // The card's weather lines already say what a new check does.
-  const edits = changesInWords(
+  const edits = describeChanges(
     outcomes.filter(({ checkRule }) => !checkRule),
     context,
   );

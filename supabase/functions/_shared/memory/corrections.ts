@@ -22,7 +22,7 @@ const spelledOneWay = (text: string): string =>
 const topicOf = (words: string): string => [...keywordsOf(words)].join(' ');
 
 /** Two facts with the same key answer the same question, so only the newer can be true. */
-function keyOf(text: string): string {
+function buildFactKey(text: string): string {
   const words = spelledOneWay(spelledOneWay(text).replace(ASIDE, ''));
 
   const named = NAMED.exec(words);
@@ -43,4 +43,6 @@ export const repeats = (text: string, old: string): boolean =>
 
 /** Cautious: keeping two facts is better than losing one. */
 export const corrects = (text: string, old: string): boolean =>
-  keyOf(text) !== '' && keyOf(text) === keyOf(old) && !/\b(?:also|too|as well)\b/i.test(text);
+  buildFactKey(text) !== '' &&
+  buildFactKey(text) === buildFactKey(old) &&
+  !/\b(?:also|too|as well)\b/i.test(text);

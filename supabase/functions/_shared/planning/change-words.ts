@@ -58,7 +58,7 @@ function patternPhrase(parts: Series[], reader: Reader): string {
 const endPhrase = (last: number, reader: Reader): string =>
   last === Infinity ? 'now has no end date' : `now ends after ${timeWords(last, reader)}`;
 
-export function changesInWords(outcomes: Done[], reader: Reader): string[] {
+export function describeChanges(outcomes: Done[], reader: Reader): string[] {
   const phrases: string[] = [];
   const skipped: number[] = [];
   const ends: number[] = [];

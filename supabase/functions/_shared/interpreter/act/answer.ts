@@ -16,7 +16,7 @@ type Query = ToolArguments<'list_upcoming'>;
 
 const CHECK_NOUNS = /^(?:(?:weather|rain|snow) )?(?:checks?|warnings|conditions)$/i;
 
-function filterFor({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
+function buildFilter({ ref, general, focus }: QuestionRequest, scene: Scene): Query {
   const { name, sort } = ref;
   if (ref.itemIds) return { itemIds: ref.itemIds };
   if (focus === 'weather' && CHECK_NOUNS.test(name)) {
@@ -94,7 +94,7 @@ export function answer(asked: QuestionRequest, scene: Scene): Outcome {
     };
   }
 
-  const filter = filterFor(request, scene);
+  const filter = buildFilter(request, scene);
   if (recall && !filter.itemIds?.length) {
     return remember({ type: 'memory', action: 'recall', text: recall }, scene);
   }

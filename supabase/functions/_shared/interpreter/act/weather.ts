@@ -67,7 +67,7 @@ function openQuestion(request: WeatherRequest, { user }: Scene): Outcome | null 
 }
 
 /** A check that is not named by its rule is whatever the item has, and rain if it has none. */
-function checksFor(wishes: WeatherWish[], present: Condition[]): Check[] {
+function buildChecks(wishes: WeatherWish[], present: Condition[]): Check[] {
   const rulesOf = ({ action, rule }: WeatherWish): Condition['rule'][] => {
     if (rule !== 'weather' && rule !== 'unknown') return [rule];
     return action !== 'add' && present.length > 0 ? present.map((condition) => condition.rule) : ['rain'];
@@ -109,7 +109,7 @@ function checkHosts(request: WeatherRequest, hosts: Host[], start: number, scene
 
   const wishes = request.wishes.map((wish) => (offsetMin ? { ...wish, offsetMin } : wish));
   const calls = hosts.flatMap(({ itemId, conditions }) =>
-    checksFor(wishes, conditions).map((check): ToolCall => ({
+    buildChecks(wishes, conditions).map((check): ToolCall => ({
       name: 'add_condition',
       args: { itemId, ...check, city: request.city },
     })),

@@ -38,7 +38,7 @@ function isWhole(request: Buried | null, scene: Scene): request is Buried {
 }
 
 /** "The vet rang to change my appointment to 3" names the item before the verb. */
-function namedBefore(request: Buried | null, before: Words, scene: Scene): Buried | null {
+function applyPrecedingName(request: Buried | null, before: Words, scene: Scene): Buried | null {
   if (!request || request.ref.name || !(request.ref.sort || request.ref.points)) return request;
   const name = textOf(findTitleWords(before, scene.items));
   return { ...request, ref: { ...request.ref, name, points: undefined } };
@@ -52,7 +52,7 @@ function readVerb({ words, link }: Clause, scene: Scene): Buried | null {
   const verb = tokenise(VERBS.get(words[at]?.normal ?? '') ?? '');
   for (const object of [after, [...NEEDING.trimEnd(before), ...after]]) {
     const command = clauseOf([...verb, ...object], link);
-    const request = namedBefore(readMove(command, scene) ?? readRemove(command, scene), before, scene);
+    const request = applyPrecedingName(readMove(command, scene) ?? readRemove(command, scene), before, scene);
     // "Dentist change of address at 3" has no "to", and moves nothing.
     if (isWhole(request, scene) && (request.type === 'remove' || TO.occursIn(after))) return request;
   }

@@ -36,16 +36,16 @@ const findTaskStart = ({ words, plain }: Clause): number =>
   (opensReminder(plain) && TASK_BEGINS.find(words)?.to) || Infinity;
 
 /** A reminder has no length, so "meditate for 10 minutes" keeps it in the title. */
-function lengthInTask(clause: Clause): Words {
+function findTaskLength(clause: Clause): Words {
   const lengths = clause.timing
     .ofKind('length')
     .filter(({ said, from }) => said.lengthMin && from > findTaskStart(clause));
   return within(clause.words, lengths);
 }
 
-function timingOf(clause: Clause): Timing {
+function parseTiming(clause: Clause): Timing {
   const { words, timing, expect } = clause;
-  const spare = [...quotedIn(words), ...lengthInTask(clause), ...THE_EVE.wordsIn(words)];
+  const spare = [...quotedIn(words), ...findTaskLength(clause), ...THE_EVE.wordsIn(words)];
   // In "a weekly reminder" the adjective is the schedule, where in "the weekly report" it is not.
   const firm = ({ kind, to }: Span) =>
     to < findTaskStart(clause) &&
@@ -61,7 +61,7 @@ function reminderTime(timing: Timing): When {
 
 export function readCreate(clause: Clause, scene: Scene): CreateRequest {
   const { words } = clause;
-  const timing = timingOf(clause);
+  const timing = parseTiming(clause);
   const plain = timing === clause.timing ? clause.plain : trimCourtesy(timing.rest);
   const opening = readOpening(plain, clause.polite || (clause.needs && PLANNING.opens(plain)));
   const subject = opening?.subject ?? plain;

@@ -59,7 +59,7 @@ function findDelay(words: Words, followsMoveVerb: boolean): Words | null {
 }
 
 /** `said` is true when the verb itself says that something has changed. */
-function sidesOf(words: Words): (Sides & { said: boolean; verb: Words }) | null {
+function splitAtVerb(words: Words): (Sides & { said: boolean; verb: Words }) | null {
   const told = THEY_MOVED.after(words);
   if (told) {
     const verb = without(words, told);
@@ -98,7 +98,7 @@ function isSamePlan({ change: { ref }, details: { timing } }: ReadChange, scene:
 }
 
 export function readNews(clause: Clause, scene: Scene): News | null {
-  const sides = sidesOf(wordsBesides(clause, []));
+  const sides = splitAtVerb(wordsBesides(clause, []));
   if (!sides || isHearsay(clause.words) || RECALLING.occursIn(clause.words)) return null;
   const read = readSides(sides, scene, sides.verb);
   const { details, gives } = read;

@@ -32,7 +32,7 @@ function mannerOf({ words, plain, timing, questionMark, polite }: Clause): Manne
 }
 
 /** A title may be made of the words of a question: "Long day", "Date night". */
-function titleWords(words: Words, { items }: Scene): Words {
+function findTitlePairs(words: Words, { items }: Scene): Words {
   const pairs = words.slice(1).map((_, index) => words.slice(index, index + 2));
   return pairs.filter((pair) => isContentWord(pair[0]) && withinTitle(textOf(pair), items)).flat();
 }
@@ -41,7 +41,7 @@ function referenceIn(clause: Clause, scene: Scene): Reference {
   const { words, plain, timing } = clause;
   const from = forms.OPEN_ENDED.occursIn(words) ? [] : forms.FROM.wordsIn(words);
   const asking = [
-    ...without(forms.QUESTION_WORDS.wordsIn(plain), titleWords(plain, scene)),
+    ...without(forms.QUESTION_WORDS.wordsIn(plain), findTitlePairs(plain, scene)),
     ...words.slice(0, forms.SHOWING.lengthAt(words, 0)),
     ...forms.NO_BOUND.wordsIn(timing.wordsOf('bound')),
     ...from,

@@ -81,7 +81,7 @@ export function readScope(words: Words): { scope: Reference['scope']; rest: Word
 }
 
 /** In a reference a day word picks an occurrence, unless a saved title has it: "Sunday roast", "game night". */
-function timingOf(words: Words, scene: Scene, verb?: Words): Timing {
+function parseTiming(words: Words, scene: Scene, verb?: Words): Timing {
   const firm = ({ kind }: Span) => [...DAY_KINDS, 'dayPart'].includes(kind);
   const timing = new Timing(words, { firm, verb });
   const inTitle = (from: number) =>
@@ -137,7 +137,7 @@ export function readReference(words: Words, scene: Scene, verb?: Words): { ref: 
   const vague = unknownDaysIn(words, scene);
   const [ordinal] = ORDINAL.wordsIn(words).slice(1);
   const { scope, rest } = readScope(ON_CALENDAR.cut(without(words, ordinal ? [...vague, ordinal] : vague)));
-  const timing = timingOf(rest, scene, verb);
+  const timing = parseTiming(rest, scene, verb);
   const { next, count } = readNext(timing);
   const [naming = [], kept] = EXCEPT.split(without(timing.rest, count));
   const except = kept && nameOf(kept);

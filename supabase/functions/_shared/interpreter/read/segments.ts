@@ -84,7 +84,7 @@ function findImplicitLink({ words, spans }: Timing, index: number): Link | null 
     : null;
 }
 
-export function segmentsOf(timing: Timing): Segment[] {
+export function splitSegments(timing: Timing): Segment[] {
   const { words, spans } = timing;
   const quotation = findQuotation(words);
   const wholes = quotation ? [...spans, quotation] : spans;

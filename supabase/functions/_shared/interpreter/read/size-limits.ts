@@ -4,7 +4,7 @@ import type { Request } from '../requests.ts';
 import { TOO_MANY_SPANS } from '../when/index.ts';
 import type { Words } from '../words/phrase.ts';
 import { Timing } from '../words/timing.ts';
-import { segmentsOf } from './segments.ts';
+import { splitSegments } from './segments.ts';
 
 /** Allows four comma-separated segments for each item. */
 const MAX_SEGMENT_COUNT = 4 * LIMITS.itemsPerMessage;
@@ -24,7 +24,7 @@ const SEGMENT_TOO_LONG: Request = {
 export function checkSizeLimits(words: Words): Request | null {
   if (words.length <= Math.min(MAX_SEGMENT_COUNT, MAX_SEGMENT_WORDS)) return null;
   const timing = new Timing(words);
-  const segments = segmentsOf(timing);
+  const segments = splitSegments(timing);
   if (segments.length > MAX_SEGMENT_COUNT) return TOO_MANY_ITEMS;
   if (timing.when.doubt?.question === TOO_MANY_SPANS) return { type: 'remark', text: TOO_MANY_SPANS };
 

@@ -18,7 +18,7 @@ import { opensEvent, opensReminder, readOpening } from './openings.ts';
 import { isQuestion } from './question-forms.ts';
 import { readScope } from './reference.ts';
 import { readRemove } from './remove.ts';
-import { segmentsOf, type Segment } from './segments.ts';
+import { splitSegments, type Segment } from './segments.ts';
 import { asClock } from './sides.ts';
 import { isSpeech } from './stories.ts';
 import { NEVER_MIND } from './talk.ts';
@@ -187,7 +187,7 @@ function beginsClause(
 }
 
 /** Read as one request, a second day and time look like part of the first one's title. Here they count. */
-function kindsOf(timing: Timing, segments: Segment[]): Map<Token | undefined, SpanKind> {
+function mapSpanKinds(timing: Timing, segments: Segment[]): Map<Token | undefined, SpanKind> {
   const { words, spans, latent } = timing;
   const first = segments[0]?.words ?? [];
   const inFirst = spans.some(({ from }) => from < first.length) ? first.length : -1;
@@ -203,7 +203,7 @@ function kindsOf(timing: Timing, segments: Segment[]): Map<Token | undefined, Sp
 /** In a list of plans, "standup 9:30, client call 11, yoga 6pm", a bare number is a time like the others. */
 function withListedHours(timing: Timing, expect?: Slot): Timing {
   if (timing.ofKind('time').length < 2) return timing;
-  const hours = segmentsOf(timing).flatMap(({ words }) => {
+  const hours = splitSegments(timing).flatMap(({ words }) => {
     const item = trimCourtesy(words);
     return ENDS_IN_HOUR.covers(item) &&
       !NUMBERED.closes(item) &&
@@ -217,8 +217,8 @@ function withListedHours(timing: Timing, expect?: Slot): Timing {
 
 export function splitClauses(words: Words, scene: Scene, expect?: Slot): Clause[] {
   const timing = withListedHours(new Timing(words, { expect }), expect);
-  const segments = segmentsOf(timing);
-  const kinds = kindsOf(timing, segments);
+  const segments = splitSegments(timing);
+  const kinds = mapSpanKinds(timing, segments);
   const shapes = segments.length > 1 ? segments.map((segment) => shapeOf([segment], kinds)) : [];
 
   const groups = [segments.slice(0, 1)];

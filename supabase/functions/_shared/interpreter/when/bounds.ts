@@ -71,7 +71,7 @@ function getFutureStart(periods: Run[], { today }: Calendar): number | undefined
   return start > today ? start : undefined;
 }
 
-export function boundsOf({ within = [], firstDay }: Pattern, when: When, calendar: Calendar): Bounds {
+export function resolveBounds({ within = [], firstDay }: Pattern, when: When, calendar: Calendar): Bounds {
   const start = when.start && startRun(when.start, calendar);
   const opens = within.length > 0 ? getFutureStart(within, calendar) : firstDay;
   const closes = within.length > 0 ? endOfDay(Math.max(...within.map((run) => run.to))) : Infinity;

@@ -251,7 +251,7 @@ function withDaysLeft(pattern: Pattern, { except }: Frame): Pattern {
   return fits ? { ...pattern, weekdays } : pattern;
 }
 
-export function dayRulesOf(said: Pattern, frame: Frame): DayRule[] {
+export function buildDayRules(said: Pattern, frame: Frame): DayRule[] {
   const unambiguous = resolveEveryNth(
     settleEverySecond(withDaysLeft(said, frame), frame.firstDay),
     frame.firstDay,

@@ -36,7 +36,7 @@ function isLongCourse({ when: { start, end, lasting }, subject, calendar }: Requ
 }
 
 /** "Tuesday at 6 for 8 weeks", "9am until Friday" and "6am except Sundays" all repeat. */
-export function impliedRepeat(timing: Timing, request: Request): Repeat | undefined {
+export function inferRepeat(timing: Timing, request: Request): Repeat | undefined {
   const [{ days }, { when }] = [timing, request];
   const { start, lasting, end, endClock, count, throughout, except = [] } = when;
   if (count === 1) return undefined;

@@ -120,7 +120,7 @@ function changesPattern({ when, series }: Change): boolean {
   return namesSeveral || (when.count ?? 0) > 1 || onlyLimits(when);
 }
 
-function moveOf(change: Change, setting: Setting): Move {
+function buildMove(change: Change, setting: Setting): Move {
   const { when, calendar } = change;
   if (changesPattern(change)) {
     const deferred = deferElapsedStart(change, newPattern);
@@ -152,7 +152,7 @@ export function resolveMove(when: When, { series, start }: Present, setting: Set
       calendar: calendarOf(setting, timeZone),
     };
     return defined({
-      ...moveOf(change, setting),
+      ...buildMove(change, setting),
       timeZone: timeZone === series.timeZone ? undefined : timeZone,
     });
   });

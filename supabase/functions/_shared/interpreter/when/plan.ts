@@ -9,7 +9,7 @@ import { ask, resolved } from './ask.ts';
 import { calendarOf, partsOf } from './calendar.ts';
 import { clockAt } from './hours.ts';
 import { deferElapsedStart } from './elapsed-start.ts';
-import { impliedRepeat, withFirstDay, withStayOfDays } from './implied.ts';
+import { inferRepeat, withFirstDay, withStayOfDays } from './implied.ts';
 import { groupsOf } from './lists.ts';
 import { instantIn, oneTimeSchedules, scheduleFromNow } from './once.ts';
 import { seriesSchedules, tooManyRules, type RepeatingTiming } from './series.ts';
@@ -43,7 +43,7 @@ export function schedulesOf(request: Request): Schedule[] {
   if (when.timings.length > LIMITS.itemsPerMessage) tooManyRules();
   const timings = when.timings.map((timing) => ({
     ...timing,
-    repeat: timing.repeat ?? impliedRepeat(timing, request),
+    repeat: timing.repeat ?? inferRepeat(timing, request),
   }));
   const repeating = timings.filter((timing): timing is RepeatingTiming => !!timing.repeat);
   const once = timings.filter(({ repeat }) => !repeat);

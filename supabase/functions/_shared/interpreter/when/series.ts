@@ -6,9 +6,9 @@ import type { Schedule } from '../../schemas/tools.ts';
 import { DAY, localOf, midnightOf, MINUTE } from '../../time/local.ts';
 import type { Repeat, Timing } from '../spans/values.ts';
 import { ask } from './ask.ts';
-import { boundsOf, endOfDay, type Bounds } from './bounds.ts';
+import { resolveBounds, endOfDay, type Bounds } from './bounds.ts';
 import { dateOfDay, plus, rangeOf, type Run } from './calendar.ts';
-import { dayRulesOf } from './day-rules.ts';
+import { buildDayRules } from './day-rules.ts';
 import { inCalendar } from './days.ts';
 import { defined } from './lists.ts';
 import { patternOf } from './pattern.ts';
@@ -33,7 +33,7 @@ function boundStrands(timing: RepeatingTiming, request: Request): BoundStrand[] 
   const { when, calendar } = request;
   const pattern = patternOf(timing.repeat, timing.days, request);
   if (pattern.everyYear && pattern.within) ask('date', 'In which months each year?');
-  const bounds = boundsOf(pattern, when, calendar);
+  const bounds = resolveBounds(pattern, when, calendar);
   const earliest = Math.max(bounds.from ?? -Infinity, calendar.now + 1);
   const bound = (strand: Strand, to: number) => ({
     ...strand,
@@ -48,7 +48,7 @@ function boundStrands(timing: RepeatingTiming, request: Request): BoundStrand[] 
     if (steady) return [bound(steady.strand, steady.to)];
   }
   const frame = { firstDay: bounds.firstDay, earliestDay: midnightOf(earliest), except: when.except ?? [] };
-  const dayRules = dayRulesOf(pattern, frame);
+  const dayRules = buildDayRules(pattern, frame);
   if (dayRules.length > LIMITS.itemsPerMessage) tooManyRules();
   const starts = dailyStarts(timing, pattern, request);
   return strandsOf(dayRules, starts, bounds.from ?? earliest).map((strand) => bound(strand, bounds.to));

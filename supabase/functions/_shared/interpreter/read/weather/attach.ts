@@ -40,7 +40,7 @@ function isNew(plan: CreateRequest, ref: Reference, scene: Scene): boolean {
   return plan.form === 'command' || (anything && !isSaved(time ? ref : { ...ref, when: undefined }, scene));
 }
 
-function withCheck(
+function attachCheck(
   host: Said,
   check: WeatherRequest,
   { words, asked }: LiftedWeather,
@@ -68,7 +68,7 @@ function withCheck(
 }
 
 /** "Rain before tennis and snow before the gym" leaves "tennis and the gym", which is then two hosts. */
-function listedIn(host: Said, whole: Words, scene: Scene): Said[] {
+function splitHostList(host: Said, whole: Words, scene: Scene): Said[] {
   const names = PAUSE.split(host.clause.words).filter((words) => words.length > 0);
   const listed = names.map((words) => ({ ...host, clause: clauseOf(words, 'and') }));
   return isIdea(host.request) && listed.length > 1 && listed.every((part) => namesItem(part, whole, scene))
@@ -84,7 +84,9 @@ export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scen
   if (!asked && !parts.some((part) => acts(part) || part.clause.words.length === 0)) return null;
 
   const real = parts.filter((part) => isReal(part) || namesItem(part, words, scene));
-  const hosts = (real.length > 0 ? real : parts.slice(0, 1)).flatMap((host) => listedIn(host, words, scene));
+  const hosts = (real.length > 0 ? real : parts.slice(0, 1)).flatMap((host) =>
+    splitHostList(host, words, scene),
+  );
   const hostAt = nearestOf(hosts, ({ clause }) => clause.words, words);
   // One wording before a list of saved items is for them all.
   const oneWording = new Set(wishes.map(({ start }) => hostAt(start))).size === 1;
@@ -93,7 +95,7 @@ export function attachWeather(weather: LiftedWeather, parts: Said[], scene: Scen
     const own = wishes.filter(({ start }) => forAll || hostAt(start) === host).map(({ wish }) => wish);
     const check: WeatherRequest = { type: 'weather', ref: IT, wishes: own, city, at };
     return own.length > 0
-      ? withCheck(host, check, weather, scene).map((request) => ({ ...host, request }))
+      ? attachCheck(host, check, weather, scene).map((request) => ({ ...host, request }))
       : [host];
   });
 }

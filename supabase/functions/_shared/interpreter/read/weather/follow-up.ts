@@ -26,7 +26,7 @@ const CHANGING =
   phrase(`{no} [(make|change|set|switch|lower|raise|drop|bump) (it|that|the threshold) [to]|say|try|do
   |check [it]|tell me]`);
 
-function changedValue(value: Words, { wishes, rest }: LiftedWeather, scene: Scene): WeatherWish | null {
+function parseChangedValue(value: Words, { wishes, rest }: LiftedWeather, scene: Scene): WeatherWish | null {
   const timing = new Timing(value, { expect: 'length' });
   const offsetMin = timing.rest.length === 0 ? timing.amountOf('length', 'lead') : undefined;
   const last = new Timing(rest);
@@ -82,7 +82,7 @@ function readSameItemFollowUp(words: Words, last: LiftedWeather, scene: Scene): 
   // "That's too late, make it 2 hours"
   const [remark = [], value = words] = COMMA.split(words);
   const said = COMPLAINT.occursIn(remark) ? value : words;
-  const wish = changedValue(CHANGING.after(said) ?? said, last, scene);
+  const wish = parseChangedValue(CHANGING.after(said) ?? said, last, scene);
   return wish && { type: 'weather', ref: IT, wishes: [wish] };
 }
 
