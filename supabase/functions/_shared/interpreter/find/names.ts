@@ -9,7 +9,7 @@ import { getTitleAliases, termsOf, type Terms } from './terms.ts';
 
 export interface NameMatch {
   items: Item[];
-  /** False when the name only resemblesTitle these items, as "lunch with Tom" does "Lunch with Jess". */
+  /** False when the name only resembles these items, as "lunch with Tom" does "Lunch with Jess". */
   sure: boolean;
   /** The name has words that no title explains: "gym during the move". */
   loose?: boolean;

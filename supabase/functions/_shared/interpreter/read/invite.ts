@@ -112,7 +112,7 @@ export function readInvite(clause: Clause, scene: Scene): Request[] | null {
   const event = clauseOf(naming, clause.link);
   // "Invite Sam to dinner on Friday at 7" makes the dinner if there is none.
   const { time, day } = event.timing.says;
-  const isNewEvent = time ? !isSaved(ref, scene) : day && !isKnown({ ...ref, when: undefined }, scene);
+  const isNewEvent = time ? !isSaved(ref, scene) : day && !isKnown(ref, scene);
   if (ref.name && isNewEvent) {
     return [
       { ...readCreate(event, scene), form: 'command' },

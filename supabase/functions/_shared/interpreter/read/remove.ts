@@ -201,11 +201,12 @@ export function readRemove(clause: Clause, scene: Scene): RemoveRequest | null {
   if (NO_REMOVAL.opens(clause.plain)) return null;
   for (const wording of WORDINGS) {
     const words = wording.opens || !isHearsay(clause.words) ? namingWords(clause, wording) : null;
-    const removal =
-      words &&
-      (removalIn(words, wording, clause, scene) ??
-        removalIn(dropTrailingReason(words), wording, clause, scene));
-    if (removal) return removal;
+    if (!words) continue;
+    // The set skips the second parse when there is no reason to drop.
+    for (const candidate of new Set([words, dropTrailingReason(words)])) {
+      const removal = removalIn(candidate, wording, clause, scene);
+      if (removal) return removal;
+    }
   }
   return readAbsence(clause, scene);
 }
