@@ -7,6 +7,8 @@ const ATTRIBUTE =
 /** Matches the identity of a provider ("my gym is Forge"), but not a predicate ("my gym is closed on Sundays"). */
 const PROVIDER =
   /^my (.*\b(?:doctor|gp|dentist|vet|teacher|boss|manager|gym|pharmacy|school|bank|hairdresser|barber|optician)) is (?!(?:closed|shut|open|away|off|on|in|at|near|next|only|not|very|too|always|never|usually|busy|\d+)\b)/;
+const PROPER_NAME = / is (?:the )?\p{Lu}/u;
+const IDENTITY_MARKER = /\b(?:dr|mr|mrs|ms|called|named|now|actually|instead)\b/i;
 const NAMED = /^my (.+) is (?:called|named) /;
 const PLACE_OR_JOB =
   /^i (?:(live) (?:in|at)|(work) (?:at|for)|(work (?:as|in))) (?!\d|night|the (?:morning|afternoon|evening))/;
@@ -41,8 +43,13 @@ function buildFactKey(text: string): string {
 export const repeats = (text: string, old: string): boolean =>
   (spelledOneWay(text) || text) === (spelledOneWay(old) || old);
 
+/** True for "my gym is expensive": a provider fact with no proper name and no marker of a change. */
+const describesProvider = (text: string): boolean =>
+  PROVIDER.test(spelledOneWay(text)) && !PROPER_NAME.test(text) && !IDENTITY_MARKER.test(text);
+
 /** Cautious: keeping two facts is better than losing one. */
 export const corrects = (text: string, old: string): boolean =>
+  !describesProvider(text) &&
   buildFactKey(text) !== '' &&
   buildFactKey(text) === buildFactKey(old) &&
   !/\b(?:also|too|as well)\b/i.test(text);

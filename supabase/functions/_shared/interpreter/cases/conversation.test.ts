@@ -213,6 +213,10 @@ nights every monday at 10pm » swap my nights on the 18th to the 20th
 nights every monday at 10pm » am I working on the 18th?
   Event “Nights”: Every Monday at 10:00 PM. Lists Nights (Mon 18 Jan)
 `,
+  'a description of a provider keeps its name': `
+remember my gym is Forge » remember my gym is expensive
+  Remembers “My gym is expensive”. Remembers “My gym is Forge”
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -153,6 +153,10 @@ check for rain before tennis » cancel tennis's weather check
 check for rain before the dentist » what weather checks do I have
   Event “Dentist”: Thu 14 Jan at 9:30 AM; Check for rain 1 hour before. Lists Dentist (Thu 14 Jan)
 `,
+  'a warning given as a reason adds no check': `
+cancel gym on friday, weather warning
+  Event “Gym”: Every Monday, Wednesday and Friday at 7:00 AM, not Fri 15 Jan
+`,
 };
 
 describe.each(Object.entries(TABLES))('%s', (_, table) => {

@@ -17,6 +17,10 @@ import { findHostReference } from './host.ts';
 import type { LiftedWeather } from './lift.ts';
 import { nearestOf, PAUSE } from './outline.ts';
 
+/** After a removal this is its reason, not a request for a check: "cancel gym on Friday, snow warning". */
+const REPORTED_WARNING = phrase(
+  "(,|-) [there's|there is] [a|an] [severe|red|amber|yellow] _ (warning|warnings) [.|!]",
+);
 const BOTH = phrase('both|either|(each|all) of them');
 
 /** "Send me the forecast every day at 7am" needs an item to hang on. */
@@ -54,6 +58,7 @@ function attachCheck(
   if (request.type === 'doubt' && !request.change) return [request.plan, check];
   if (request.type === 'talk' && request.about !== 'off_topic') return [check];
   if (request.type === 'invite') return [request, check];
+  if (request.type === 'remove' && REPORTED_WARNING.closes(words)) return [request];
 
   if (request.type === 'change' && request.bare && !clause.expect) {
     const { time, repeat } = says(request.when);
